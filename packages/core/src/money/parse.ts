@@ -1,0 +1,49 @@
+import { Refusal } from "../refusal";
+import { toAsciiDigits } from "../text";
+import { minorFromDigits } from "./amounts";
+import { numeralsOf } from "./format";
+
+export type DecimalMark = "." | ",";
+
+const LONGEST_AMOUNT = 40;
+
+/** ASCII digits and marks, with every space, apostrophe or Arabic group mark as one plain space. */
+export function plainNumerals(text: string, arabicDecimalAs: DecimalMark = "."): string {
+  return toAsciiDigits(text)
+    .replace(/[\u200e\u200f\u061c]/g, "")
+    .replace(/\u066b/g, arabicDecimalAs)
+    .replace(/[\uff0e\u3002]/g, ".")
+    .replace(/[\uff0c\u060c]/g, ",")
+    .replace(/[\s'’\u066c]+/g, " ")
+    .trim();
+}
+
+const GROUPS = String.raw`\d*|[1-9]\d{0,2}(?:G\d{3})+|[1-9]\d?(?:G\d{2})+G\d{3}`;
+const NUMBER: Record<DecimalMark, RegExp> = {
+  ".": new RegExp(String.raw`^(${GROUPS.replaceAll("G", "[, ]")})(?:\.(\d*))?$`),
+  ",": new RegExp(String.raw`^(${GROUPS.replaceAll("G", "[. ]")})(?:,(\d*))?$`),
+};
+
+/**
+ * The digits on each side of `mark` in an unsigned number of plain numerals, or null if it cannot be read
+ * that way. Groups must be of three, or Indian (`1,25,000`).
+ */
+export function splitNumber(text: string, mark: DecimalMark): { whole: string; fraction: string } | null {
+  const match = /\d/.test(text) && NUMBER[mark].exec(text);
+  return match ? { whole: match[1]!.replace(/\D/g, ""), fraction: match[2] ?? "" } : null;
+}
+
+/**
+ * Reads a typed amount, zero included. The locale decides where both marks would fit (`1.250`); the other
+ * mark is taken only where it alone can be meant (`12.50` in German), as some keypads offer just one.
+ */
+export function parseTypedAmount(typed: string, currency: string, locale: string): number {
+  if (typed.length > LONGEST_AMOUNT) throw new Refusal("amountTooLarge");
+  const [own, other] = numeralsOf(locale).decimalMark === "," ? ([",", "."] as const) : ([".", ","] as const);
+  const text = plainNumerals(typed, own);
+  if (text === "") throw new Refusal("amountRequired");
+  if (/^[-\u2212]/.test(text)) throw new Refusal("amountNotPositive");
+  const number = splitNumber(text, own) ?? splitNumber(text, other);
+  if (!number) throw new Refusal("amountUnreadable");
+  return minorFromDigits(number.whole, number.fraction, currency);
+}
