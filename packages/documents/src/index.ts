@@ -1,0 +1,3 @@
+export * from "./fileNames";
+export * from "./sheets/csv";
+export * from "./sheets/sheet";
