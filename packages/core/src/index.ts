@@ -3,6 +3,7 @@ export * from "./collections";
 export * from "./dates/days";
 export * from "./dates/periods";
 export * from "./ids";
+export * from "./import/rows";
 export * from "./ledger/ageing";
 export * from "./ledger/lines";
 export * from "./ledger/settle";

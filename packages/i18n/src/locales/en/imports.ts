@@ -1,3 +1,15 @@
-export const imports = {};
+export const imports = {
+  imports: {
+    columns: {
+      kind: "Kind",
+      gave: "Gave",
+      got: "Got",
+      settles: "Settles",
+      role: "Role",
+      termsDays: "Days to pay",
+      creditLimit: "Credit limit",
+    },
+  },
+};
 
 export const importErrors = {};
