@@ -1,0 +1,42 @@
+// Plain JavaScript on Node's own modules, since it runs before anything is installed.
+import { spawnSync } from "node:child_process";
+import { existsSync, readFileSync } from "node:fs";
+import { join } from "node:path";
+import { fileURLToPath } from "node:url";
+
+export const ROOT = fileURLToPath(new URL("..", import.meta.url));
+
+/** Runs a step with its output on stderr, which leaves stdout to the command that was asked for. */
+export function step(title, command, args, options = {}) {
+  console.error(`\n${title}`);
+  const { status, error } = spawnSync(command, args, { cwd: ROOT, stdio: ["ignore", 2, 2], ...options });
+  if (status === 0) return;
+  console.error(`\nThis step failed: ${title}`, error?.message ?? "");
+  process.exit(status ?? 1);
+}
+
+const packagesOf = (lockFile) => JSON.parse(readFileSync(join(ROOT, lockFile), "utf8")).packages;
+
+function isInstalled() {
+  // npm writes this file last, so an install that was cut short lacks it.
+  const record = "node_modules/.package-lock.json";
+  if (!existsSync(join(ROOT, record))) return false;
+  const installed = packagesOf(record);
+  return Object.entries(packagesOf("package-lock.json")).every(
+    ([path, wanted]) =>
+      !path.includes("node_modules/") ||
+      wanted.extraneous ||
+      wanted.optional ||
+      (path in installed && installed[path].version === wanted.version),
+  );
+}
+
+export function installIfNeeded() {
+  if (isInstalled()) return;
+  const flags = ["--include=dev", "--global=false", "--dry-run=false", "--loglevel=error", "--no-audit"];
+  step("Installing packages. The first time takes a few minutes.", "npm", ["ci", ...flags], {
+    shell: process.platform === "win32",
+  });
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) installIfNeeded();

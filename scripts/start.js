@@ -1,0 +1,12 @@
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+import { buildIfNeeded } from "./build.js";
+import { ROOT } from "./install.js";
+
+await buildIfNeeded();
+
+// A checkout keeps its settings and data in itself. Paths in the arguments start where the user stood.
+if (existsSync(join(ROOT, ".env"))) process.loadEnvFile(join(ROOT, ".env"));
+process.env.DAYBOOK_DATA ||= join(ROOT, "data");
+process.chdir(process.env.INIT_CWD ?? ".");
+await import("../dist/server/cli.js");
