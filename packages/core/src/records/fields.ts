@@ -36,7 +36,9 @@ export const text = (limit: number): z.ZodString =>
     .refine((value) => !UNSTORABLE.test(value), "textUnreadable");
 
 /** Text that may be left out or null, and is then empty. */
-export const freeText = (limit: number): z.ZodType<string, string | null | undefined> =>
+export const freeText = (
+  limit: number,
+): z.ZodPipe<z.ZodOptional<z.ZodNullable<z.ZodString>>, z.ZodTransform<string, string | null | undefined>> =>
   text(limit)
     .nullish()
     .transform((value) => value ?? "");

@@ -1,0 +1,82 @@
+import {
+  fold,
+  groupBy,
+  lineOf,
+  phoneDigits,
+  worthOf,
+  type AnyRecord,
+  type Day,
+  type Entity,
+  type LedgerEntry,
+  type Party,
+  type Transaction,
+} from "@daybook/core";
+import { sql } from "drizzle-orm";
+import type { Db } from "../database/driver";
+import { insertRows, listOf } from "../database/rows";
+import { foldedTextOf } from "../database/search";
+import { ledgerLines } from "../schema/caches";
+import { resettle } from "./settling";
+
+type LineRecord = Transaction | LedgerEntry;
+
+/** A line with no party never settles, so all that it is worth stays open. Others wait for `resettle`. */
+const openAtFirst = (record: LineRecord): number =>
+  record.partyId || record.deletedAt ? 0 : worthOf(lineOf(record));
+
+/** The cache columns that a record's own row carries. */
+export function cacheColumnsOf(entity: Entity, record: AnyRecord): object | undefined {
+  if (entity === "party") {
+    const { name, contact } = record as Party;
+    return { foldedName: fold(name), phoneDigits: phoneDigits(contact ?? "") };
+  }
+  if (entity === "transaction") {
+    return { foldedText: foldedTextOf(record as Transaction), open: openAtFirst(record as Transaction) };
+  }
+}
+
+async function refreshDayTotals(db: Db, bookId: string, days: Set<Day>): Promise<void> {
+  const inDays = sql`bookId = ${bookId} and date in ${listOf(days)}`;
+  await db.run(sql`delete from dayTotals where ${inDays}`);
+  await db.run(sql`
+    insert into dayTotals (bookId, date, type, flag, categoryId, amountMinor, count)
+    select bookId, date, type, flag, categoryId, sum(amountMinor), count(*) from transactions
+    where ${inDays} and deletedAt is null group by date, type, flag, categoryId`);
+}
+
+async function replaceLines(db: Db, before: LineRecord[], after: LineRecord[]): Promise<void> {
+  if (before.length > 0)
+    await db.run(sql`delete from ledgerLines where id in ${listOf(before.map(({ id }) => id))}`);
+  const rows = after
+    .filter((record) => !record.deletedAt && (record.partyId || openAtFirst(record) !== 0))
+    .map((record) => {
+      const [line, open] = [lineOf(record), openAtFirst(record)];
+      return Object.assign(line, {
+        bookId: record.bookId,
+        foldedText: foldedTextOf(line),
+        open,
+        agesFrom: open ? line.due : null,
+      });
+    });
+  await insertRows(db, ledgerLines, rows);
+}
+
+/** Brings every cache up to date after the rows `before` gave way to the rows `after`. */
+export async function refreshCaches(
+  db: Db,
+  entity: Entity,
+  before: AnyRecord[],
+  after: AnyRecord[],
+): Promise<void> {
+  if (entity !== "party" && entity !== "transaction" && entity !== "ledgerEntry") return;
+  if (entity !== "party") await replaceLines(db, before as LineRecord[], after as LineRecord[]);
+
+  for (const [bookId, records] of groupBy([...before, ...after] as LineRecord[], (record) => record.bookId)) {
+    if (entity === "transaction")
+      await refreshDayTotals(db, bookId, new Set(records.map(({ date }) => date)));
+    const partyIds = new Set(
+      records.flatMap(({ id, partyId }) => (entity === "party" ? id : (partyId ?? []))),
+    );
+    if (partyIds.size > 0) await resettle(db, bookId, partyIds);
+  }
+}

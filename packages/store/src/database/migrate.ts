@@ -1,0 +1,22 @@
+import { Refusal } from "@daybook/core";
+import MIGRATIONS from "../migrations/scripts.json";
+import { inTransaction, type Driver } from "./driver";
+
+// Large pages make few reads, each of which is slow in a browser. The lock is exclusive since the browser's
+// file system has no shared memory, which a write-ahead log needs otherwise.
+const BEFORE_READING =
+  "pragma locking_mode = exclusive; pragma page_size = 16384; pragma cache_size = -65536";
+const BEFORE_WRITING =
+  "pragma journal_mode = wal; pragma synchronous = full; pragma journal_size_limit = 16777216";
+
+/** Brings the database to this release's format, all or nothing. A newer format is refused untouched. */
+export async function migrate(driver: Driver, migrations: readonly string[] = MIGRATIONS): Promise<void> {
+  await driver.exec(BEFORE_READING);
+  const version = Number((await driver.select("select user_version from pragma_user_version", []))[0]![0]);
+  if (version > migrations.length) throw new Refusal("newerDatabase");
+  await driver.exec(BEFORE_WRITING);
+  if (version === migrations.length) return;
+  await inTransaction(driver, () =>
+    driver.exec(`${migrations.slice(version).join(";\n")};\npragma user_version = ${migrations.length}`),
+  );
+}

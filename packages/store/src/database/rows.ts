@@ -1,0 +1,116 @@
+import { chunks } from "@daybook/core";
+import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+import type { Db } from "./driver";
+
+const ROWS_PER_STATEMENT = 5_000;
+
+/** A column list and the way to read its rows. Made once, as drizzle's builder costs more than a small query. */
+export interface Shape<Row> {
+  columns: SQL;
+  read: (values: unknown[]) => Row;
+}
+
+/** An SQL expression, and how its value is read if not as it is. */
+type Computed = [expression: string, decode?: (value: never) => unknown];
+
+export function shapeOf<Row>(
+  table: SQLiteTable,
+  fields: readonly string[],
+  computed: Record<string, Computed> = {},
+): Shape<Row> {
+  const columns = getTableColumns(table);
+  const stored = fields.map((field): Computed => {
+    const column = columns[field]!;
+    const isPlain = column.dataType === "string" || column.dataType === "number";
+    return [
+      `"${getTableName(table)}"."${field}"`,
+      isPlain ? undefined : (value) => column.mapFromDriverValue(value),
+    ];
+  });
+  const keys = [...fields, ...Object.keys(computed)];
+  const sources = [...stored, ...Object.values(computed)];
+  const blank = Object.fromEntries(keys.map((key) => [key, null]));
+  return {
+    columns: sql.raw(sources.map(([expression]) => expression).join(", ")),
+    read(values) {
+      const row: Record<string, unknown> = { ...blank };
+      for (let i = 0; i < keys.length; i++) {
+        const decode = sources[i]![1];
+        row[keys[i]!] = decode && values[i] !== null ? decode(values[i] as never) : values[i];
+      }
+      return row as Row;
+    },
+  };
+}
+
+/** A sum as a bigint. It travels as text, since a JavaScript number would round it. */
+export const exact = (expression: string): Computed => [`cast(coalesce(${expression}, 0) as text)`, BigInt];
+
+/** Runs `select <the shape's columns> <rest>`. */
+export async function select<Row>(db: Db, shape: Shape<Row>, rest: SQL): Promise<Row[]> {
+  return (await db.values(sql`select ${shape.columns} ${rest}`)).map(shape.read);
+}
+
+/** The first column of the first row, if there is one. */
+export async function selectValue<T>(db: Db, query: SQL): Promise<T | undefined> {
+  return (await db.values<[T]>(query))[0]?.[0];
+}
+
+/** Any number of values as one parameter, for use after `in`. */
+export const listOf = (values: Iterable<unknown>): SQL =>
+  sql`(select value from json_each(${JSON.stringify([...values])}))`;
+
+/** Joins the conditions that are given. */
+export const allOf = (...conditions: (SQLWrapper | false | null | undefined | "")[]): SQL =>
+  sql.join(
+    conditions.filter((condition) => typeof condition === "object" && condition !== null),
+    sql.raw(" and "),
+  );
+
+const quoted = (field: string): string => `"${field}"`;
+
+async function runOverRows(
+  db: Db,
+  head: string,
+  tail: string,
+  fields: readonly string[],
+  rows: readonly object[],
+): Promise<void> {
+  for (const chunk of chunks(rows as Record<string, unknown>[], ROWS_PER_STATEMENT)) {
+    const values = JSON.stringify(chunk.map((row) => fields.map((field) => row[field])));
+    await db.run(sql`${sql.raw(head)} json_each(${values}) ${sql.raw(tail)}`);
+  }
+}
+
+/**
+ * Inserts rows that all have the fields of the first, through `json_each`, which is far quicker than binding
+ * each value. With `replacing`, a row whose id is taken has those fields overwritten and keeps its others.
+ */
+export async function insertRows(
+  db: Db,
+  table: SQLiteTable,
+  rows: readonly object[],
+  replacing = false,
+): Promise<void> {
+  const fields = Object.keys(rows[0] ?? {});
+  const head = `insert into "${getTableName(table)}" (${fields.map(quoted).join()}) select ${fields.map((_, i) => `value->>${i}`).join()} from`;
+  const updates = fields
+    .filter((field) => field !== "id")
+    .map((field) => `${quoted(field)} = excluded.${quoted(field)}`);
+  await runOverRows(
+    db,
+    head,
+    replacing ? `where true on conflict (id) do update set ${updates.join()}` : "",
+    fields,
+    rows,
+  );
+}
+
+/** Sets the fields that the first row has, on the rows with those ids. */
+export async function updateRows(db: Db, table: SQLiteTable, rows: readonly { id: string }[]): Promise<void> {
+  const fields = Object.keys(rows[0] ?? {}).filter((field) => field !== "id");
+  const name = quoted(getTableName(table));
+  const head = `update ${name} set ${fields.map((field, i) => `${quoted(field)} = given.value->>${i + 1}`).join()} from`;
+  await runOverRows(db, head, `as given where ${name}.id = given.value->>0`, ["id", ...fields], rows);
+}

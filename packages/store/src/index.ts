@@ -1,0 +1,24 @@
+export * from "./books/books";
+export * from "./books/categories";
+export type { Db, Driver } from "./database/driver";
+export { findRecord, getRecord, listRecords } from "./database/records";
+export * from "./ledger/entry-actions";
+export * from "./ledger/lines";
+export * from "./ledger/owed";
+export * from "./ledger/parties";
+export * from "./ledger/party-actions";
+export * from "./reports/reports";
+export * from "./store";
+export * from "./transactions/actions";
+export type { SearchScope, TransactionFilter } from "./transactions/filter";
+export {
+  findTransaction,
+  listSubtotals,
+  listTransactions,
+  PAGE_SIZE,
+  type Page,
+  type TransactionRow,
+} from "./transactions/list";
+export * from "./writing/undo";
+export { holdsAmounts, idsInUse } from "./writing/usage";
+export type { Author, Writer } from "./writing/writer";

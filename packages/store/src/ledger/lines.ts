@@ -1,0 +1,169 @@
+import {
+  byId,
+  daysLate,
+  groupBy,
+  searchWords,
+  settleOldestFirst,
+  worthOf,
+  type Book,
+  type Dated,
+  type Day,
+  type LedgerLine,
+  type OpenRow,
+  type PartyLedger,
+} from "@daybook/core";
+import { sql, type SQL } from "drizzle-orm";
+import type { Db } from "../database/driver";
+import { selectRecords } from "../database/records";
+import { allOf, listOf, select, selectValue, shapeOf } from "../database/rows";
+import { anyOf, wordMatches } from "../database/search";
+import { ledgerLines } from "../schema/caches";
+import { newestFirst, type Page } from "../transactions/list";
+
+/** A ledger line with what is open of it today. */
+export interface LineRow extends LedgerLine {
+  open: number;
+  /** Null when it is settled, or is an advance. */
+  agesFrom: Day | null;
+}
+
+export interface LedgerRow extends LineRow {
+  /** The party's balance after this line, whatever the filter leaves out. */
+  balance: bigint;
+}
+
+export interface LedgerFilter {
+  from?: Day;
+  to?: Day;
+  search?: string;
+  openOnly?: boolean;
+}
+
+const LINE_FIELDS = [
+  "id",
+  "source",
+  "kind",
+  "partyId",
+  "date",
+  "due",
+  "gave",
+  "got",
+  "settlesId",
+  "reference",
+  "note",
+  "method",
+];
+const LINE = shapeOf<LedgerLine>(ledgerLines, LINE_FIELDS);
+const LINE_ROW = shapeOf<LineRow>(ledgerLines, [...LINE_FIELDS, "open", "agesFrom"]);
+const SIDES = shapeOf<Pick<LedgerLine, "id" | "gave" | "got">>(ledgerLines, ["id", "gave", "got"]);
+
+const ofParty = (bookId: string, partyId: string | null): SQL =>
+  sql`bookId = ${bookId} and partyId is ${partyId}`;
+const placeOf = ({ date, id }: Dated): SQL => sql`(${date}, ${id})`;
+
+/** One page of a party's ledger, newest first, with the running balance. */
+export async function listLedger(
+  db: Db,
+  book: Pick<Book, "id" | "currency">,
+  partyId: string,
+  filter: LedgerFilter = {},
+  page: Page = {},
+): Promise<LedgerRow[]> {
+  const own = ofParty(book.id, partyId);
+  const words = searchWords(filter.search ?? "").map((word) =>
+    anyOf(wordMatches(word, sql`max(gave, got)`, book.currency)),
+  );
+  const condition = allOf(
+    own,
+    filter.from && sql`date >= ${filter.from}`,
+    filter.to && sql`date <= ${filter.to}`,
+    filter.openOnly && sql`open <> 0`,
+    ...words,
+  );
+  const rows = await select(db, LINE_ROW, sql`from ledgerLines ${newestFirst(condition, page)}`);
+  if (rows.length === 0) return [];
+
+  const [newest, oldest] = [placeOf(rows[0]!), placeOf(rows.at(-1)!)];
+  const newer = sql`select coalesce(sum(gave - got), 0) from ledgerLines where ${own} and (date, id) > ${newest}`;
+  let balance = BigInt(
+    (await selectValue<string>(
+      db,
+      sql`select cast(balance - (${newer}) as text) from parties where id = ${partyId}`,
+    )) ?? 0,
+  );
+  const hasGaps = filter.openOnly || words.length > 0;
+  const span = sql`${own} and (date, id) >= ${oldest} and (date, id) <= ${newest}`;
+  const balances = new Map<string, bigint>();
+  for (const line of hasGaps
+    ? await select(db, SIDES, sql`from ledgerLines ${newestFirst(span, { limit: -1 })}`)
+    : rows) {
+    balances.set(line.id, balance);
+    balance -= BigInt(worthOf(line));
+  }
+  return rows.map((row) => Object.assign(row, { balance: balances.get(row.id)! }));
+}
+
+/** A party's open lines, oldest first. */
+export async function listOpen(db: Db, bookId: string, partyId: string, today: Day): Promise<OpenRow[]> {
+  const rows = await select(
+    db,
+    LINE_ROW,
+    sql`from ledgerLines where ${ofParty(bookId, partyId)} and open <> 0 order by date, id`,
+  );
+  return rows.map((line) => ({
+    line,
+    open: line.open,
+    due: line.agesFrom,
+    daysLate: daysLate(line.agesFrom, today),
+  }));
+}
+
+/** Every line of a party, or with null, the open transactions that have no party. */
+export function allLines(db: Db, bookId: string, partyId: string | null): Promise<LedgerLine[]> {
+  return select(db, LINE, sql`from ledgerLines where ${ofParty(bookId, partyId)} order by date, id`);
+}
+
+/** What core's statements are built from: the given parties, or all, by name, each with all of its lines. */
+export async function partyLedgers(
+  db: Db,
+  bookId: string,
+  partyIds?: readonly string[],
+): Promise<PartyLedger[]> {
+  const chosen = (column: SQL): SQL =>
+    allOf(sql`bookId = ${bookId}`, partyIds && sql`${column} in ${listOf(partyIds)}`);
+  const parties = await selectRecords(
+    db,
+    "party",
+    sql`where ${chosen(sql`id`)} and deletedAt is null order by foldedName, id`,
+  );
+  const lines = await select(
+    db,
+    LINE,
+    sql`from ledgerLines where ${chosen(sql`partyId`)} order by partyId, date, id`,
+  );
+  const linesByParty = groupBy(lines, (line) => line.partyId);
+  return parties.map((party) => ({ party, lines: linesByParty.get(party.id) ?? [] }));
+}
+
+export interface LineDetail {
+  line: LineRow;
+  /** The opposite lines that it settled or that settled it, and by how much. */
+  counterparts: { line: LedgerLine; amount: number }[];
+}
+
+export async function findLine(db: Db, bookId: string, id: string): Promise<LineRow | null> {
+  return (
+    (await select(db, LINE_ROW, sql`from ledgerLines where id = ${id} and bookId = ${bookId}`))[0] ?? null
+  );
+}
+
+export async function lineDetail(db: Db, bookId: string, id: string): Promise<LineDetail | null> {
+  const line = await findLine(db, bookId, id);
+  if (!line) return null;
+  const lines = line.partyId ? await allLines(db, bookId, line.partyId) : [];
+  const linesById = byId(lines);
+  const counterparts = settleOldestFirst(lines)
+    .filter(({ gaveId, gotId }) => gaveId === id || gotId === id)
+    .map(({ gaveId, gotId, amount }) => ({ line: linesById.get(gaveId === id ? gotId : gaveId)!, amount }));
+  return { line, counterparts };
+}

@@ -1,0 +1,56 @@
+import { Mutex } from "async-mutex";
+import { connect, explainFailure, inTransaction, type Db, type Driver } from "./database/driver";
+import { migrate } from "./database/migrate";
+import { Writer, type Author } from "./writing/writer";
+
+/** One account's database, or the guest's. Queries and actions are plain functions that it runs. */
+export interface Store {
+  readonly userId: string | null;
+  /** Runs queries between writes, so that they see one consistent state. */
+  read: <T>(work: (db: Db) => Promise<T>) => Promise<T>;
+  /** Runs changes all or nothing. They are on disk when it resolves. `work` must not call the store again. */
+  write: <T>(work: (writer: Writer) => Promise<T>) => Promise<T>;
+  /** Calls `listener` after each write that changed any row. Returns the way to stop. */
+  subscribe: (listener: () => void) => () => void;
+  close: () => Promise<void>;
+}
+
+export async function openStore(connection: Driver, options: Partial<Author> = {}): Promise<Store> {
+  const author: Author = { userId: null, presetName: (preset) => preset, now: () => new Date(), ...options };
+  let statementsRun = 0;
+  const db = connect({
+    ...connection,
+    run: (statement, params) => (statementsRun++, connection.run(statement, params)),
+  });
+  const listeners = new Set<() => void>();
+  // SQLite transactions belong to the connection, so anything else that ran meanwhile would join them.
+  const mutex = new Mutex();
+  const alone = <T>(work: () => Promise<T>): Promise<T> =>
+    mutex.runExclusive(work).catch((error: unknown) => Promise.reject(explainFailure(error)));
+
+  await alone(() => migrate(connection)).catch(async (error: unknown) => {
+    await connection.close();
+    throw error;
+  });
+
+  return {
+    userId: author.userId,
+    read: (work) => alone(() => work(db)),
+    async write(work) {
+      const result = await alone(() => {
+        statementsRun = 0;
+        return inTransaction(connection, async () => ({
+          value: await work(new Writer(db, author)),
+          wrote: statementsRun > 0,
+        }));
+      });
+      if (result.wrote) for (const listener of listeners) listener();
+      return result.value;
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    close: () => alone(() => connection.close()),
+  };
+}

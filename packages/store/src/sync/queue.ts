@@ -1,0 +1,38 @@
+import { describeChange, newId, operationOf, type Activity, type Change } from "@daybook/core";
+import type { Db } from "../database/driver";
+import { insertRows } from "../database/rows";
+import { activity, outbox } from "../schema/sync";
+
+/**
+ * Logs each change in Activity and queues it for the server, in the transaction that stores it. A guest has
+ * no queue, since an upload sends everything, and sample books stay on the device.
+ */
+export async function recordChanges(
+  db: Db,
+  changes: Change[],
+  userId: string | null,
+  isSample: (bookId: string) => boolean,
+): Promise<void> {
+  const lines = changes.map((change): Activity => ({
+    id: newId(),
+    bookId: change.after.bookId,
+    userId,
+    action: operationOf(change),
+    entity: change.entity,
+    entityId: change.after.id,
+    at: change.after.updatedAt,
+    details: describeChange(change),
+  }));
+  await insertRows(db, activity, lines);
+  if (userId === null) return;
+
+  const queued = changes.map(({ entity, before, after }, i) => {
+    const { id: changeId, bookId, action: op } = lines[i]!;
+    return { changeId, bookId, entity, recordId: after.id, op, payload: after, before };
+  });
+  await insertRows(
+    db,
+    outbox,
+    queued.filter(({ bookId }) => !isSample(bookId)),
+  );
+}
