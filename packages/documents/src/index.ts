@@ -1,3 +1,13 @@
+export { balancesReport } from "./content/balancesReport";
+export type { BookRecords } from "./content/bookRecords";
+export { nameParts, type Issue } from "./content/letterhead";
+export type * from "./content/model";
+export { partyReport, type StatementIssue } from "./content/partyReport";
+export { profitReport, type ProfitFigures } from "./content/profitReport";
+export * from "./content/transactionsReport";
 export * from "./fileNames";
+export * from "./messages";
 export * from "./sheets/csv";
-export * from "./sheets/sheet";
+export * from "./sheets/recordSheets";
+export type { Sheet } from "./sheets/sheet";
+export * from "./sheets/statementSheets";

@@ -1,3 +1,71 @@
-export const documents = {};
+export const documents = {
+  /** What is printed. A statement's reader is the customer or supplier, so "you" is that party. */
+  documents: {
+    titles: {
+      activity: "Statement of account",
+      outstanding: "Outstanding amounts",
+      balances: "Balances",
+      profit: "Profit and loss",
+      transactions: "Transactions",
+      parties: "Parties",
+      entries: "Ledger entries",
+    },
+    columns: {
+      details: "Details",
+      debit: "Debit",
+      credit: "Credit",
+      charges: "Charges",
+      purchases: "Purchases",
+      payments: "Payments and credits",
+      due: "Due",
+      daysLate: "Days late",
+      /** What is still unpaid of an amount. */
+      open: "Open",
+      section: "Section",
+      shareOfRevenue: "Share of revenue",
+      role: "Role",
+      gave: "Gave",
+      got: "Got",
+    },
+    kinds: { charge: "Charge", credit: "Credit", discount: "Discount", adjustment: "Adjustment" },
+    preparedFor: "Prepared for",
+    issued: "Date of issue",
+    asOf: "As of",
+    labelled: "%{label}: %{value}",
+    closingBalance: "Closing balance",
+    carriedForward: "Carried forward",
+    broughtForward: "Brought forward",
+    totalForPeriod: "Total for the period",
+    /** Money in less money out. */
+    net: "Net",
+    dueTo: "Amount due to %{business}",
+    dueToYou: "Amount due to you",
+    dueToUs: "Due to us",
+    inYourFavour: "In your favour",
+    nothingDue: "Nothing is due",
+    ageing: "Open amounts, by days past due",
+    howToPay: "How to pay",
+    scanToPay: "Scan to pay",
+    page: "Page %{page} of %{pages}",
+    noLines: "There were no entries in this period.",
+    noneOpen: "Nothing is outstanding on this date.",
+  },
+  /** Sent by a business to its customer or supplier. */
+  messages: {
+    greeting: "Hello %{party},",
+    reminder: "This is a friendly reminder that %{amount} is due to %{business} as of %{day}.",
+    overdue: "Of that, %{amount} is overdue.",
+    allOverdue: "This amount is overdue.",
+    inYourFavour: "Your balance with %{business} is %{amount} in your favour as of %{day}.",
+    settled: "Your account with %{business} is settled as of %{day}.",
+    received: "%{business} received %{amount} from you on %{day}.",
+    paid: "%{business} paid you %{amount} on %{day}.",
+    stillDue: "The amount still due to %{business} is %{amount}.",
+    thanks: "Thank you.",
+  },
+};
 
-export const documentErrors = {};
+export const documentErrors = {
+  pdfTooLong: "A PDF holds up to %{limit} transactions. Choose a shorter period, or export CSV or Excel.",
+  fontsUnavailable: "The fonts for this PDF couldn't be loaded. Connect to the internet once and try again.",
+};
