@@ -27,7 +27,7 @@ function worksheetOf({ columns, rows, currency }: Sheet): WorkSheet {
     "!data": [
       columns.map(({ title }) => cellOf(title, "text")),
       ...rows.map((row) => row.map((cell, i) => cellOf(cell, columns[i]!.type))),
-    ],
+    ] as CellObject[][],
     "!ref": range,
     "!autofilter": { ref: range },
     "!cols": columns.map(({ title }, i) => ({ wch: Math.min(widthOf(title, i) + 6, 50) })),
