@@ -11,3 +11,4 @@ export * from "./sheets/csv";
 export * from "./sheets/recordSheets";
 export type { Sheet } from "./sheets/sheet";
 export * from "./sheets/statementSheets";
+export * from "./paper";

@@ -1,0 +1,2 @@
+export { layOut } from "./layOut";
+export type { Printout } from "./marks";
