@@ -1,3 +1,4 @@
+import { directionOf } from "@daybook/i18n";
 import type { Figure, Report, ReportRow } from "../content/model";
 import { HAIRLINE, INK, PANEL, TYPE } from "./look";
 import type { TextStyle } from "./marks";
@@ -51,10 +52,12 @@ export function tableOf(report: Report, body: Lane): Table {
     scale < 1 ? { ...style, size: style.size * scale } : style;
   const details = columns.findIndex(({ type }) => type === "details");
 
+  // Figures line up on the right in every script, since that is where their units are.
+  const figureAlign = directionOf(report.language) === "rtl" ? "start" : "end";
   let x = body.x + INSET;
   const lanes = columns.map(({ type }, i): Lane => {
     const width = i === details ? room - fixed * scale : (needed[i]! - GAP) * scale;
-    const lane: Lane = { x, width, align: type === "figure" ? "end" : "start" };
+    const lane: Lane = { x, width, align: type === "figure" ? figureAlign : "start" };
     x += width + GAP * scale;
     return lane;
   });

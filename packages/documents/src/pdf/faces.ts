@@ -3,7 +3,7 @@ import type { Language } from "@daybook/core";
 /** Each family with the letters that it is fetched for. The first that has a letter draws it. */
 export const FAMILIES = {
   NotoSansArabic: /[\u0600-\u06ff\u0750-\u08ff\ufb50-\ufdff\ufe70-\ufefc]/,
-  NotoSansDevanagari: /[\u0900-\u097f\ua8e0-\ua8ff]/,
+  NotoSansDevanagari: /[\u0900-\u097f]|\p{sc=Devanagari}/u,
   NotoSansBengali: /[\u0980-\u09ff]/,
   NotoSansThai: /[\u0e00-\u0e7f]/,
   NotoSansHebrew: /\p{sc=Hebrew}/u,
