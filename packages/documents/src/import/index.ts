@@ -1,0 +1,10 @@
+export { companionsOf } from "./companions";
+export { checkFileSize, ENCODINGS, openFile, type OpenOptions, type SheetFile } from "./files/open";
+export { IMPORT_LIMITS, NO_LIMITS, textOf, type ImportLimits } from "./files/table";
+export * from "./handouts";
+export * from "./ledger";
+export { assignColumn, FIELDS, type Columns, type Field } from "./mapping/fields";
+export { HEAD_SEARCH_ROWS } from "./mapping/header";
+export * from "./read";
+export { DATE_ORDERS, readDate, type DateOrder } from "./values/dates";
+export { loadVocabulary } from "./words/vocabulary";

@@ -1,0 +1,73 @@
+import { CURRENCIES, fold, isCurrency } from "@daybook/core";
+
+const DOLLARS = `${CURRENCIES.filter((code) => code.endsWith("D")).join(" ")} ARS BRL CLP COP CUP CVE DOP MOP MXN NIO TOP UYU WST ZWG`;
+
+/** The currencies that each group of signs may stand for. */
+const SIGNS: Record<string, string> = {
+  "$ dollar dollars": DOLLARS,
+  "us$ $us u$s": "USD",
+  "ca$ c$ $ca": "CAD NIO",
+  "a$ au$ $au": "AUD",
+  nz$: "NZD",
+  hk$: "HKD",
+  s$: "SGD",
+  nt$: "TWD",
+  mx$: "MXN",
+  r$: "BRL",
+  "€ euro euros": "EUR",
+  "£": "GBP EGP FKP GIP LBP SHP SSP SYP",
+  "e£ ج.م جنيه": "EGP SDG",
+  "¥": "JPY CNY",
+  "円 jp¥ yen": "JPY",
+  "元 cn¥ rmb 人民币": "CNY TWD",
+  "₹ रु रू": "INR NPR",
+  "rs re rupees روپے": "INR PKR LKR NPR MUR SCR",
+  "৳ tk টাকা": "BDT",
+  "₽ руб р rur": "RUB BYN",
+  "₺ tl": "TRY",
+  "₫ đ vnđ": "VND",
+  rp: "IDR",
+  rm: "MYR",
+  "₦": "NGN",
+  "₱": "PHP",
+  "₩ 원": "KRW KPW",
+  "₪": "ILS",
+  "฿": "THB",
+  "₴ грн": "UAH",
+  "₸": "KZT",
+  "₵ gh₵": "GHS",
+  "ksh kshs tsh tshs ush sh shs": "KES TZS UGX SOS",
+  "cfa fcfa": "XAF XOF",
+  r: "ZAR",
+  "s/": "PEN",
+  kr: "SEK NOK DKK ISK",
+  zł: "PLN",
+  kč: "CZK",
+  ft: "HUF",
+  lei: "RON MDL",
+  "fr sfr": "CHF",
+  "د.إ د.م درهم dh dhs": "AED MAD",
+  "ر.س ر.ق ر.ع ريال sr": "SAR QAR OMR YER IRR",
+  "د.ك د.ب د.أ د.ع د.ت د.ج دينار kd": "KWD BHD JOD IQD TND DZD LYD",
+};
+
+const plain = (sign: string): string => fold(sign).replace(/[. ]/g, "");
+
+const BY_SIGN = new Map(
+  Object.entries(SIGNS).flatMap(([signs, codes]) =>
+    signs.split(" ").map((sign) => [plain(sign), codes] as const),
+  ),
+);
+
+/** The codes that a code, sign or abbreviation may mean, with spaces between them. Undefined if it is none. */
+export function currenciesOf(sign: string): string | undefined {
+  const key = plain(sign);
+  return isCurrency(key.toUpperCase()) ? key.toUpperCase() : BY_SIGN.get(key);
+}
+
+/** The currency that a head such as "Withdrawals (SGD)" or "Amount EUR" names. */
+export function currencyInHead(head: string): string | undefined {
+  const named = /[(（[]([^()（）[\]]{1,6})[)）\]]$|[ _]([A-Z]{3}|[€£$₹¥])$/.exec(head);
+  const sign = named?.[1] ?? named?.[2];
+  return sign && !/^[a-z]$/i.test(sign) && currenciesOf(sign) ? sign : undefined;
+}

@@ -1,0 +1,95 @@
+import {
+  chunks,
+  groupBy,
+  planImport,
+  Refusal,
+  type Book,
+  type CategoryPreset,
+  type Change,
+  type DraftOf,
+  type Entity,
+  type ImportPlan,
+  type ImportRow,
+  type PlanOptions,
+} from "@daybook/core";
+import type { Db } from "../database/driver";
+import { getRecord } from "../database/records";
+import { undo } from "../writing/undo";
+import { idsInUse } from "../writing/usage";
+import type { Writer } from "../writing/writer";
+import { holdingsFor } from "./holdings";
+
+/** Each step rebuilds the caches of the days and parties that it touches, so small steps would be slow. */
+const RECORDS_PER_STEP = 1_700;
+
+export interface SaveOptions extends PlanOptions {
+  /** Called with a fraction from 0 to 1. */
+  onProgress?: (done: number) => void | Promise<void>;
+}
+
+export interface ImportReceipt {
+  plan: ImportPlan;
+  /** What `undoImport` takes. */
+  changes: readonly Change[];
+}
+
+/** What saving `rows` would do to the book: duplicates, new categories and parties, and rows that its rules reject. */
+export async function previewImport(
+  db: Db,
+  { id, currency }: Pick<Book, "id" | "currency">,
+  rows: readonly ImportRow[],
+  options: PlanOptions = {},
+  presetName?: (preset: CategoryPreset) => string,
+): Promise<ImportPlan> {
+  const book = await getRecord(db, "book", id, id);
+  // The rows hold minor units of the currency in which they were read.
+  if (book.currency !== currency)
+    throw new Refusal("otherCurrency", { value: currency, currency: book.currency });
+  return planImport(rows, await holdingsFor(db, book, rows), options, presetName);
+}
+
+/** Saves `rows`, all or nothing. It plans again, since a sync or a second tap may have come after the preview. */
+export async function saveImport(
+  writer: Writer,
+  book: Pick<Book, "id" | "currency">,
+  rows: readonly ImportRow[],
+  { onProgress, ...options }: SaveOptions = {},
+): Promise<ImportReceipt> {
+  const plan = await previewImport(writer.db, book, rows, options, writer.author.presetName);
+  const batches: [Entity, DraftOf<Entity>[]][] = [
+    ["category", plan.categories],
+    ["party", [...plan.parties, ...plan.updatedParties]],
+    ["transaction", plan.transactions],
+    ["ledgerEntry", plan.entries],
+  ];
+  const total = batches.reduce((sum, [, records]) => sum + records.length, 0);
+  let done = 0;
+  for (const [entity, records] of batches) {
+    for (const step of chunks(records, onProgress ? RECORDS_PER_STEP : total || 1)) {
+      await writer.saveAll(entity, step);
+      await onProgress?.((done += step.length) / total);
+    }
+  }
+  return { plan, changes: writer.changes };
+}
+
+/** Takes an import back. A category or party that it made stays if other records have come to use it. */
+export async function undoImport(writer: Writer, changes: readonly Change[]): Promise<void> {
+  const isNamed = ({ entity }: Change): boolean => entity === "category" || entity === "party";
+  await undo(
+    writer,
+    changes.filter((change) => !isNamed(change)),
+  );
+  for (const [entity, group] of groupBy(changes.filter(isNamed), ({ entity }) => entity)) {
+    const used = await idsInUse(
+      writer.db,
+      entity,
+      group[0]!.after.bookId,
+      group.map(({ after }) => after.id),
+    );
+    await undo(
+      writer,
+      group.filter(({ before, after }) => before || !used.has(after.id)),
+    );
+  }
+}
