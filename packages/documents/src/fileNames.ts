@@ -1,7 +1,7 @@
 const UNSAFE = /[\\/:*?"<>|%#\p{Cc}\p{Bidi_Control}]/gu;
 const RESERVED_ON_WINDOWS = /^(con|prn|aux|nul|com\d|lpt\d)(\.|$)/i;
 
-/** Three such parts and a number stay under the 255 bytes that file systems allow a name. */
+/** Two names this long, two dates and a number stay under the 255 bytes that file systems allow a name. */
 const PART_BYTES = 75;
 
 function safePart(part: string): string {

@@ -16,7 +16,7 @@ export type Coverage = Partial<Period> & Pick<Period, "to">;
 export const nameParts = (book: Book, subject: string, { from, to }: Coverage): string[] => [
   book.name,
   subject,
-  from && from !== to ? `${from}–${to}` : to,
+  ...(from && from !== to ? [from, to] : [to]),
 ];
 
 /** The lines of a text that someone typed. Past `limit` lines it becomes one, so that it cannot fill a page. */

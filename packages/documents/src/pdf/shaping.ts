@@ -1,8 +1,10 @@
-import type { Font, Glyph } from "fontkit";
+import type { Font } from "fontkit";
 
 /** In thousandths of an em. */
 export interface PlacedGlyph {
-  glyph: Glyph;
+  id: number;
+  /** The code points that it gives when it is copied. */
+  letters: number[];
   width: number;
   advance: number;
   dx: number;
@@ -11,10 +13,13 @@ export interface PlacedGlyph {
 
 export interface ShapedWord {
   text: string;
+  isReordered: boolean;
   glyphs: PlacedGlyph[];
   width: number;
 }
 
+/** In these scripts vowels move across their consonants, so the glyphs' order does not spell the word. */
+const REORDERS = /[\u0900-\u0e7f]/;
 const CACHE_LIMIT = 50_000;
 const shapedByFont = new WeakMap<Font, Map<string, ShapedWord>>();
 
@@ -27,14 +32,23 @@ export function shaped(font: Font, text: string, isRightToLeft: boolean): Shaped
   if (!word) {
     const scale = 1000 / font.unitsPerEm;
     const run = font.layout(text, [], null, null, isRightToLeft ? "rtl" : "ltr");
+    // A reordered word's letters are dealt out in spelling order, so that it copies as it was typed.
+    const isReordered = REORDERS.test(text);
+    const spelling = Array.from(text, (letter) => letter.codePointAt(0)!);
+    const lettersOf = (i: number): number[] => {
+      const { codePoints } = run.glyphs[i]!;
+      if (!isReordered) return codePoints;
+      return spelling.splice(0, i === run.glyphs.length - 1 ? Infinity : codePoints.length);
+    };
     const glyphs = run.positions.map(({ xAdvance, xOffset, yOffset }, i) => ({
-      glyph: run.glyphs[i]!,
+      id: run.glyphs[i]!.id,
+      letters: lettersOf(i),
       width: run.glyphs[i]!.advanceWidth * scale,
       advance: xAdvance * scale,
       dx: xOffset * scale,
       dy: yOffset * scale,
     }));
-    word = { text, glyphs, width: run.advanceWidth * scale };
+    word = { text, isReordered, glyphs, width: run.advanceWidth * scale };
     cache.set(key, word);
   }
   return word;

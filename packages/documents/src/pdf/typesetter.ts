@@ -21,8 +21,6 @@ interface EmbeddedFont {
 const BASELINE = 0.388;
 const OUTLINE = 0.03;
 const ZERO_WIDTH_SPACE = 0x200b;
-/** In these scripts vowels move across their consonants, so the glyphs' order does not spell the word. */
-const REORDERS = /[\u0900-\u0e7f]/;
 
 const short = (value: number): number => Math.round(value * 100) / 100;
 const hex = (code: number): string => code.toString(16).padStart(4, "0");
@@ -35,11 +33,22 @@ const rgbOf = (color: string): string =>
 const standingFor = (text: string, operators: string): string =>
   `/Span <</ActualText <feff${utf16(text)}> >> BDC ${operators}EMC `;
 
+const skip = (width: number): string => (width ? `[${short(-width)} ]TJ ` : "");
+
+/**
+ * The dots of Arabic letters are glyphs that stand for no text. Viewers cut a word at each of them, so they
+ * are drawn in a pass of their own, after the line's letters.
+ */
+interface Passes {
+  letters: string;
+  dots: string;
+}
+
 /** Writes lines of text into one PDF. */
 export class Typesetter {
   private readonly embedded = new Map<Face, EmbeddedFont>();
   private readonly codes = new Map<string, number>();
-  private readonly written = new Map<ShapedWord, string>();
+  private readonly written = new Map<ShapedWord, Passes>();
 
   constructor(
     private readonly pdf: PDFKit.PDFDocument,
@@ -49,7 +58,7 @@ export class Typesetter {
   /** The operators that draw a line, in a space whose y runs down. Text is set at size 1 and scaled. */
   line(mark: TextMark, language: Language): string {
     const { size, bold, color } = mark.style;
-    let operators = "";
+    const line: Passes = { letters: "", dots: "" };
     let ems = 0;
     let current: Face | undefined;
     for (const word of wordsOf(mark.text, mark.direction, (letter) =>
@@ -59,11 +68,15 @@ export class Typesetter {
       const font = this.embed(face);
       if (face !== current) {
         this.pdf.page.fonts[font.id] ??= font.ref();
-        operators += `/${font.id} 1 Tf ${bold && face.endsWith("Regular") ? 2 : 0} Tr `;
+        const choice = `/${font.id} 1 Tf ${bold && face.endsWith("Regular") ? 2 : 0} Tr `;
+        line.letters += choice;
+        line.dots += choice;
         current = face;
       }
       const shape = shaped(this.shelf.font(face), word.text, word.level % 2 === 1);
-      operators += this.word(shape, font);
+      const { letters, dots } = this.word(shape, font);
+      line.letters += letters;
+      line.dots += dots;
       ems += shape.width / 1000;
     }
     // The layout's widths are estimates. A line that proves wider is condensed, and never runs into the next column.
@@ -72,7 +85,10 @@ export class Typesetter {
     const y = mark.y + mark.height / 2 + size * BASELINE;
     const outline = bold ? `${rgbOf(color)} RG ${short(size * OUTLINE)} w ` : "";
     const matrix = `${short(stretch)} 0 0 ${short(-size)} ${short(x)} ${short(y)}`;
-    return `${rgbOf(color)} rg ${outline}BT ${matrix} Tm ${operators.replaceAll("]TJ [", "").replaceAll("><", "")}ET`;
+    const pass = (operators: string): string =>
+      `BT ${matrix} Tm ${operators.replaceAll("]TJ [", "").replaceAll("><", "")}ET `;
+    const dots = line.dots.includes("<") ? standingFor("", pass(line.dots)) : "";
+    return `${rgbOf(color)} rg ${outline}${pass(line.letters)}${dots}`;
   }
 
   private embed(face: Face): EmbeddedFont {
@@ -85,30 +101,31 @@ export class Typesetter {
     return font;
   }
 
-  private word(word: ShapedWord, font: EmbeddedFont): string {
-    let operators = this.written.get(word);
-    if (operators === undefined) {
-      const isReordered = REORDERS.test(word.text);
-      operators = word.glyphs
-        .map((placed) => {
-          const shown = this.glyph(placed, font);
-          return isReordered || placed.glyph.codePoints.length > 0 ? shown : standingFor("", shown);
-        })
-        .join("");
-      if (isReordered) operators = standingFor(word.text, operators);
-      this.written.set(word, operators);
+  private word(word: ShapedWord, font: EmbeddedFont): Passes {
+    let passes = this.written.get(word);
+    if (!passes) {
+      const isDot = ({ letters }: PlacedGlyph): boolean => !word.isReordered && letters.length === 0;
+      const only = (dots: boolean): string =>
+        word.glyphs
+          .map((glyph) => (isDot(glyph) === dots ? this.glyph(glyph, font) : skip(glyph.advance)))
+          .join("");
+      passes = {
+        letters: word.isReordered ? standingFor(word.text, only(false)) : only(false),
+        dots: word.glyphs.some(isDot) ? only(true) : skip(word.width),
+      };
+      this.written.set(word, passes);
     }
-    return operators;
+    return passes;
   }
 
   /** Arabic letters share a body and differ in dots, so a glyph is embedded once for each letter that it is. */
-  private glyph({ glyph, width, advance, dx, dy }: PlacedGlyph, font: EmbeddedFont): string {
-    const key = `${font.id} ${glyph.id} ${glyph.codePoints}`;
+  private glyph({ id, letters, width, advance, dx, dy }: PlacedGlyph, font: EmbeddedFont): string {
+    const key = `${font.id} ${id} ${letters}`;
     let code = this.codes.get(key);
     if (code === undefined) {
-      this.codes.set(key, (code = font.subset.glyphs.push(glyph.id) - 1));
+      this.codes.set(key, (code = font.subset.glyphs.push(id) - 1));
       font.widths[code] = width;
-      font.unicode[code] = glyph.codePoints.length > 0 ? glyph.codePoints : [ZERO_WIDTH_SPACE];
+      font.unicode[code] = letters.length > 0 ? letters : [ZERO_WIDTH_SPACE];
     }
     const [before, after] = [short(-dx), short(width - advance + dx)];
     const shown = `[${before || ""}<${hex(code)}>${after ? `${after} ` : ""}]TJ `;
