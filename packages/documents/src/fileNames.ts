@@ -20,14 +20,3 @@ export function safeFileName(parts: readonly string[], extension: string): strin
   const name = parts.map(safePart).filter(Boolean).join(" - ") || "Daybook";
   return `${RESERVED_ON_WINDOWS.test(name) ? "_" : ""}${name}.${extension}`;
 }
-
-/** Numbers the names that would overwrite each other in one folder. */
-export function distinctFileNames(names: readonly string[]): string[] {
-  const taken = new Set<string>();
-  return names.map((name) => {
-    let distinct = name;
-    for (let n = 2; taken.has(distinct.toLowerCase()); n++) distinct = name.replace(/\.\w+$/, ` (${n})$&`);
-    taken.add(distinct.toLowerCase());
-    return distinct;
-  });
-}

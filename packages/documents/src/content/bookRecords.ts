@@ -1,5 +1,6 @@
-import { byId, type Category, type LedgerEntry, type Party, type Transaction } from "@daybook/core";
+import { type Category, type LedgerEntry, type Party, type Transaction } from "@daybook/core";
 import type { Translator } from "@daybook/i18n";
+import { distinctPartyNames } from "../distinctNames";
 
 /** What an export holds, oldest first, with the records that give it its names. */
 export interface BookRecords {
@@ -17,12 +18,12 @@ export interface RecordNames {
 }
 
 export function recordNames({ parties, categories }: BookRecords, translator: Translator): RecordNames {
-  const partyById = byId(parties);
+  const partyNames = distinctPartyNames(parties);
   const categoryNames = new Map(
     categories.map((category) => [category.id, translator.categoryName(category)]),
   );
   return {
-    party: (id) => partyById.get(id ?? "")?.name ?? "",
+    party: (id) => partyNames.get(id ?? "") ?? "",
     category: (id) => categoryNames.get(id ?? "") ?? "",
   };
 }

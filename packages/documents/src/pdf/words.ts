@@ -47,7 +47,8 @@ export function wordsOf(
   for (const letter of text) {
     const level = levels?.[index] ?? 0;
     index += letter.length;
-    const family = familyOf(letter);
+    // A viewer that meets a change of font between two Arabic words copies them in the wrong order.
+    const family = letter === " " && open?.family === "NotoSansArabic" ? open.family : familyOf(letter);
     if (!family) {
       if (open && JOINER.test(letter)) open.text += letter;
       continue;

@@ -56,7 +56,8 @@ export function transactionsSheet(records: BookRecords, issue: Issue): Sheet {
 }
 
 /** It has no balances: they follow from the other sheets, and would count twice on import. */
-export function partiesSheet({ parties }: BookRecords, issue: Issue): Sheet {
+export function partiesSheet(records: BookRecords, issue: Issue): Sheet {
+  const names = recordNames(records, issue.translator);
   return sheetOf(
     issue,
     "documents.titles.parties",
@@ -71,8 +72,8 @@ export function partiesSheet({ parties }: BookRecords, issue: Issue): Sheet {
       ["imports.columns.creditLimit", "money"],
       "fields.note",
     ],
-    parties.map((party) => [
-      party.name,
+    records.parties.map((party) => [
+      names.party(party.id),
       issue.translator.t(`roles.${party.role}`),
       party.contact,
       party.email,

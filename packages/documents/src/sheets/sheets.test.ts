@@ -1,4 +1,4 @@
-import { balancesStatement, outstandingStatement } from "@daybook/core";
+import { balancesStatement, newId, outstandingStatement } from "@daybook/core";
 import fc from "fast-check";
 import Papa from "papaparse";
 import { expect, test } from "vitest";
@@ -64,4 +64,10 @@ test("a total with more digits than a spreadsheet keeps is written exactly, as t
     rows: [[9_999_999_999_990_001n]],
   };
   expect(cellsOf(sheet).A2).toMatchObject({ t: "s", v: "99999999999900.01" });
+});
+
+test("parties that share a name are told apart, so that their balances never merge", () => {
+  const ledgers = ["Ali", "ali", "Ali (2)"].map((name) => ledgerOf([entry(100)], { id: newId(), name }));
+  const { rows } = balancesSheet(balancesStatement(ledgers, [], MARCH.to, TODAY), issueOf());
+  expect(rows.map(([name]) => name)).toEqual(["Ali", "ali (3)", "Ali (2)"]);
 });

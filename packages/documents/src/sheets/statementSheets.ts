@@ -7,6 +7,7 @@ import {
   type LedgerLine,
   type OutstandingStatement,
   type Party,
+  type PartyStatement,
   type ProfitSection,
 } from "@daybook/core";
 import type { TextKey } from "@daybook/i18n";
@@ -15,6 +16,7 @@ import type { Issue } from "../content/letterhead";
 import { lineName } from "../content/lineNames";
 import type { StatementIssue } from "../content/partyReport";
 import { sectionLines, type ProfitFigures } from "../content/profitReport";
+import { distinctPartyNames } from "../distinctNames";
 import { sheetOf, type Sheet, type SheetCell } from "./sheet";
 
 const LINE_HEADS: Parameters<typeof sheetOf>[2] = [
@@ -33,9 +35,18 @@ const lineCells = (line: LedgerLine, party: Party, { translator, notes }: Statem
   notes ? line.note : "",
 ];
 
+/** The statements, with no two of their parties under one name. */
+function toldApart<Statement extends { party: Party | null }>(statements: readonly Statement[]): Statement[] {
+  const names = distinctPartyNames(statements.flatMap(({ party }) => party ?? []));
+  return statements.map((statement) => {
+    const { party } = statement;
+    return { ...statement, party: party && { ...party, name: names.get(party.id) } };
+  });
+}
+
 export function activitySheet(statements: readonly ActivityStatement[], issue: StatementIssue): Sheet {
   const { currency } = issue.book;
-  const rows = statements.flatMap(({ party, from, to, opening, rows, closing }) => {
+  const rows = toldApart(statements).flatMap(({ party, from, to, opening, rows, closing }) => {
     const balanceRow = (day: Day, name: TextKey, balance: bigint): SheetCell[] => {
       return [day, party.name, issue.translator.t(name), "", "", null, null, balance, currency];
     };
@@ -77,7 +88,7 @@ export function outstandingSheet(statements: readonly OutstandingStatement[], is
       ["documents.columns.open", "money"],
       "fields.currency",
     ],
-    statements.flatMap(({ party, rows }) =>
+    toldApart(statements).flatMap(({ party, rows }) =>
       rows.map(({ line, due, daysLate, open }) => [
         ...lineCells(line, party, issue),
         due,
@@ -88,6 +99,13 @@ export function outstandingSheet(statements: readonly OutstandingStatement[], is
       ]),
     ),
   );
+}
+
+/** Statements of one kind, one party after another. */
+export function partySheet(statements: readonly PartyStatement[], issue: StatementIssue): Sheet {
+  const outstanding = statements.filter((statement) => statement.kind === "outstanding");
+  const activity = statements.filter((statement) => statement.kind === "activity");
+  return outstanding.length > 0 ? outstandingSheet(outstanding, issue) : activitySheet(activity, issue);
 }
 
 /** There is no row of totals, so that a column can be summed. */
@@ -101,7 +119,7 @@ export function balancesSheet(statement: BalancesStatement, issue: Issue): Sheet
       ...AGE_BUCKETS.map((bucket): [TextKey, "money"] => [`ageing.${bucket}`, "money"]),
       "fields.currency",
     ],
-    statement.rows.map((row) => [
+    toldApart(statement.rows).map((row) => [
       balanceName(row, issue.translator),
       row.closing,
       ...AGE_BUCKETS.map((bucket) => row.ageing[bucket]),
