@@ -42,13 +42,12 @@ async function buildServer(out) {
     format: "esm",
     target: "node20",
     // PGlite finds its WebAssembly beside its own files.
-    external: ["@electric-sql/pglite", "@electric-sql/pglite-tools", "pg-native"],
+    external: ["@electric-sql/pglite", "pg-native"],
     banner: {
       js: 'import { createRequire as requireFrom } from "node:module"; const require = requireFrom(import.meta.url);',
     },
   });
-  const migrations = join(ROOT, "server/src/db/migrations");
-  if (existsSync(migrations)) cpSync(migrations, join(out, "migrations"), { recursive: true });
+  cpSync(join(ROOT, "server/src/db/migrations"), join(out, "migrations"), { recursive: true });
 }
 
 async function compress(file) {

@@ -24,3 +24,4 @@ export * from "./records/traits";
 export * from "./refusal";
 export * from "./reports/profit";
 export * from "./text";
+export * from "./sync";

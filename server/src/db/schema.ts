@@ -1,0 +1,133 @@
+import type { ActivityDetails, AnyRecord, Entity, Operation, Perms } from "@daybook/core";
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  json,
+  jsonb,
+  pgTable,
+  text,
+  timestamp,
+  unique,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+// The row-level security on these tables is in migrations/0001_access.sql.
+
+const count = () => bigint({ mode: "number" }).notNull();
+const instant = () => timestamp({ withTimezone: true });
+
+export const secrets = pgTable("secrets", { name: text().primaryKey(), value: text().notNull() });
+
+export const users = pgTable("users", {
+  id: uuid().primaryKey(),
+  email: text().notNull().unique(),
+  passwordHash: text().notNull(),
+  premium: boolean().notNull().default(false),
+  resetCodeHash: text(),
+  resetExpiresAt: instant(),
+});
+
+const user = () => uuid().references(() => users.id, { onDelete: "cascade" });
+
+export const sessions = pgTable(
+  "sessions",
+  {
+    id: uuid().primaryKey(),
+    userId: user().notNull(),
+    keyHash: text().notNull().unique(),
+    /** How many times the refresh token has been replaced. */
+    generation: integer().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (t) => [index().on(t.userId)],
+);
+
+/** Recent wrong guesses at passwords and codes. Every instance counts in the same rows. */
+export const attempts = pgTable("attempts", {
+  key: text().primaryKey(),
+  count: integer().notNull(),
+  expiresAt: instant().notNull(),
+});
+
+/** The row that writers to a book lock. What the book is called, and the rest, is its record. */
+export const books = pgTable(
+  "books",
+  {
+    id: uuid().primaryKey(),
+    ownerId: user().notNull(),
+    /** The version of its last change, or 0 while the id is only reserved. */
+    version: count().default(0),
+    changeCount: count().default(0),
+  },
+  (t) => [index().on(t.ownerId)],
+);
+
+/** Books that went with their owner's account, which staff's devices must not take for lost ones. */
+export const erasedBooks = pgTable("erased_books", { id: uuid().primaryKey() });
+
+export const members = pgTable(
+  "members",
+  {
+    id: uuid().primaryKey(),
+    bookId: uuid()
+      .notNull()
+      .references(() => books.id, { onDelete: "cascade" }),
+    userId: user(),
+    email: text().notNull(),
+    perms: jsonb().$type<Perms>().notNull(),
+    status: text({ enum: ["invited", "active", "removed"] }).notNull(),
+    codeHash: text().unique(),
+    expiresAt: instant(),
+  },
+  (t) => [unique().on(t.bookId, t.email), index().on(t.userId)],
+);
+
+// Records and activity have no foreign key to their book: its row is locked for every write, and a check for
+// each row would slow an upload.
+
+/** Every entity's records, so that a new field or entity needs no migration. */
+export const records = pgTable(
+  "records",
+  {
+    id: uuid().primaryKey(),
+    bookId: uuid().notNull(),
+    version: count(),
+    entity: text().$type<Entity>().notNull(),
+    /** The user and device that wrote this version, or null for the server itself. */
+    writer: text(),
+    /** Whether it has ever lost its party, and so left the view of those who only keep the ledger. */
+    wasUnlinked: boolean().notNull().default(false),
+    payload: jsonb().$type<AnyRecord>().notNull(),
+  },
+  (t) => [index().on(t.bookId, t.version)],
+);
+
+/** One line for each version of a book. Its id is the change's, which is how a repeated change is known. */
+export const activity = pgTable(
+  "activity",
+  {
+    id: uuid().primaryKey(),
+    bookId: uuid().notNull(),
+    version: count(),
+    /** The book's `changeCount` once this change was made. */
+    position: count(),
+    userId: uuid().notNull(),
+    entityId: uuid().notNull(),
+    /** False if the change lost its conflict. */
+    applied: boolean().notNull(),
+    action: text().$type<Operation>().notNull(),
+    entity: text().$type<Entity>().notNull(),
+    at: text().notNull(),
+    details: json().$type<ActivityDetails>().notNull(),
+  },
+  (t) => [index().on(t.bookId, t.version)],
+);
+
+/** Core's permission table, copied at each start for the policies to read. Any one row of an action allows it. */
+export const permissions = pgTable("permissions", {
+  entity: text().$type<Entity>().notNull(),
+  action: text().notNull(),
+  needs: jsonb().$type<Partial<Perms>>().notNull(),
+});

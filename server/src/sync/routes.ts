@@ -1,0 +1,63 @@
+import {
+  behindSchema,
+  fields,
+  pullAnswerSchema,
+  pullSchema,
+  pushAnswerSchema,
+  pushSchema,
+  SYNC_LIMITS,
+  versionsSchema,
+} from "@daybook/core";
+import { z } from "zod";
+import type { Api, Context } from "../context";
+import { answers } from "../http/errors";
+import { lostVersions } from "./history";
+import { pull } from "./pull";
+import { push } from "./push";
+
+export function syncRoutes(api: Api, context: Context): void {
+  const bodyLimit = SYNC_LIMITS.bodyBytes;
+
+  api.post(
+    "/sync/push",
+    {
+      bodyLimit,
+      schema: {
+        summary: "Send changes. A 403 refuses only those that it lists",
+        body: pushSchema,
+        response: { ...answers(pushAnswerSchema), 403: pushAnswerSchema, 409: behindSchema },
+      },
+    },
+    async ({ user, body }, reply) => {
+      const answer = await push(context, user, body);
+      return reply.code(answer.rejected.length > 0 ? 403 : 200).send(answer);
+    },
+  );
+
+  api.get(
+    "/sync/pull",
+    {
+      schema: {
+        summary: "A page of what has changed since a cursor",
+        querystring: pullSchema,
+        response: { ...answers(pullAnswerSchema), 409: behindSchema },
+      },
+    },
+    ({ user, query }) => pull(context.db, user, query.since, query.limit),
+  );
+
+  api.post(
+    "/books/:id/lost",
+    {
+      bodyLimit,
+      schema: {
+        summary: "Those of these versions that the server has lost, after a 409",
+        params: z.object({ id: fields.id }),
+        body: versionsSchema,
+        response: answers(versionsSchema),
+      },
+    },
+    // Open to any user, as the membership may have been lost too. Versions are too sparse to guess.
+    async ({ params, body }) => ({ versions: await lostVersions(context.db, params.id, body.versions) }),
+  );
+}
