@@ -1,4 +1,5 @@
 export * from "./access/permissions";
+export * from "./bytes";
 export * from "./collections";
 export * from "./dates/days";
 export * from "./dates/periods";

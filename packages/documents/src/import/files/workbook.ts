@@ -1,16 +1,10 @@
-import { dayOf, Refusal } from "@daybook/core";
+import { dayOf, joinBytes, Refusal } from "@daybook/core";
 import { Unzip, UnzipInflate, zipSync } from "fflate";
 import { read, SSF, type CellObject, type WorkSheet } from "xlsx";
 import { COLUMN_LIMIT, isFilled, MEGABYTE, type Cell, type Table, type TableRow } from "./table";
 
 /** Deflate grows data at most 1,032 times, so one step passes the limit by 4 MB at most. */
 const STEP = 4096;
-
-function joined(pieces: Uint8Array[]): Uint8Array {
-  const whole = new Uint8Array(pieces.reduce((sum, piece) => sum + piece.length, 0));
-  pieces.reduce((at, piece) => (whole.set(piece, at), at + piece.length), 0);
-  return whole;
-}
 
 /** The workbook's XML parts. The bytes that come out are counted, since the sizes in a zip may lie. */
 function unpack(bytes: Uint8Array, limit: number): Record<string, Uint8Array> {
@@ -26,7 +20,7 @@ function unpack(bytes: Uint8Array, limit: number): Record<string, Uint8Array> {
       if (size > limit) throw new Refusal("workbookTooLarge", { limit: limit / MEGABYTE });
       pieces.push(piece);
       if (!isLast) return;
-      parts[part.name] = joined(pieces);
+      parts[part.name] = joinBytes(pieces);
       unfinished--;
     };
     part.start();

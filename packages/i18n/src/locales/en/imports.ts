@@ -47,5 +47,9 @@ export const importErrors = {
   textUndecoded: "Some letters can't be read. Choose another text encoding.",
   partyAmbiguous: "More than one party is called “%{value}”. Rename one of them.",
   partyRepeated: "“%{value}” is already on an earlier row.",
+  notBackup: "This isn't a Daybook backup. Nothing was changed.",
+  backupDamaged: "This backup is damaged or incomplete. Nothing was changed.",
+  backupNewer: "This backup was made by a newer version of Daybook. Update the app to restore it.",
+  backupCurrencyDiffers: "“%{name}” now has another currency than in this backup. Nothing was changed.",
   openingDiffers: "The book already has another opening balance for “%{value}”.",
 };

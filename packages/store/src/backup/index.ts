@@ -1,0 +1,66 @@
+import type { Book, Entity } from "@daybook/core";
+import type { Db } from "../database/driver";
+import type { Writer } from "../writing/writer";
+import { backupWriter, openBackup } from "./file";
+import { Merge, type MergeResult } from "./merge";
+import { eachPage, ownBooks } from "./pages";
+
+export { BACKUP_VERSION } from "./file";
+export type { MergeResult } from "./merge";
+
+/** Called with a fraction from 0 to 1. A screen can paint while it is awaited. */
+export type OnProgress = (done: number) => void | Promise<void>;
+
+export interface BackupSummary {
+  madeAt: string;
+  /** The books that are not deleted, each with the number of its live records. */
+  books: { book: Book; counts: Partial<Record<Entity, number>> }[];
+}
+
+/** One file with every book that the user owns. */
+export async function makeBackup(db: Db, userId: string | null, now: Date = new Date()): Promise<Uint8Array> {
+  const books = await ownBooks(db);
+  const file = backupWriter({ madeAt: now.toISOString(), userId, books });
+  await eachPage(db, books, file.add);
+  return file.finish();
+}
+
+/** Reads a backup through and says what is in it, or throws the `Refusal` that restoring it would. */
+export async function inspectBackup(bytes: Uint8Array, onProgress?: OnProgress): Promise<BackupSummary> {
+  const { head, pages } = openBackup(bytes);
+  const counts = new Map(head.books.map(({ id }) => [id, {} as Partial<Record<Entity, number>>]));
+  for (const [page, done] of pages) {
+    if (page.entity !== "activity") {
+      for (const { bookId, deletedAt } of page.records) {
+        const ofBook = counts.get(bookId)!;
+        if (!deletedAt) ofBook[page.entity] = (ofBook[page.entity] ?? 0) + 1;
+      }
+    }
+    await onProgress?.(done);
+  }
+  const books = head.books.filter(({ deletedAt }) => !deletedAt);
+  return { madeAt: head.madeAt, books: books.map((book) => ({ book, counts: counts.get(book.id)! })) };
+}
+
+/** Restores a backup, all or nothing. A record that is newer here stays as it is. */
+export async function restoreBackup(
+  writer: Writer,
+  bytes: Uint8Array,
+  onProgress?: OnProgress,
+): Promise<MergeResult> {
+  const { head, pages } = openBackup(bytes);
+  const merge = await Merge.begin(writer, head.books, head.userId);
+  for (const [page, done] of pages) {
+    await merge.add(page);
+    await onProgress?.(done);
+  }
+  return merge.finish();
+}
+
+/** Brings the guest's books into an account, as restoring their backup would. */
+export async function copyBooks(guest: Db, writer: Writer): Promise<MergeResult> {
+  const books = await ownBooks(guest);
+  const merge = await Merge.begin(writer, books, null);
+  await eachPage(guest, books, (page) => merge.add(page));
+  return merge.finish();
+}
