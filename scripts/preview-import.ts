@@ -1,21 +1,12 @@
-import { IMPORT_KINDS, importTotals, isCurrency, localDay, Refusal, toDecimal } from "@daybook/core";
+import { IMPORT_KINDS, importTotals, localDay, toDecimal } from "@daybook/core";
 import { checkFileSize, DATE_ORDERS, openFile, readImport, rejectionReason } from "@daybook/documents/import";
 import { english } from "@daybook/i18n";
 import { readFile, stat } from "node:fs/promises";
-import { resolve } from "node:path";
 import { parseArgs } from "node:util";
+import { callersPath, currencyOf, oneOf, runCommand } from "./command";
 
 const USAGE = `Usage: npm run -s preview-import -- FILE --currency EUR [--date-order dmy|mdy|ymd] [--positive in|out]
   [--encoding NAME] [--decimal-mark .|,] [--kind transactions|parties|ledger]`;
-
-function oneOf<T extends string>(
-  flag: string,
-  value: string | undefined,
-  allowed: readonly T[],
-): T | undefined {
-  if (value === undefined || allowed.includes(value as T)) return value as T | undefined;
-  throw new Error(`--${flag} takes ${allowed.join(" or ")}, not "${value}".`);
-}
 
 async function preview(): Promise<object> {
   const text = { type: "string" } as const;
@@ -30,9 +21,8 @@ async function preview(): Promise<object> {
       kind: text,
     },
   });
-  const currency = values.currency?.toUpperCase();
-  if (positionals.length !== 1 || !currency) throw new Error(USAGE);
-  if (!isCurrency(currency)) throw new Error(`"${currency}" is not an ISO 4217 currency code.`);
+  if (positionals.length !== 1 || !values.currency) throw new Error(USAGE);
+  const currency = currencyOf(values.currency);
   const choices = {
     kind: oneOf("kind", values.kind, IMPORT_KINDS),
     dateOrder: oneOf("date-order", values["date-order"], DATE_ORDERS),
@@ -40,8 +30,7 @@ async function preview(): Promise<object> {
     decimalMark: oneOf("decimal-mark", values["decimal-mark"], [".", ","]),
   };
 
-  // npm runs scripts from the project's root, wherever it was called.
-  const path = resolve(process.env.INIT_CWD ?? "", positionals[0]!);
+  const path = callersPath(positionals[0]!);
   checkFileSize((await stat(path)).size);
   const file = await openFile(await readFile(path), { encoding: values.encoding });
   const { rows, rejected, questions } = readImport(file, { currency, today: localDay() }, choices);
@@ -58,9 +47,4 @@ async function preview(): Promise<object> {
   };
 }
 
-try {
-  console.log(JSON.stringify(await preview(), null, 2));
-} catch (error) {
-  console.error(error instanceof Refusal ? english.explain(error) : (error as Error).message);
-  process.exitCode = 1;
-}
+await runCommand(async () => console.log(JSON.stringify(await preview(), null, 2)));

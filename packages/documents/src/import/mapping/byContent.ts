@@ -26,7 +26,9 @@ function runsBy(balances: number[], changes: number[]): boolean {
 function amountColumns({ rows }: Sample, numeric: number[], all: number[]): Guess<Columns> {
   const values = new Map(all.map((column) => [column, rows.map(({ cells }) => valueOf(cells[column]))]));
   const of = (column: number): number[] => values.get(column)!;
-  const isRun = (changes: number[]): boolean => all.some((column) => runsBy(of(column), changes));
+  const balances = all.map(of).filter((column) => countOf(column, Boolean) * 2 > rows.length);
+  const isRun = (changes: number[]): boolean =>
+    balances.some((column) => column !== changes && runsBy(column, changes));
 
   for (const [i, left] of numeric.slice(0, -1).entries()) {
     const right = numeric[i + 1]!;

@@ -19,13 +19,11 @@ export function guessKind({ heads, wording }: Sample): ImportKind {
   const has = (...meanings: HeadMeaning[]): boolean =>
     matches.some((match) => match && meanings.includes(match.meaning));
   const isNamed = has("party", "payee");
-  if (
-    isNamed &&
-    (!has("date") ||
-      (has("role", "phone", "email", "balance") && !has("amount", "debit", "credit", "gave", "got")))
-  ) {
-    return has("date") || !has("amount", "debit") || has("phone", "email") ? "parties" : "transactions";
-  }
+  const hasMoves = has("amount", "debit", "credit", "gave", "got");
+  const isList = has("date")
+    ? has("role") || (has("phone", "email", "balance") && !hasMoves)
+    : has("role", "phone", "email") || !has("amount", "debit");
+  if (isNamed && isList) return "parties";
   const isStatement = has("party") && has("debit") && has("credit") && !has("category");
   return (isNamed && has("gave", "got")) || isStatement ? "ledger" : "transactions";
 }
@@ -124,6 +122,9 @@ export function columnsByHeads({ heads, rows, wording }: Sample, kind: ImportKin
     if (kind === "transactions" && received !== undefined && /receiv/i.test(heads[received]!))
       columns.paid ??= received;
   }
-  if (hasAmount(columns) && columns.amount === undefined) delete columns.direction;
+  if (hasAmount(columns) && columns.amount === undefined) {
+    delete columns.direction;
+    if (kind === "ledger" && columns.type === undefined) take("type");
+  }
   return columns;
 }

@@ -94,7 +94,7 @@ function broughtForward(cells: RowCells): LedgerRow[] {
 /** A row with both sides, such as a sale paid in part, gives two entries. */
 function readLedgerLine(cells: RowCells): LedgerRow[] {
   const { wording } = cells.layout;
-  const stated = wording.balance(cells.raw("type")) ?? wording.balance(cells.raw("description"));
+  const stated = wording.balance(cells.raw("type") || cells.raw("description"));
   if (stated === "closing") return [];
   if (stated && cells.movements().length === 0) return broughtForward(cells);
   const line = lineFields(cells);

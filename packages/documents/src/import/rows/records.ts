@@ -32,8 +32,13 @@ function splitLines(rows: RowCells[], start: number): number {
     : 0;
 }
 
-const isTotal = ({ row, layout }: RowCells): boolean =>
-  row.cells.some((cell) => typeof cell === "string" && cell !== "" && layout.wording.mentionsTotal(cell));
+/** Its label stands in the date's place, or that is empty: a bad date beside "Total Energies" is no total. */
+function isTotal(cells: RowCells): boolean {
+  const labels = cells.raw("date") ? [cells.raw("date"), cells.row.cells[0]] : cells.row.cells;
+  return labels.some(
+    (cell) => typeof cell === "string" && cell !== "" && cells.layout.wording.mentionsTotal(cell),
+  );
+}
 
 function isRepeatedHead({ row, layout }: RowCells): boolean {
   return row.cells.every((cell, i) => textOf(cell) === layout.heads[i]);
@@ -80,7 +85,7 @@ export function recordRows(tableRows: TableRow[], layout: Layout): TableRow[] {
       nextLine = cells.row.line + 1;
       i += splitLines(rows, i + 1);
     } else if (hasFigure(cells)) {
-      if (/^\d/.test(cells.raw("date")) || !isTotal(cells)) records.push(cells.row);
+      if (!isTotal(cells)) records.push(cells.row);
     } else if (runsOn(cells) && cells.row.line === nextLine) {
       records.push(joined(records.pop()!, cells.row));
       nextLine++;

@@ -14,7 +14,11 @@ const OTHER_NAMES: [string, number][] = [
 
 function namesIn(language: string): [string, number][] {
   // Russian names a month one way alone and another after a day.
-  const styles: Intl.DateTimeFormatOptions[] = [{ month: "long" }, { month: "long", day: "numeric" }];
+  const styles: Intl.DateTimeFormatOptions[] = [
+    { month: "long" },
+    { month: "long", day: "numeric" },
+    { month: "short", day: "numeric" },
+  ];
   return styles.flatMap((style) => {
     const format = new Intl.DateTimeFormat(`${language}-u-ca-gregory`, { ...style, timeZone: "UTC" });
     return Array.from({ length: 12 }, (_, i) => fold(format.format(Date.UTC(2001, i, 15)))).flatMap(

@@ -58,7 +58,7 @@ export const COMMON_HEADS: Record<HeadMeaning, string> = {
     saldo, solde, kontostand, остаток, баланс, bakiye, الرصيد, بقایا, शेष, बकाया, জের, số dư, salio, 余额, 残高`,
   method: "method, payment method, payment mode, mode",
   settles: "settles, against, against invoice",
-  role: "role, party type, contact type, group, rol, rolle, ruolo, роль",
+  role: "role, party type, contact type, rol, rolle, ruolo, роль",
   phone: `phone, phone number, mobile, mobile number, tel, telephone, cell, whatsapp, contact, contact number, teléfono, móvil,
     celular, telefone, portable, telefon, handy, cellulare, телефон, الهاتف, الجوال, فون, फ़ोन, मोबाइल, ফোন, মোবাইল, telepon, hp,
     điện thoại, simu, 电话, 手机, 電話`,
