@@ -3,6 +3,7 @@ export * from "./books/categories";
 export type { Db, Driver } from "./database/driver";
 export { findRecord, getRecord, listRecords } from "./database/records";
 export * from "./exports/records";
+export * from "./ledger/balances";
 export * from "./ledger/entry-actions";
 export * from "./ledger/last-statement";
 export * from "./ledger/lines";

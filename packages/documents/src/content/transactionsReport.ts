@@ -7,7 +7,12 @@ import type { Report } from "./model";
 /** About 500 pages. A phone's print service gives out on much more. */
 export const PDF_TRANSACTION_LIMIT = 10_000;
 
-export function transactionsReport(records: BookRecords, period: Period, issue: Issue): Report {
+export function transactionsReport(
+  records: BookRecords,
+  period: Period,
+  issue: Issue,
+  isFiltered = false,
+): Report {
   const { transactions } = records;
   if (transactions.length > PDF_TRANSACTION_LIMIT)
     throw new Refusal("pdfTooLong", { limit: PDF_TRANSACTION_LIMIT });
@@ -26,7 +31,11 @@ export function transactionsReport(records: BookRecords, period: Period, issue: 
     return rowOf("line", [translator.day(date), { text, remark: note }, ...sides]);
   });
   return {
-    ...letterhead(issue, t("documents.titles.transactions"), period),
+    ...letterhead(
+      issue,
+      t(isFiltered ? "documents.titles.filtered" : "documents.titles.transactions"),
+      period,
+    ),
     summary: [
       { label: t("figures.moneyIn"), text: translator.money(moneyIn, book.currency) },
       { label: t("figures.moneyOut"), text: translator.money(moneyOut, book.currency) },

@@ -7,6 +7,7 @@ export const documents = {
       balances: "Balances",
       profit: "Profit and loss",
       transactions: "Transactions",
+      filtered: "Selected transactions",
       parties: "Parties",
       entries: "Ledger entries",
     },
@@ -63,9 +64,62 @@ export const documents = {
     stillDue: "The amount still due to %{business} is %{amount}.",
     thanks: "Thank you.",
   },
+  /** The screens on which statements and exports are made. */
+  statements: {
+    title: "Statement",
+    /** Several statements in one file. */
+    several: "Statements",
+    kinds: { activity: "Activity", outstanding: "Outstanding" },
+    today: "Today",
+    endOfLastMonth: "End of last month",
+    paper: "Paper",
+    papers: { a4: "A4", letter: "Letter" },
+    notes: "Print notes",
+    preview: "Preview",
+    shareStatement: "Share statement PDF",
+    sharePdf: "Share PDF",
+    exportCsv: "Export CSV",
+    exportExcel: "Export Excel",
+    print: "Print",
+    printedInstead:
+      "Some letters aren't in Daybook's fonts, so the print dialog opened. Choose Save as PDF there.",
+    last: "The last statement, made on %{day}, closed at %{amount}.",
+    lastChanged:
+      "The last statement, made on %{day}, closed at %{amount}. A later change has made that %{now}.",
+    inTheirFavour: "%{amount} in their favour",
+  },
+  monthEnd: {
+    title: "Month end",
+    who: "Who gets a statement",
+    groups: { owing: "All who owe", overdue: "All overdue", byHand: "By hand" },
+    search: "Search parties",
+    nobody: "No one to send a statement to",
+    nobodyHint: "Choose By hand to pick from all of your customers and suppliers.",
+    make: { one: "Make %{count} statement", other: "Make %{count} statements" },
+    oneByOne: "Send one after another",
+    zip: "ZIP of separate PDFs",
+    onePdf: "One PDF",
+    onePdfHint: "For printing. Each statement starts a new page.",
+    progress: "%{done} of %{total}",
+    making: "Making statements",
+    sendTo: "Send to %{party}",
+    skip: "Skip",
+    stop: "Stop",
+    made: { one: "%{count} statement made", other: "%{count} statements made" },
+  },
+  exporting: {
+    title: "Export",
+    format: "Format",
+    formats: { pdf: "PDF", csv: "CSV", xlsx: "Excel" },
+    filtered: "Only the transactions that match your search and filters are exported.",
+    workbook: "The workbook also has a sheet of parties and one of ledger entries.",
+    count: { one: "%{count} transaction", other: "%{count} transactions" },
+  },
 };
 
 export const documentErrors = {
+  fileNotMade:
+    "The file couldn't be made, so nothing was shared. Check that there is free space and try again.",
   pdfTooLong: "A PDF holds up to %{limit} transactions. Choose a shorter period, or export CSV or Excel.",
   fontsUnavailable: "The fonts for this PDF couldn't be loaded. Connect to the internet once and try again.",
 };
