@@ -257,9 +257,26 @@ CREATE TABLE `bookAccess` (
 	`bookId` text PRIMARY KEY NOT NULL,
 	`role` text NOT NULL,
 	`perms` text NOT NULL,
-	`readOnly` integer NOT NULL
+	`readOnly` integer NOT NULL,
+	`members` text DEFAULT '[]' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `notSaved` (
+	`seq` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`id` text NOT NULL,
+	`bookId` text NOT NULL,
+	`bookName` text NOT NULL,
+	`currency` text,
+	`entity` text NOT NULL,
+	`action` text NOT NULL,
+	`record` text NOT NULL,
+	`details` text NOT NULL,
+	`names` text NOT NULL,
+	`reason` text NOT NULL,
+	`values` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `notSaved_id_unique` ON `notSaved` (`id`);--> statement-breakpoint
 CREATE TABLE `outbox` (
 	`seq` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`changeId` text NOT NULL,
@@ -268,7 +285,12 @@ CREATE TABLE `outbox` (
 	`recordId` text NOT NULL,
 	`op` text NOT NULL,
 	`payload` text NOT NULL,
-	`before` text
+	`currency` text,
+	`carried` integer DEFAULT false NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `outbox_record` ON `outbox` (`recordId`);
+CREATE INDEX `outbox_record` ON `outbox` (`recordId`);--> statement-breakpoint
+CREATE TABLE `syncState` (
+	`deviceId` text PRIMARY KEY NOT NULL,
+	`cursor` text
+);

@@ -1,7 +1,15 @@
-import type { ActivityDetails, AnyRecord, Entity, Operation, Perms } from "@daybook/core";
+import type {
+  ActivityDetails,
+  AnyRecord,
+  Entity,
+  Member,
+  Operation,
+  Perms,
+  RefusalValues,
+} from "@daybook/core";
 import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-/** Changes that the server has not acknowledged, in the order in which they were made. */
+/** Changes that the server has not acknowledged, in the order in which they are to be sent. */
 export const outbox = sqliteTable(
   "outbox",
   {
@@ -12,10 +20,31 @@ export const outbox = sqliteTable(
     recordId: text().notNull(),
     op: text().$type<Operation>().notNull(),
     payload: text({ mode: "json" }).$type<AnyRecord>().notNull(),
-    before: text({ mode: "json" }).$type<AnyRecord>(),
+    /** The book's currency when the change was made. */
+    currency: text(),
+    /** Whether this sends again what the server has lost. */
+    carried: integer({ mode: "boolean" }).notNull().default(false),
   },
   (t) => [index("outbox_record").on(t.recordId)],
 );
+
+/** Changes that the server refused, with all that it takes to show them once their book is gone. */
+export const notSaved = sqliteTable("notSaved", {
+  seq: integer().primaryKey({ autoIncrement: true }),
+  id: text().notNull().unique(),
+  bookId: text().notNull(),
+  bookName: text().notNull(),
+  currency: text(),
+  entity: text().$type<Entity>().notNull(),
+  action: text().$type<Operation>().notNull(),
+  record: text({ mode: "json" }).$type<AnyRecord>().notNull(),
+  details: text({ mode: "json" }).$type<ActivityDetails>().notNull(),
+  /** The names of the records that it refers to, by their ids. */
+  names: text({ mode: "json" }).$type<Record<string, string>>().notNull(),
+  /** The refusal's code and values. */
+  reason: text().notNull(),
+  values: text({ mode: "json" }).$type<RefusalValues>().notNull(),
+});
 
 export const activity = sqliteTable(
   "activity",
@@ -38,4 +67,11 @@ export const bookAccess = sqliteTable("bookAccess", {
   role: text({ enum: ["owner", "staff"] }).notNull(),
   perms: text({ mode: "json" }).$type<Perms>().notNull(),
   readOnly: integer({ mode: "boolean" }).notNull(),
+  members: text({ mode: "json" }).$type<Member[]>().notNull().default([]),
+});
+
+/** One row, once the database has synced. The cursor is kept here so that it moves with the records. */
+export const syncState = sqliteTable("syncState", {
+  deviceId: text().primaryKey(),
+  cursor: text(),
 });

@@ -1,6 +1,7 @@
 import { describeChange, newId, operationOf, type Activity, type Change } from "@daybook/core";
+import { sql } from "drizzle-orm";
 import type { Db } from "../database/driver";
-import { insertRows } from "../database/rows";
+import { insertRows, listOf } from "../database/rows";
 import { activity, outbox } from "../schema/sync";
 
 /**
@@ -26,9 +27,21 @@ export async function recordChanges(
   await insertRows(db, activity, lines);
   if (userId === null) return;
 
-  const queued = changes.map(({ entity, before, after }, i) => {
+  const bookIds = listOf(new Set(lines.map(({ bookId }) => bookId)));
+  const currencies = new Map(
+    await db.values<[string, string]>(sql`select id, currency from books where id in ${bookIds}`),
+  );
+  const queued = changes.map(({ entity, after }, i) => {
     const { id: changeId, bookId, action: op } = lines[i]!;
-    return { changeId, bookId, entity, recordId: after.id, op, payload: after, before };
+    return {
+      changeId,
+      bookId,
+      entity,
+      recordId: after.id,
+      op,
+      payload: after,
+      currency: currencies.get(bookId),
+    };
   });
   await insertRows(
     db,

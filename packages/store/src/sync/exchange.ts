@@ -1,0 +1,147 @@
+import {
+  behindSchema,
+  chunks,
+  Refusal,
+  SYNC_LIMITS,
+  versionsSchema,
+  type Behind,
+  type PullAnswer,
+  type PushAnswer,
+} from "@daybook/core";
+import type { AxiosResponse } from "axios";
+import type { Store } from "../store";
+import { applyPullAnswer, applyPushAnswer } from "./apply";
+import { answerOf, refusalOf, type Connection, type Request } from "./connection";
+import { countPending, nextBatch, wireChangesOf } from "./outbox";
+import { heldVersions, queueAgain } from "./resend";
+import { readState, saveCursor } from "./state";
+
+export interface Progress {
+  direction: "up" | "down";
+  /** In changes. */
+  done: number;
+  total: number;
+}
+
+export interface Exchange {
+  store: Store;
+  connection: Connection;
+  /** How many changes a request carries. It follows the link's speed, so that a slow one stays inside the timeout. */
+  pace: { batchSize: number };
+  /** Called between requests, while more are to come. */
+  report: (progress: Progress) => void;
+  isStopped: () => boolean;
+}
+
+const QUICK_MS = 1_500;
+const SMALLEST_BATCH = 10;
+
+const call = ({ connection, store }: Exchange, request: Request): Promise<AxiosResponse> =>
+  connection.call(request, store.userId!);
+
+/** `wasFull` tells from the answer whether the request used all of its room, and so says anything of the link. */
+async function pacedCall(
+  exchange: Exchange,
+  request: Request,
+  wasFull: (response: AxiosResponse) => boolean,
+): Promise<AxiosResponse> {
+  const { pace } = exchange;
+  const slowDown = (): void => void (pace.batchSize = Math.max(SMALLEST_BATCH, pace.batchSize >> 2));
+  const startedAt = Date.now();
+  const isQuick = (): boolean => Date.now() - startedAt < QUICK_MS;
+  const response = await call(exchange, request).catch((error: unknown) => {
+    // A failure that came at once says nothing of the link's speed.
+    if (!isQuick()) slowDown();
+    throw error;
+  });
+  if (response.status === 413) slowDown();
+  else if (isQuick() && wasFull(response)) pace.batchSize = Math.min(SYNC_LIMITS.batch, pace.batchSize * 2);
+  return response;
+}
+
+async function resendLost(exchange: Exchange, { bookIds, cursor }: Behind): Promise<void> {
+  const lost = new Map(bookIds.map((bookId) => [bookId, [] as number[]]));
+  for (const [bookId, found] of lost) {
+    const held = await exchange.store.read((db) => heldVersions(db, bookId));
+    for (const versions of chunks(held, SYNC_LIMITS.batch)) {
+      const response = await call(exchange, {
+        method: "post",
+        url: `/books/${bookId}/lost`,
+        data: { versions },
+      });
+      found.push(...answerOf(response, versionsSchema).versions);
+    }
+  }
+  await exchange.store.write(async ({ db }) => {
+    for (const [bookId, versions] of lost) await queueAgain(db, bookId, versions);
+    await saveCursor(db, cursor);
+  });
+}
+
+/** The answer to a push or a pull, or null if it has to be asked again because the server was behind. */
+async function newsOf<T>(exchange: Exchange, response: AxiosResponse): Promise<T | null> {
+  if (response.status === 409 && response.data?.code === "serverBehind") {
+    await resendLost(exchange, behindSchema.parse(response.data));
+    return null;
+  }
+  // The records are checked as they are stored. Checking the whole answer here would do that twice.
+  if (typeof response.data?.cursor !== "string" || !Array.isArray(response.data.records))
+    throw refusalOf(response);
+  return response.data;
+}
+
+/** Sends the first changes of the queue, and returns how many the server has dealt with. */
+async function pushBatch(exchange: Exchange): Promise<number> {
+  const { store, pace } = exchange;
+  const { batch, data } = await store.write(async ({ db }) => {
+    const { deviceId, cursor: since } = await readState(db);
+    const batch = await nextBatch(db, pace.batchSize);
+    return { batch, data: { deviceId, since, changes: await wireChangesOf(db, batch) } };
+  });
+  const response = await pacedCall(
+    exchange,
+    { method: "post", url: "/sync/push", data },
+    () => batch.length === pace.batchSize,
+  );
+  if (response.status === 413 && batch.length > SMALLEST_BATCH) return 0;
+  const answer = await newsOf<PushAnswer>(exchange, response);
+  if (!answer) return 0;
+  if (answer.accepted.length + answer.rejected.length !== batch.length) throw new Refusal("notDaybook");
+  await store.write(({ db }) => applyPushAnswer(db, batch, answer));
+  return batch.length;
+}
+
+async function pullPage(exchange: Exchange): Promise<PullAnswer | null> {
+  const { store, pace, connection } = exchange;
+  const { cursor: since } = await store.write(({ db }) => readState(db));
+  const request = { url: "/sync/pull", params: { since, limit: pace.batchSize } };
+  const response = await pacedCall(exchange, request, ({ data }) => data?.hasMore === true);
+  const answer = await newsOf<PullAnswer>(exchange, response);
+  if (!answer) return null;
+  await store.write(({ db }) => applyPullAnswer(db, answer));
+  await connection.learn(answer.user);
+  return answer;
+}
+
+/** Pushes until the queue is empty and pulls until there is no more. With nothing new, that is one request. */
+export async function exchangeChanges(exchange: Exchange): Promise<void> {
+  const { store, pace, report } = exchange;
+  const done = { up: 0, down: 0 };
+  let isPulled = false;
+  while (!exchange.isStopped()) {
+    const pending = await store.read(countPending);
+    if (pending > 0) {
+      if (done.up > 0 || pending > pace.batchSize)
+        report({ direction: "up", done: done.up, total: done.up + pending });
+      done.up += await pushBatch(exchange);
+      isPulled = false;
+    } else if (isPulled) return;
+    else {
+      const limit = pace.batchSize;
+      const page = await pullPage(exchange);
+      isPulled = page?.hasMore === false;
+      done.down += limit;
+      if (page?.hasMore) report({ direction: "down", done: done.down, total: done.down + page.remaining });
+    }
+  }
+}

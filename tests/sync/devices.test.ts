@@ -1,0 +1,305 @@
+import { derivedId, newId } from "@daybook/core";
+import { example } from "@daybook/core/testing";
+import { startStandIn } from "@daybook/server/testing";
+import { findParty, findTransaction, saveEntry, updateBook } from "@daybook/store";
+import { listMembers, retryNotSaved } from "@daybook/store/sync";
+import { afterAll, afterEach, describe, expect, test } from "vitest";
+import { testShop, TODAY } from "../../packages/store/src/testing";
+import { device, hire } from "./testing/device";
+
+const server = await startStandIn();
+afterAll(server.close);
+afterEach(server.mend);
+
+const YEAR_MS = 366 * 86_400_000;
+
+async function twoPhones() {
+  const a = await device(server);
+  const b = await device(server, { email: a.email });
+  const shop = await testShop({}, a.store);
+  const meet = async () => {
+    for (const phone of [a, b, a]) expect(await phone.sync()).toMatchObject({ state: "synced" });
+  };
+  return { a, b, shop, book: shop.book, meet };
+}
+
+async function ownerAndStaff(perms) {
+  const [owner, staff] = [await device(server), await device(server)];
+  const shop = await testShop({}, owner.store);
+  const member = await hire(owner, staff, shop.book, perms);
+  const sell = (amountMinor, more = {}) =>
+    staff.write((w) =>
+      w.save("transaction", example("transaction", { bookId: shop.book.id, amountMinor, ...more })),
+    );
+  return { owner, staff, shop, book: shop.book, member, sell };
+}
+
+const idsOf = (records, entity) => records.filter((record) => record.entity === entity).map(({ id }) => id);
+
+describe("two phones of one account", () => {
+  test("three offline entries go from Pending 3 to Synced, and reach the second phone", async () => {
+    const { a, b, shop, meet } = await twoPhones();
+    await meet();
+    server.fail("offline");
+    expect(await a.sync()).toMatchObject({ state: "offline" });
+    for (const amount of [100, 200, 300]) await shop.record("expense", amount);
+    expect(await a.sync()).toMatchObject({ state: "pending", pending: 3, failure: "offline" });
+    server.mend();
+    await meet();
+    expect(idsOf(await b.records(), "transaction")).toHaveLength(3);
+    expect(await b.records()).toEqual(await a.records());
+    expect(await b.activity(shop.book)).toEqual(await a.activity(shop.book));
+  });
+
+  test("a sync with nothing new is one request, and wakes no screen", async () => {
+    const { a, meet } = await twoPhones();
+    await meet();
+    let writes = 0;
+    a.store.subscribe(() => writes++);
+    server.requests.length = 0;
+    await a.sync();
+    expect([server.requests, writes]).toEqual([["/sync/pull"], 0]);
+  });
+
+  test("a phone a year fast syncs 10; another pulls, then sets 12: both show 12", async () => {
+    const { a, b, shop, meet } = await twoPhones();
+    a.clock.aheadMs = YEAR_MS;
+    const sale = await shop.record("sale", 10);
+    await meet();
+    await b.edit("transaction", sale, { amountMinor: 12 });
+    await meet();
+    expect([(await a.find(sale)).amountMinor, (await b.find(sale)).amountMinor]).toEqual([12, 12]);
+    expect((await a.activity(shop.book)).filter(({ details }) => details.loser)).toEqual([]);
+  });
+
+  test("a push whose reply is lost makes one sale, one activity line and no conflict", async () => {
+    const { a, b, shop, meet } = await twoPhones();
+    await meet();
+    const sale = await shop.record("sale", 10);
+    server.fail("lostReply", { times: 1 });
+    expect(await a.sync()).toMatchObject({ pending: 1 });
+    await meet();
+    for (const phone of [a, b]) {
+      expect(idsOf(await phone.records(), "transaction")).toEqual([sale.id]);
+      const lines = (await phone.activity(shop.book)).filter(({ entityId }) => entityId === sale.id);
+      expect(lines.map(({ action, details }) => [action, details.loser])).toEqual([["create", undefined]]);
+    }
+  });
+
+  test("two offline phones each take 30 on a sale of 100: 40 is due on both", async () => {
+    const { a, b, shop, book, meet } = await twoPhones();
+    const party = await shop.party("Amina");
+    const sale = await shop.record("sale", 100, { paidMinor: 0, partyId: party.id });
+    await meet();
+    const payment = { bookId: book.id, partyId: party.id, direction: "got", amountMinor: 30, date: TODAY };
+    for (const phone of [a, b]) await phone.write((w) => saveEntry(w, { id: newId(), ...payment }));
+    await meet();
+    for (const { store } of [a, b]) {
+      expect((await store.read((db) => findParty(db, book.id, party.id))).balance).toBe(40n);
+      expect((await store.read((db) => findTransaction(db, book.id, sale.id))).open).toBe(40);
+    }
+  });
+
+  test("a record that both phones create under one derived id becomes one, with no loser", async () => {
+    const { a, b, book, meet } = await twoPhones();
+    const bill = await a.write((w) => w.save("bill", example("bill", { bookId: book.id })));
+    await meet();
+    const payment = example("billPayment", { id: derivedId(bill.id), bookId: book.id, billId: bill.id });
+    for (const phone of [a, b]) await phone.write((w) => w.save("billPayment", payment));
+    await meet();
+    expect(await b.records()).toEqual(await a.records());
+    expect((await b.activity(book)).filter(({ entityId }) => entityId === payment.id)).toHaveLength(1);
+  });
+
+  test.each(["earlier", "later"])(
+    "the later edit wins when the %s arrives first, and Activity keeps the other whole",
+    async (first) => {
+      const { a, b, shop, book, meet } = await twoPhones();
+      const sale = await shop.record("sale", 10);
+      await meet();
+      a.clock.aheadMs = -60_000;
+      await a.edit("transaction", sale, { amountMinor: 11, note: "earlier" });
+      await b.edit("transaction", sale, { amountMinor: 12 });
+      await (first === "earlier" ? a : b).sync();
+      await meet();
+      for (const phone of [a, b]) {
+        expect(await phone.find(sale)).toMatchObject({ amountMinor: 12, note: "" });
+        const losers = (await phone.activity(book)).flatMap(({ details }) => details.loser ?? []);
+        expect(losers).toMatchObject([{ id: sale.id, amountMinor: 11, note: "earlier", date: TODAY }]);
+      }
+    },
+  );
+
+  test("a phone whose clock runs backwards never conflicts with itself", async () => {
+    const { a, b, shop, book, meet } = await twoPhones();
+    const sale = await shop.record("sale", 10);
+    for (const amountMinor of [11, 12, 13]) {
+      a.clock.aheadMs -= 60_000;
+      await a.edit("transaction", sale, { amountMinor });
+      server.fail("lostReply", { times: 1 });
+      await a.sync();
+    }
+    await meet();
+    expect((await b.find(sale)).amountMinor).toBe(13);
+    expect((await b.activity(book)).filter(({ details }) => details.loser)).toEqual([]);
+  });
+
+  test.each(["delete", "child"])(
+    "a deleted party comes back for a new entry when the %s arrives first",
+    async (first) => {
+      const { a, b, shop, book, meet } = await twoPhones();
+      const party = await shop.party("Amina");
+      await meet();
+      await b.write((w) => w.remove("party", book.id, [party.id]));
+      await shop.entry(party, "gave", 70);
+      await (first === "delete" ? b : a).sync();
+      await meet();
+      expect(await b.records()).toEqual(await a.records());
+      expect((await b.store.read((db) => findParty(db, book.id, party.id))).balance).toBe(70n);
+    },
+  );
+
+  test("an amount entered in a currency that the book has since left is not saved as the new one", async () => {
+    const { a, b, shop, book, meet } = await twoPhones();
+    await meet();
+    await b.write((w) => updateBook(w, book.id, { currency: "JPY" }));
+    await b.sync();
+    await shop.record("sale", 1250);
+    await meet();
+    expect(idsOf(await b.records(), "transaction")).toEqual([]);
+    const [item] = await a.notSaved();
+    expect(item).toMatchObject({ reason: "currencyChanged", currency: "USD", record: { amountMinor: 1250 } });
+    await expect(a.write((w) => retryNotSaved(w, item.id))).rejects.toMatchObject({
+      code: "currencyChanged",
+    });
+  });
+
+  test("a book that was filled and closed offline arrives whole, and a sample book never does", async () => {
+    const { a, b, shop, book, meet } = await twoPhones();
+    await shop.record("sale", 10);
+    await a.write((w) => updateBook(w, book.id, { closedThrough: TODAY }));
+    await (await testShop({ sample: true }, a.store)).record("sale", 20);
+    await meet();
+    expect(await b.records()).toEqual(await a.records(book.id));
+    expect(a.status().notSaved).toBe(0);
+  });
+
+  test("a large book moves in pages with progress, and is not shown until it is whole", async () => {
+    const { a, b, book } = await twoPhones();
+    const sales = Array.from({ length: 2_500 }, () => example("transaction", { bookId: book.id }));
+    await a.write((w) => w.saveAll("transaction", sales));
+    const seen = [];
+    for (const phone of [a, b]) phone.engine.status.subscribe(() => seen.push(phone.status().progress ?? []));
+    await a.sync();
+    const stop = b.engine.status.subscribe(() => server.fail("offline"));
+    await b.sync();
+    stop();
+    expect(idsOf(await b.records(), "transaction").length).toBeGreaterThan(0);
+    expect(await b.find(book)).toBeUndefined();
+    server.mend();
+    await b.sync();
+    expect(await b.records()).toEqual(await a.records());
+    expect(seen.flat()).toContainEqual({ direction: "up", done: 1_000, total: 2_514 });
+    expect(seen.flat()).toContainEqual({ direction: "down", done: 1_000, total: 2_514 });
+  });
+});
+
+describe("staff", () => {
+  test("with only addTx they add and cannot edit, and Activity names them", async () => {
+    const { owner, staff, shop, book, sell } = await ownerAndStaff({ addTx: true });
+    const owners = await shop.record("sale", 999);
+    const sale = await sell(10);
+    await expect(staff.edit("transaction", sale, { amountMinor: 1 })).rejects.toMatchObject({
+      code: "notAllowed",
+    });
+    for (const phone of [owner, staff, owner]) await phone.sync();
+    expect(await staff.find(owners)).toBeUndefined();
+    expect(await owner.activity(book)).toContainEqual(
+      expect.objectContaining({ entityId: sale.id, action: "create", userId: staff.user.id }),
+    );
+    expect((await staff.activity(book)).map(({ entityId }) => entityId)).toEqual([sale.id]);
+    const members = await owner.store.read((db) => listMembers(db, book.id));
+    expect(members.map(({ email }) => email)).toEqual([owner.email, staff.email]);
+  });
+
+  test("a refused edit is reverted and kept in Not saved, blocks nothing, and can be tried again", async () => {
+    const { owner, staff, shop, member, sell } = await ownerAndStaff({ addTx: true, editTx: true });
+    const sale = await shop.record("sale", 10);
+    for (const phone of [owner, staff]) await phone.sync();
+    await owner.api.setRights(member, { addTx: true, viewReports: true });
+    await staff.edit("transaction", sale, { amountMinor: 99 });
+    const behind = await sell(5);
+    expect(await staff.sync()).toMatchObject({ state: "synced", notSaved: 1 });
+    expect((await staff.find(sale)).amountMinor).toBe(10);
+    const [item] = await staff.notSaved();
+    expect(item).toMatchObject({
+      reason: "notAllowed",
+      bookName: "Corner Bakery",
+      record: { amountMinor: 99 },
+    });
+
+    await owner.edit("transaction", sale, { note: "meanwhile" });
+    await owner.api.setRights(member, { editTx: true });
+    for (const phone of [owner, staff]) await phone.sync();
+    await staff.write((w) => retryNotSaved(w, item.id));
+    for (const phone of [staff, owner]) expect(await phone.sync()).toMatchObject({ notSaved: 0 });
+    expect(await owner.find(sale)).toMatchObject({ amountMinor: 99, note: "meanwhile" });
+    expect(await owner.find(behind)).toBeDefined();
+  });
+
+  test("a change of rights fetches what they allow, and purges what they no longer do", async () => {
+    const { owner, staff, shop, member } = await ownerAndStaff({ addTx: true });
+    const party = await shop.party("Amina", { contact: "555 0100", note: "slow payer" });
+    const entry = await shop.entry(party, "gave", 70);
+    await owner.sync();
+    for (const ledger of [false, true, false]) {
+      await owner.api.setRights(member, { addTx: true, ledger });
+      await staff.sync();
+      expect(await staff.find(party)).toMatchObject({ name: "Amina", note: ledger ? "slow payer" : "" });
+      expect(Boolean(await staff.find(entry))).toBe(ledger);
+    }
+  });
+
+  test("a sale that loses its party leaves the phone of a member who only keeps the ledger", async () => {
+    const { owner, staff, shop } = await ownerAndStaff({ ledger: true });
+    const sale = await shop.record("sale", 10, { partyId: (await shop.party("Amina")).id });
+    for (const phone of [owner, staff]) await phone.sync();
+    expect(await staff.find(sale)).toBeDefined();
+    await owner.edit("transaction", sale, { partyId: null });
+    for (const phone of [owner, staff]) await phone.sync();
+    expect(await staff.find(sale)).toBeUndefined();
+  });
+
+  test("removal takes the book off their phone, and keeps what they had not sent", async () => {
+    const { owner, staff, book, member, sell } = await ownerAndStaff({ addTx: true, viewReports: true });
+    await sell(10);
+    await staff.sync();
+    await owner.api.removeMember(member);
+    await sell(20);
+    await staff.sync();
+    expect([await staff.records(), await staff.activity(book)]).toEqual([[], []]);
+    expect(await staff.notSaved()).toMatchObject([{ currency: "USD", record: { amountMinor: 20 } }]);
+  });
+
+  test("a lapse of Premium makes them read-only until it is renewed", async () => {
+    const { owner, staff, book, sell } = await ownerAndStaff({ addTx: true });
+    await owner.api.setPremium(false);
+    await sell(10);
+    expect(await staff.sync()).toMatchObject({ notSaved: 1 });
+    await expect(sell(20)).rejects.toMatchObject({ code: "notAllowed" });
+    expect(await staff.find(book)).toBeDefined();
+    await owner.api.setPremium(true);
+    await staff.sync();
+    await sell(30);
+    expect(await staff.sync()).toMatchObject({ state: "synced", notSaved: 1 });
+  });
+
+  test("the owner's deleted account takes the book away, and is not mistaken for lost data", async () => {
+    const { owner, staff, sell } = await ownerAndStaff({ addTx: true });
+    await sell(10);
+    await staff.sync();
+    await owner.api.deleteAccount("correct horse");
+    expect(await staff.sync()).toMatchObject({ state: "synced", notSaved: 0 });
+    expect(await staff.records()).toEqual([]);
+  });
+});
