@@ -94,7 +94,7 @@ export function columnsByHeads({ heads, rows, wording }: Sample, kind: ImportKin
         (exact ||
           !["currency", "paid", "settles", "party"].includes(field) ||
           (field === "party" && kind !== "transactions")) &&
-        fits(field, filledIn(rows, column), kind, wording),
+        (rows.length === 0 || fits(field, filledIn(rows, column), kind, wording)),
     );
     if (found) columns[field] = found.column;
   };

@@ -40,6 +40,9 @@ function isTotal(cells: RowCells): boolean {
   );
 }
 
+/** A comment, or a rule drawn with signs. */
+const isDecoration = ({ cells }: TableRow): boolean => /^# |^[-=_*`~.,\s]+$/.test(cells.join());
+
 function isRepeatedHead({ row, layout }: RowCells): boolean {
   return row.cells.every((cell, i) => textOf(cell) === layout.heads[i]);
 }
@@ -65,8 +68,7 @@ export function recordRows(tableRows: TableRow[], layout: Layout): TableRow[] {
   const rows = tableRows.map((row) => new RowCells(row, layout)).filter((cells) => !isRepeatedHead(cells));
   if (kind === "parties") {
     const isParty = (cells: RowCells): boolean =>
-      !wording.isTotal(cells.raw("party") || textOf(cells.row.cells[0])) &&
-      !cells.raw("party").startsWith("# ");
+      !wording.isTotal(cells.raw("party") || textOf(cells.row.cells[0])) && !isDecoration(cells.row);
     return rows.filter(isParty).map(({ row }) => row);
   }
 

@@ -11,6 +11,7 @@ function signed(cell, mark = ".", currency = "EUR") {
 describe("an amount in a file", () => {
   it.each([
     ["42.5 €", 4250],
+    ["-1.25075E+03", -125_075],
     ["(12.00)", -1200],
     ["1,25,000.00", 12_500_000],
     ["-€5", -500],

@@ -52,6 +52,13 @@ export function splitAmount(cell: Cell): WrittenAmount | null {
     const negative = cell.startsWith("-");
     return { number: negative ? cell.slice(1) : cell, mark: null, negative, side: null, currencySign: "" };
   }
+  const scientific = /^[-+]?\d[.,](\d+)e([-+]?\d\d?)$/i.exec(cell);
+  if (scientific) {
+    // A spreadsheet shortens a long number to 1.23457E+11, and then its last digits are lost.
+    return scientific[1]!.length >= Number(scientific[2])
+      ? splitAmount(Number(cell.replace(",", ".")))
+      : null;
+  }
   // "500/-" and "12,-" mean that there is no fraction.
   const text = plainNumerals(cell.replace(/[\u200b\ufeff]/g, ""))
     .replace(MINUS, "-")
