@@ -101,9 +101,20 @@ class Planner {
     this.checkOpen(row.date);
     const { type, flag, amountMinor, paidMinor, date, dueDate, reference, note } = row;
     const after: Transaction = {
+      id: newId(),
+      bookId: book.id,
+      type,
+      flag,
+      amountMinor,
+      paidMinor,
+      date,
+      dueDate,
+      reference,
+      note,
+      categoryId: null,
+      partyId: null,
+      settlesId: null,
       ...UNSTAMPED,
-      ...{ id: newId(), bookId: book.id, type, flag, amountMinor, paidMinor, date, dueDate, reference, note },
-      ...{ categoryId: null, partyId: null, settlesId: null },
     };
     if (!mayChange(access, { entity: "transaction", before: null, after })) throw new Refusal("notAllowed");
 
@@ -146,9 +157,19 @@ class Planner {
       method = null,
     } = fields;
     const entry: LedgerEntry = {
+      id: newId(),
+      bookId: this.held.book.id,
+      partyId,
+      direction,
+      kind,
+      amountMinor,
+      date,
+      dueDate,
+      reference,
+      note,
+      method,
+      settlesId: null,
       ...UNSTAMPED,
-      ...{ id: newId(), bookId: this.held.book.id, partyId, direction, kind, amountMinor, date },
-      ...{ dueDate, reference, note, method, settlesId: null },
     };
     this.entries.push(entry);
     if (fields.settles) this.settling.push([entry, fields.settles]);

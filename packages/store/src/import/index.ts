@@ -19,8 +19,12 @@ import { idsInUse } from "../writing/usage";
 import type { Writer } from "../writing/writer";
 import { holdingsFor } from "./holdings";
 
-/** Each step rebuilds the caches of the days and parties that it touches, so small steps would be slow. */
-const RECORDS_PER_STEP = 1_700;
+const RECORDS_PER_STEP = 2_500;
+
+/** Each step rebuilds the caches of the parties and days that it touches, so steps should share few of them. */
+function byPartyAndDay<T extends { partyId: string | null; date: string }>(lines: T[]): T[] {
+  return [...groupBy(lines, (line) => line.partyId ?? line.date).values()].flat();
+}
 
 export interface SaveOptions extends PlanOptions {
   /** Called with a fraction from 0 to 1. */
@@ -59,13 +63,13 @@ export async function saveImport(
   const batches: [Entity, DraftOf<Entity>[]][] = [
     ["category", plan.categories],
     ["party", [...plan.parties, ...plan.updatedParties]],
-    ["transaction", plan.transactions],
-    ["ledgerEntry", plan.entries],
+    ["transaction", byPartyAndDay(plan.transactions)],
+    ["ledgerEntry", byPartyAndDay(plan.entries)],
   ];
   const total = batches.reduce((sum, [, records]) => sum + records.length, 0);
   let done = 0;
   for (const [entity, records] of batches) {
-    for (const step of chunks(records, onProgress ? RECORDS_PER_STEP : total || 1)) {
+    for (const step of chunks(records, RECORDS_PER_STEP)) {
       await writer.saveAll(entity, step);
       await onProgress?.((done += step.length) / total);
     }

@@ -9,6 +9,7 @@ import {
 import { countOf, textOf, type Cell } from "../files/table";
 import { currenciesOf } from "./currencySigns";
 import { outweighs, type Guess } from "./guess";
+import { remembered } from "./remembered";
 
 /** A bank's debit is money out, and a ledger's is what you gave. */
 export type Side = "debit" | "credit";
@@ -37,7 +38,7 @@ export const isBlankAmount = (cell: Cell | undefined): boolean =>
 const withoutDust = (value: number): string => String(Number(Number(value.toPrecision(15)).toFixed(7)));
 
 /** Null if the cell holds anything but one number with its signs. */
-export function splitAmount(cell: Cell): WrittenAmount | null {
+export const splitAmount: (cell: Cell) => WrittenAmount | null = remembered((cell): WrittenAmount | null => {
   if (typeof cell === "number") {
     return {
       number: withoutDust(Math.abs(cell)),
@@ -82,7 +83,7 @@ export function splitAmount(cell: Cell): WrittenAmount | null {
     side: side && (/^c/i.test(side[1] ?? side[2]!) ? "credit" : "debit"),
     currencySign,
   };
-}
+});
 
 export function looksLikeAmount(cell: Cell): boolean {
   const amount = splitAmount(cell);

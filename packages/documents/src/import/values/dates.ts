@@ -2,6 +2,7 @@ import { addDays, dayOf, daysBetween, fold, isDay, type Day } from "@daybook/cor
 import { bestOf, countOf, textOf, type Cell } from "../files/table";
 import { outweighs, type Guess } from "./guess";
 import { monthNamed } from "./monthNames";
+import { remembered } from "./remembered";
 
 export const DATE_ORDERS = ["dmy", "mdy", "ymd"] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
@@ -47,7 +48,7 @@ function withMonthName(text: string): Readings | null {
 }
 
 /** Null if the cell does not have the shape of a date. */
-function readingsOf(cell: Cell): Readings | null {
+const readingsOf = remembered((cell): Readings | null => {
   const written = textOf(cell);
   if (written.length > LONGEST_DATE || written.length < 6) return null;
   if (isDay(written)) return certain(written);
@@ -65,7 +66,7 @@ function readingsOf(cell: Cell): Readings | null {
   if (numeric) return inAnyOrder(numeric[1]!, numeric[2]!, numeric[3]!);
   const vietnamese = VIETNAMESE.exec(text);
   return vietnamese ? certain(dayFrom(vietnamese[3]!, vietnamese[2]!, vietnamese[1]!)) : withMonthName(text);
-}
+});
 
 export function looksLikeDate(cell: Cell): boolean {
   const readings = readingsOf(cell);
