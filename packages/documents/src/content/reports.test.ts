@@ -182,7 +182,7 @@ test("a loss is called a loss", () => {
 
 test("a PDF of more transactions than the limit is refused", () => {
   const transactions = Array(PDF_TRANSACTION_LIMIT + 1).fill(example("transaction"));
-  expect(() => transactionsReport({ transactions }, MARCH, issueOf())).toThrow("pdfTooLong");
+  expect(() => transactionsReport({ transactions }, "All", MARCH, issueOf())).toThrow("pdfTooLong");
 });
 
 test("a reminder names what is due, what is late and how to pay; a receipt names what is left", () => {

@@ -9,9 +9,9 @@ export const PDF_TRANSACTION_LIMIT = 10_000;
 
 export function transactionsReport(
   records: BookRecords,
+  title: string,
   period: Period,
   issue: Issue,
-  isFiltered = false,
 ): Report {
   const { transactions } = records;
   if (transactions.length > PDF_TRANSACTION_LIMIT)
@@ -31,11 +31,7 @@ export function transactionsReport(
     return rowOf("line", [translator.day(date), { text, remark: note }, ...sides]);
   });
   return {
-    ...letterhead(
-      issue,
-      t(isFiltered ? "documents.titles.filtered" : "documents.titles.transactions"),
-      period,
-    ),
+    ...letterhead(issue, title, period),
     summary: [
       { label: t("figures.moneyIn"), text: translator.money(moneyIn, book.currency) },
       { label: t("figures.moneyOut"), text: translator.money(moneyOut, book.currency) },
