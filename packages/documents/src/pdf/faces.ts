@@ -23,12 +23,14 @@ export type Face = `${Family}_400Regular` | `${(typeof WITH_BOLD)[number]}_600Se
 
 export type FontSource = (face: Face) => Promise<Uint8Array>;
 
-export function faceOf(family: Family, bold: boolean): Face {
-  const withBold = WITH_BOLD.find((name) => name === family);
-  return bold && withBold ? `${withBold}_600SemiBold` : `${family}_400Regular`;
-}
-
 const IN_ORDER = Object.keys(FAMILIES) as Family[];
+
+const REGULAR_FACES = new Map(IN_ORDER.map((family): [Family, Face] => [family, `${family}_400Regular`]));
+const BOLD_FACES = new Map(WITH_BOLD.map((family): [Family, Face] => [family, `${family}_600SemiBold`]));
+
+export const faceOf = (family: Family, bold: boolean): Face =>
+  (bold && BOLD_FACES.get(family)) || REGULAR_FACES.get(family)!;
+
 const JAPANESE_FIRST: Family[] = [...IN_ORDER.filter((family) => family !== "NotoSansSC"), "NotoSansSC"];
 
 /** Chinese and Japanese share letters that they draw differently. */

@@ -26,8 +26,9 @@ const short = (value: number): number => Math.round(value * 100) / 100;
 const hex = (code: number): string => code.toString(16).padStart(4, "0");
 const utf16 = (text: string): string => text.replace(/[^]/g, (unit) => hex(unit.charCodeAt(0)));
 
+const rgbs: Record<string, string> = {};
 const rgbOf = (color: string): string =>
-  [1, 3, 5].map((at) => (parseInt(color.slice(at, at + 2), 16) / 255).toFixed(3)).join(" ");
+  (rgbs[color] ??= [1, 3, 5].map((at) => (parseInt(color.slice(at, at + 2), 16) / 255).toFixed(3)).join(" "));
 
 /** Says what the glyphs are when they are copied or searched. */
 const standingFor = (text: string, operators: string): string =>
