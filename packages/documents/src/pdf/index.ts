@@ -1,7 +1,7 @@
-import { Refusal } from "@daybook/core";
 import PDFDocument from "pdfkit";
-import type { ImageMark, Printout } from "../pages/marks";
+import type { Printout } from "../pages/marks";
 import type { FontShelf } from "./fontShelf";
+import { drawImage } from "./images";
 import { Typesetter } from "./typesetter";
 
 export type { Face, FontSource } from "./faces";
@@ -13,14 +13,6 @@ export class MissingLetters extends Error {
 
   constructor(readonly letters: readonly string[]) {
     super(`No font has ${letters.slice(0, 12).join(" ")}`);
-  }
-}
-
-function drawImage(pdf: PDFKit.PDFDocument, { source, x, y, width, height }: ImageMark): void {
-  try {
-    pdf.image(source, x, y, { width, height });
-  } catch {
-    throw new Refusal("logoBroken");
   }
 }
 

@@ -1,5 +1,6 @@
 import { CURRENCIES, LANGUAGES } from "@daybook/core";
 import { loadTranslator } from "@daybook/i18n";
+import { extractImages, getDocumentProxy } from "unpdf";
 import { describe, expect, test } from "vitest";
 import { FontShelf, MissingLetters, pdfOf } from ".";
 import { installedFonts } from "../node";
@@ -104,4 +105,12 @@ test.each([
   const allowed = widthOf(text, { size: 1000, bold: face.endsWith("Bold") });
   expect(allowed / real).toBeGreaterThan(0.99);
   expect(allowed / real).toBeLessThan(1.4);
+});
+
+test("every file in a row gets the same logo, with its transparency", async () => {
+  for (let file = 0; file < 2; file++) {
+    const pdf = await getDocumentProxy(await drawn(reportOf([], {}, { logo: LOGO })));
+    const [{ data }] = await extractImages(pdf, 1);
+    expect([...data]).toEqual([0xf5, 0xa6, 0x23, 0xff]);
+  }
 });

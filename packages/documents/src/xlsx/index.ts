@@ -3,6 +3,9 @@ import type { Direction } from "@daybook/i18n";
 import { utils, write, type CellObject, type WorkSheet } from "xlsx";
 import type { Sheet, SheetCell, SheetColumnType } from "../sheets/sheet";
 
+// Reading and writing load through this one module. Were xlsx in two lazy chunks, Metro would put it in the first load.
+export { readWorkbook } from "../import/files/workbook";
+
 /** A spreadsheet keeps 15 digits of a number. A longer total is written as text, which stays exact. */
 const INEXACT_FROM = 10 ** 15;
 
