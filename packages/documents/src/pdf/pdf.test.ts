@@ -109,7 +109,7 @@ test.each([
 
 test("every file in a row gets the same logo, with its transparency", async () => {
   for (let file = 0; file < 2; file++) {
-    const pdf = await getDocumentProxy(await drawn(reportOf([], {}, { logo: LOGO })));
+    const pdf = await getDocumentProxy(await drawn(reportOf([], {}, { logo: LOGO })), { verbosity: 0 });
     const [{ data }] = await extractImages(pdf, 1);
     expect([...data]).toEqual([0xf5, 0xa6, 0x23, 0xff]);
   }
