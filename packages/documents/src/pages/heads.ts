@@ -4,6 +4,7 @@ import { AMBER, AMBER_TINT, HAIRLINE, lineHeightOf, PANEL, TYPE } from "./look";
 import type { TextStyle } from "./marks";
 import { widthOf } from "./measure";
 import type { Block, Lane, Pen } from "./pen";
+import { oneLine } from "./wrap";
 
 const LOGO = { width: 72, height: 56 };
 const WIDE_LOGO = { width: 160, height: 40 };
@@ -122,6 +123,6 @@ export const FOOT_HEIGHT = 14 + lineHeightOf(TYPE.small);
 export function drawFoot(pen: Pen, report: Report, body: Lane, y: number, page: number, pages: number): void {
   const [start, end] = halves(body, 0.75);
   pen.rule(body, y + 9, HAIRLINE);
-  pen.figure(report.issuer.name.replace(/\s+/g, " "), TYPE.small, start, y + 14);
+  pen.figure(oneLine(report.issuer.name), TYPE.small, start, y + 14);
   pen.figure(report.words.page(page, pages), TYPE.small, end, y + 14);
 }

@@ -7,6 +7,8 @@ const WORDS = /[「『（《]*[\u3040-\u9fff][、。，．！？：；）」』�
 const LETTERS = /.(?:[\u094d\u09cd\u200d].|\p{M})*/gu;
 const BLANKS = /[ \p{Cc}\u2028\u2029]+/gu;
 
+export const oneLine = (text: string): string => text.replace(BLANKS, " ").trim();
+
 /** Closes an isolate that a line break cut, and opens it again on the next line. */
 function mendIsolates(lines: string[]): string[] {
   let isOpen = false;
@@ -19,7 +21,7 @@ function mendIsolates(lines: string[]): string[] {
 
 /** One paragraph as lines that fit `width`. A word that is too long for a line is cut between letters. */
 export function wrap(text: string, style: TextStyle, width: number): string[] {
-  const paragraph = text.replace(BLANKS, " ").trim();
+  const paragraph = oneLine(text);
   if (!paragraph) return [];
   if (widthOf(paragraph, style) <= width + 0.01) return [paragraph];
   const lines = [""];

@@ -1,5 +1,6 @@
 import { CURRENCIES, LANGUAGES } from "@daybook/core";
 import { loadTranslator } from "@daybook/i18n";
+import fc from "fast-check";
 import { extractImages, getDocumentProxy } from "unpdf";
 import { describe, expect, test } from "vitest";
 import { FontShelf, MissingLetters, pdfOf } from ".";
@@ -113,4 +114,35 @@ test("every file in a row gets the same logo, with its transparency", async () =
     const [{ data }] = await extractImages(pdf, 1);
     expect([...data]).toEqual([0xf5, 0xa6, 0x23, 0xff]);
   }
+});
+
+test("any jumble of letters, marks and controls is drawn, unless a letter is reported missing", async () => {
+  const blocks = [
+    [1, 0x17f],
+    [0x300, 0x30c],
+    [0x5d0, 0x5ea],
+    [0x60c, 0x6d3],
+    [0x900, 0x97f],
+    [0x9bc, 0x9c4],
+    [0x995, 0x9a8],
+    [0x9cb, 0x9ce],
+    [0xe01, 0xe3a],
+    [0x200b, 0x200f],
+    [0x2028, 0x202f],
+    [0x2066, 0x2069],
+    [0x1f600, 0x1f60f],
+  ];
+  const stretches = blocks.map(([min, max]) => fc.array(fc.integer({ min, max }), { maxLength: 6 }));
+  const jumble = fc
+    .array(fc.oneof(...stretches), { maxLength: 9 })
+    .map((codes) => `x${String.fromCodePoint(...codes.flat())}`);
+  await fc.assert(
+    fc.asyncProperty(jumble, jumble, async (name, note) => {
+      const outcome = await drawn(reportOf([entry(100, { note })], { name }, { name })).catch(
+        (error) => error,
+      );
+      if (!(outcome instanceof MissingLetters)) expect(outcome).toBeInstanceOf(Uint8Array);
+    }),
+    { numRuns: 60 },
+  );
 });
