@@ -10,6 +10,7 @@ export * from "./import/rows";
 export * from "./import/totals";
 export * from "./ledger/ageing";
 export * from "./ledger/lines";
+export * from "./ledger/preview";
 export * from "./ledger/settle";
 export * from "./ledger/statements";
 export * from "./money/amounts";

@@ -10,6 +10,7 @@ export * from "./ledger/lines";
 export * from "./ledger/owed";
 export * from "./ledger/parties";
 export * from "./ledger/party-actions";
+export * from "./reports/overview";
 export * from "./reports/reports";
 export * from "./store";
 export * from "./transactions/actions";

@@ -13,10 +13,13 @@ export const id = z.guid().toLowerCase();
 export const day = z.string("dateInvalid").refine(isDay, "dateInvalid");
 
 /** Always UTC with milliseconds, so that moments sort as text. */
-export const moment = z.iso.datetime({ offset: true }).overwrite((text) => {
-  const isNormal = text.length === 24 && text.endsWith("Z");
-  return isNormal || Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString();
-});
+export const moment = z.iso
+  .datetime({ offset: true })
+  .overwrite((text) => {
+    const isNormal = text.length === 24 && text.endsWith("Z");
+    return isNormal || Number.isNaN(Date.parse(text)) ? text : new Date(text).toISOString();
+  })
+  .length(24);
 
 export const amountOrZero = z
   .int("amountUnreadable")

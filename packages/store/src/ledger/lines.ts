@@ -2,6 +2,9 @@ import {
   byId,
   daysLate,
   groupBy,
+  LAST_DAY,
+  outstandingStatement,
+  type Party,
   searchWords,
   settleOldestFirst,
   worthOf,
@@ -166,4 +169,22 @@ export async function lineDetail(db: Db, bookId: string, id: string): Promise<Li
     .filter(({ gaveId, gotId }) => gaveId === id || gotId === id)
     .map(({ gaveId, gotId, amount }) => ({ line: linesById.get(gaveId === id ? gotId : gaveId)!, amount }));
   return { line, counterparts };
+}
+
+/** A party's open lines as they would be without the line `exceptId`, which is being edited. */
+export async function listOpenWithout(
+  db: Db,
+  party: Party,
+  exceptId: string,
+  today: Day,
+): Promise<OpenRow[]> {
+  const lines = (await allLines(db, party.bookId, party.id)).filter(({ id }) => id !== exceptId);
+  return outstandingStatement({ party, lines }, LAST_DAY, today).rows;
+}
+
+export async function countLines(db: Db, bookId: string, partyId: string): Promise<number> {
+  return (await selectValue<number>(
+    db,
+    sql`select count(*) from ledgerLines where ${ofParty(bookId, partyId)}`,
+  ))!;
 }

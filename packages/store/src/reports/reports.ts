@@ -23,6 +23,11 @@ export async function profitFor(db: Db, book: SearchScope, { from, to }: Period)
   return profitAndLoss(await listSubtotals(db, book, { from, to }));
 }
 
+/** A day's sales, net of returns and discounts. */
+export async function salesOn(db: Db, book: SearchScope, day: Day): Promise<bigint> {
+  return netTotal(await listSubtotals(db, book, { from: day, to: day }), ["sale"]);
+}
+
 /** The twelve months that end with the month of `day`, oldest first. */
 export async function monthlyTrend(
   db: Db,

@@ -11,6 +11,8 @@ export const PAGE_SIZE = 50;
 /** The rows that follow `after` in a list that runs newest first. */
 export interface Page {
   after?: Dated;
+  /** Ends the page at this row, however long that makes it. */
+  through?: Dated;
   limit?: number;
 }
 
@@ -34,9 +36,10 @@ const DAY_SUBTOTAL = shapeOf<Subtotal>(dayTotals, GROUPS, {
 });
 
 /** `where` and what follows it, for one page of a table that has `date` and `id`. */
-export function newestFirst(condition: SQL, { after, limit = PAGE_SIZE }: Page): SQL {
+export function newestFirst(condition: SQL, { after, through, limit = through ? -1 : PAGE_SIZE }: Page): SQL {
   const older = after && sql`(date, id) < (${after.date}, ${after.id})`;
-  return sql`where ${allOf(condition, older)} order by date desc, id desc limit ${limit}`;
+  const newer = through && sql`(date, id) >= (${through.date}, ${through.id})`;
+  return sql`where ${allOf(condition, older, newer)} order by date desc, id desc limit ${limit}`;
 }
 
 export async function listTransactions(

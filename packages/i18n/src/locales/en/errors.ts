@@ -17,6 +17,8 @@ export const errors = {
   tooManyDays: "Enter no more than %{limit}.",
   nameRequired: "Enter a name.",
   nameTaken: "This name is already in use.",
+  nameDiffers: "This is not the name of the business.",
+  moreThanOpen: "Only %{amount} is open.",
   textTooLong: "This is too long. The limit is %{limit} characters.",
   textUnreadable: "This text has a character that can't be stored.",
   emailInvalid: "This doesn't look like an email address.",

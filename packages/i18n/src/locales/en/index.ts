@@ -6,6 +6,7 @@ import { errors } from "./errors";
 import { importErrors, imports } from "./imports";
 import { parties } from "./parties";
 import { planErrors, plans } from "./plans";
+import { syncErrors } from "./sync";
 import { terms } from "./terms";
 
 export const en = {
@@ -17,5 +18,5 @@ export const en = {
   ...imports,
   ...account,
   ...plans,
-  errors: { ...errors, ...documentErrors, ...importErrors, ...accountErrors, ...planErrors },
+  errors: { ...errors, ...documentErrors, ...importErrors, ...accountErrors, ...syncErrors, ...planErrors },
 };

@@ -1,0 +1,39 @@
+import { StatusBar } from "expo-status-bar";
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { BookGate } from "./src/app/BookGate";
+import { CrashBoundary } from "./src/app/CrashBoundary";
+import { StoreGate } from "./src/app/StoreGate";
+import { useStartUp } from "./src/app/useStartUp";
+import { DialogHost } from "./src/components/Dialog";
+import { ToastHost } from "./src/components/Toast";
+import { RootNavigator } from "./src/navigation/RootNavigator";
+import { OnboardingScreen } from "./src/screens/onboarding/OnboardingScreen";
+import { useScheme } from "./src/theme";
+
+export function App(): ReactNode {
+  const isReady = useStartUp();
+  const scheme = useScheme();
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <SafeAreaProvider>
+        <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+        <View className="flex-1 bg-page">
+          {isReady && (
+            <CrashBoundary>
+              <StoreGate>
+                <BookGate withoutBooks={<OnboardingScreen />}>
+                  <RootNavigator />
+                </BookGate>
+              </StoreGate>
+              <ToastHost />
+              <DialogHost />
+            </CrashBoundary>
+          )}
+        </View>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

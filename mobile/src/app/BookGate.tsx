@@ -1,0 +1,57 @@
+import { byId } from "@daybook/core";
+import { listBooks, listCategories, type BookEntry } from "@daybook/store";
+import { keepPreviousData, useQuery } from "@tanstack/react-query";
+import { useMemo, type ReactNode } from "react";
+import { Loaded } from "../components/Loaded";
+import { BooksContext, type OpenBook } from "../hooks/useBook";
+import { useStore } from "../hooks/useStore";
+import { useSettings } from "../state/settings";
+import { useTranslator } from "../state/translator";
+
+function chooseBook(books: BookEntry[], openBookId: string | null): BookEntry | undefined {
+  const live = books.filter((book) => !book.deletedAt);
+  return live.find(({ id }) => id === openBookId) ?? live.find(({ archived }) => !archived) ?? live[0];
+}
+
+/** Gives every screen the open book with its categories, and the list of all books. */
+export function BookGate({
+  withoutBooks,
+  children,
+}: {
+  withoutBooks: ReactNode;
+  children: ReactNode;
+}): ReactNode {
+  const store = useStore();
+  const { categoryName, money } = useTranslator();
+  const openBookId = useSettings((settings) => settings.openBookId);
+  const query = useQuery({
+    queryKey: ["books", openBookId],
+    queryFn: () =>
+      store.read(async (db) => {
+        const books = await listBooks(db);
+        const book = chooseBook(books, openBookId);
+        return { books, book, categories: book ? await listCategories(db, book.id) : [] };
+      }),
+    placeholderData: keepPreviousData,
+  });
+
+  const { data } = query;
+  const value = useMemo(() => {
+    if (!data?.book) return null;
+    const { book, books } = data;
+    const categories = data.categories
+      .map((category) => ({ ...category, name: categoryName(category) }))
+      .sort((a, b) => a.name.localeCompare(b.name));
+    const categoriesById = byId(categories);
+    const open: OpenBook = {
+      ...book,
+      categories,
+      category: (id) => (id ? categoriesById.get(id) : undefined),
+      money: (amount, style) => money(amount, book.currency, style),
+    };
+    return { books, open };
+  }, [data, categoryName, money]);
+
+  if (value) return <BooksContext value={value}>{children}</BooksContext>;
+  return <Loaded query={query}>{() => withoutBooks}</Loaded>;
+}

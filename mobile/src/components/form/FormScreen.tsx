@@ -1,0 +1,105 @@
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import { useRef, type ReactNode } from "react";
+import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { useUnloadGuard } from "../../platform/window";
+import { confirm } from "../../state/overlays";
+import { useTranslator } from "../../state/translator";
+import { Button } from "../Button";
+import { Screen } from "../layout/Screen";
+import { Notice } from "../Notice";
+import { FormFrameContext, useSubmit } from "./useSubmit";
+
+/** What follows a save: nothing given goes back, `stay` keeps the form, and a function navigates instead. */
+export type AfterSave = void | "stay" | (() => void);
+
+export interface FormTools<Values> {
+  /** Saves in another way than the header's Save does. */
+  submit: (save: (values: Values) => Promise<AfterSave>) => void;
+  /** Goes back, or where `go` leads, without asking about changes. For use after a delete. */
+  leave: (go?: () => void) => void;
+}
+
+interface FormScreenProps<Values extends FieldValues> {
+  title: string;
+  form: UseFormReturn<Values>;
+  /** Throws a `Refusal` to turn the values down. Without it the form has no Save, for one who may only look. */
+  onSave?: (values: Values) => Promise<AfterSave>;
+  saveLabel?: string;
+  bookless?: boolean;
+  children: ReactNode;
+  /** Further actions, under the fields. */
+  more?: (tools: FormTools<Values>) => ReactNode;
+}
+
+/** A form with Cancel, its title and Save. Leaving it with changes asks first. */
+export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactNode {
+  const { title, form, onSave, saveLabel, bookless, children, more } = props;
+  const { t } = useTranslator();
+  const navigation = useNavigation();
+  const { run, isBusy, failure, shown } = useSubmit(form);
+  const { isDirty } = useFormState({ control: form.control });
+  const isLeaving = useRef(false);
+
+  useUnloadGuard(isDirty);
+  usePreventRemove(isDirty, async ({ data }) => {
+    const question = {
+      title: t("common.discardTitle"),
+      message: t("common.discardHint"),
+      confirmLabel: t("common.discard"),
+    };
+    if (
+      isLeaving.current ||
+      (await confirm({ ...question, cancelLabel: t("common.keepEditing"), destructive: true }))
+    ) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  const leave: FormTools<Values>["leave"] = (go = navigation.goBack) => {
+    isLeaving.current = true;
+    go();
+  };
+  const submit: FormTools<Values>["submit"] = (save) => {
+    // The form can still be tapped while it slides away.
+    if (isLeaving.current) return;
+    run(async (values) => {
+      const next = await save(values);
+      if (next !== "stay") leave(next || undefined);
+    });
+  };
+  const save = (): void => onSave && submit(onSave);
+
+  return (
+    <FormProvider {...form}>
+      <FormFrameContext value={{ submit: save, shown }}>
+        <Screen
+          title={title}
+          bookless={bookless}
+          centered
+          start={
+            <Button
+              label={t(onSave ? "common.cancel" : "common.close")}
+              variant="quiet"
+              className="max-w-[33%]"
+              onPress={navigation.goBack}
+            />
+          }
+          actions={
+            onSave && (
+              <Button
+                label={saveLabel ?? t("common.save")}
+                busy={isBusy}
+                className="me-2 max-w-[36%] px-4"
+                onPress={save}
+              />
+            )
+          }
+          footer={failure && <Notice tone="negative" text={failure} />}
+        >
+          {children}
+          {more?.({ submit, leave })}
+        </Screen>
+      </FormFrameContext>
+    </FormProvider>
+  );
+}

@@ -1,0 +1,55 @@
+import { Refusal } from "@daybook/core";
+import { createContext, useRef, useState } from "react";
+import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
+import { useTranslator } from "../../state/translator";
+
+export interface FormFrame {
+  /** What Enter does. */
+  submit: () => void;
+  /** The fields on screen, which can show a refusal beside themselves. */
+  shown: Set<string>;
+}
+
+export const FormFrameContext = createContext<FormFrame>({ submit: () => {}, shown: new Set() });
+
+export interface Submitter<Values> {
+  /** Validates, then runs `save` unless a save is already under way. */
+  run: (save: (values: Values) => Promise<unknown>) => void;
+  isBusy: boolean;
+  /** A failure that belongs to no field on screen. */
+  failure: string | null;
+  shown: Set<string>;
+}
+
+/** Saving for any form: once at a time, with a refusal shown at its field, and everything typed left in place. */
+export function useSubmit<Values extends FieldValues>(form: UseFormReturn<Values>): Submitter<Values> {
+  const { explain } = useTranslator();
+  const [shown] = useState(() => new Set<string>());
+  const [failure, setFailure] = useState<string | null>(null);
+  const [isBusy, setBusy] = useState(false);
+  // State would change too late to stop a second tap in the same frame.
+  const isRunning = useRef(false);
+
+  function report(error: unknown): void {
+    const field = error instanceof Refusal && error.field;
+    if (field && shown.has(field))
+      form.setError(field as Path<Values>, { message: explain(error) }, { shouldFocus: true });
+    else setFailure(explain(error));
+  }
+
+  function run(save: (values: Values) => Promise<unknown>): void {
+    if (isRunning.current) return;
+    isRunning.current = true;
+    setBusy(true);
+    setFailure(null);
+    void form
+      .handleSubmit((values) => save(values))()
+      .catch(report)
+      .finally(() => {
+        isRunning.current = false;
+        setBusy(false);
+      });
+  }
+
+  return { run, isBusy, failure, shown };
+}

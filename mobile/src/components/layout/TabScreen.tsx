@@ -1,0 +1,40 @@
+import { useState, type ReactNode } from "react";
+import { Pressable, View } from "react-native";
+import { useBook } from "../../hooks/useBook";
+import { BookSwitcher } from "../../screens/books/BookSwitcher";
+import { useTranslator } from "../../state/translator";
+import { BookMark } from "../BookMark";
+import { Badge } from "../Chip";
+import { Icon } from "../Icon";
+import { Text } from "../Text";
+import { Body, Page, type BodyProps } from "./Screen";
+
+/** One of the five tabs, under the book switcher. */
+export function TabScreen({ actions, ...body }: BodyProps & { actions?: ReactNode }): ReactNode {
+  const { t } = useTranslator();
+  const book = useBook();
+  const [isSwitching, setSwitching] = useState(false);
+  return (
+    <Page aboveTabs>
+      <View className="min-h-14 w-full max-w-[760px] flex-row items-center justify-between gap-1 self-center pe-2 ps-4 pt-1">
+        <Pressable
+          role="button"
+          aria-label={t("books.switchFrom", { name: book.name })}
+          onPress={() => setSwitching(true)}
+          className="min-h-11 shrink flex-row items-center gap-2 active:opacity-60"
+        >
+          <BookMark book={book} size={30} />
+          <Text look="figure" numberOfLines={1} className="shrink font-extrabold">
+            {book.name}
+          </Text>
+          <Icon name="open" />
+          {book.sample && <Badge label={t("books.sample")} tone="accent" />}
+          {book.archived && <Badge label={t("common.archived")} />}
+        </Pressable>
+        <View className="flex-row items-center">{actions}</View>
+      </View>
+      <Body {...body} />
+      {isSwitching && <BookSwitcher onClose={() => setSwitching(false)} />}
+    </Page>
+  );
+}

@@ -1,0 +1,99 @@
+import { PAGE_SIZE, type Db, type Page } from "@daybook/store";
+import { useIsFocused } from "@react-navigation/native";
+import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import { useId, useMemo } from "react";
+import { useBook } from "./useBook";
+import { useStore } from "./useStore";
+
+export interface Query<T> {
+  /** Undefined until the first answer. */
+  data: T | undefined;
+  error: unknown;
+  refetch: () => unknown;
+}
+
+export interface PagedQuery<Row> extends Query<Row[]> {
+  /** False while `data` is still the answer to earlier inputs. */
+  isCurrent: boolean;
+  /** Whether `data` holds every row there is. */
+  isWhole: boolean;
+  /** Whether pages leave at one end as they come at the other. */
+  isWindowed: boolean;
+  loadNext: () => void;
+  loadPrevious: () => void;
+}
+
+interface ReadOptions {
+  enabled?: boolean;
+  /** Shows the last answer until the next is in. For searching, not for figures under a new label. */
+  keepPrevious?: boolean;
+}
+
+function useQueryOptions(inputs: unknown[], enabled = true): { queryKey: unknown[]; enabled: boolean } {
+  // Screens out of sight catch up when they return, so that the one in sight never waits behind them.
+  const isFocused = useIsFocused();
+  return {
+    queryKey: [useId(), useBook().id, ...inputs],
+    enabled: enabled && isFocused,
+  };
+}
+
+/**
+ * Reads the store, and again after each write. `inputs` is whatever `read` depends on besides the open book,
+ * as JSON values. `read` gives null, never undefined, for nothing.
+ */
+export function useRead<T>(
+  inputs: unknown[],
+  read: (db: Db) => Promise<T>,
+  options: ReadOptions = {},
+): Query<T> {
+  const store = useStore();
+  const { data, error, refetch } = useQuery<T>({
+    ...useQueryOptions(inputs, options.enabled),
+    placeholderData: options.keepPrevious ? keepPreviousData : undefined,
+    // A read that was overtaken while it waited for its turn is skipped.
+    queryFn: ({ signal }) => store.read((db) => (signal.aborted ? Promise.reject(signal.reason) : read(db))),
+  });
+  return { data, error, refetch };
+}
+
+const PAGES_KEPT = 20;
+
+type PagePlace = Page & { offset: number; previous?: PagePlace };
+
+/** Reads a list a page at a time, and keeps only the pages around the reader. */
+export function usePages<Row extends { id: string; date?: string }>(
+  inputs: unknown[],
+  read: (db: Db, page: Page & { offset: number }) => Promise<Row[]>,
+  { enabled }: ReadOptions = {},
+): PagedQuery<Row> {
+  const store = useStore();
+  const query = useInfiniteQuery({
+    ...useQueryOptions(inputs, enabled),
+    placeholderData: keepPreviousData,
+    queryFn: ({ pageParam, signal }) =>
+      store.read((db) => (signal.aborted ? Promise.reject(signal.reason) : read(db, pageParam))),
+    initialPageParam: { offset: 0 } as PagePlace,
+    getNextPageParam(rows, _, place): PagePlace | null {
+      if (rows.length < PAGE_SIZE && !place.through) return null;
+      const last = rows.at(-1);
+      const after = place.through ?? { id: last!.id, date: last!.date ?? "" };
+      return { after, offset: place.offset + PAGE_SIZE, previous: place };
+    },
+    getPreviousPageParam: (_, __, place) => place.previous && { ...place.previous, through: place.after },
+    maxPages: PAGES_KEPT,
+    structuralSharing: false,
+  });
+  const { data, isFetching, hasNextPage, hasPreviousPage } = query;
+  const isCurrent = query.isSuccess && !query.isPlaceholderData;
+  return {
+    data: useMemo(() => data?.pages.flat(), [data]),
+    error: query.error,
+    refetch: query.refetch,
+    isCurrent,
+    isWhole: isCurrent && !hasNextPage && !hasPreviousPage,
+    isWindowed: data?.pages.length === PAGES_KEPT,
+    loadNext: () => void (hasNextPage && !isFetching && query.fetchNextPage()),
+    loadPrevious: () => void (hasPreviousPage && !isFetching && query.fetchPreviousPage()),
+  };
+}

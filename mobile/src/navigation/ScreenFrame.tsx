@@ -1,0 +1,30 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { CrashBoundary } from "../app/CrashBoundary";
+import { EmptyState } from "../components/EmptyState";
+import { Screen } from "../components/layout/Screen";
+import { useBook } from "../hooks/useBook";
+import { useTranslator } from "../state/translator";
+import type { Route } from "./route";
+
+/** Around every screen: it starts afresh for each book, needs its rights, and can crash alone. */
+export function ScreenFrame({
+  allowed,
+  children,
+}: Pick<Route<object>, "allowed"> & { children: ReactNode }): ReactNode {
+  const { t } = useTranslator();
+  const book = useBook();
+  const { canGoBack, goBack } = useNavigation();
+  if (allowed && !allowed(book)) {
+    return (
+      <Screen title={t("app.name")}>
+        <EmptyState icon="lock" title={t("errors.notAllowed")} />
+      </Screen>
+    );
+  }
+  return (
+    <CrashBoundary key={book.id} onBack={canGoBack() ? goBack : undefined}>
+      {children}
+    </CrashBoundary>
+  );
+}

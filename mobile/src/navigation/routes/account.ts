@@ -1,0 +1,5 @@
+import type { Routes } from "../route";
+
+export type AccountParams = Record<never, never>;
+
+export const accountRoutes: Routes<AccountParams> = {};

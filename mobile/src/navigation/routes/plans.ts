@@ -1,0 +1,5 @@
+import type { Routes } from "../route";
+
+export type PlanParams = Record<never, never>;
+
+export const planRoutes: Routes<PlanParams> = {};

@@ -1,0 +1,39 @@
+import { may } from "@daybook/core";
+import type { TransactionFilter } from "@daybook/store";
+import type { OpenBook } from "../../hooks/useBook";
+import { BalancesScreen } from "../../screens/statements/BalancesScreen";
+import { ExportScreen } from "../../screens/statements/ExportScreen";
+import { MonthEndScreen } from "../../screens/statements/MonthEndScreen";
+import { StatementScreen } from "../../screens/statements/StatementScreen";
+import type { Routes } from "../route";
+
+export type StatementParams = {
+  Statement: { partyId: string };
+  Balances: undefined;
+  MonthEnd: undefined;
+  Export: { filter?: TransactionFilter } | undefined;
+};
+
+const readsLedgers = ({ access }: OpenBook): boolean => may(access, "read", "ledgerEntry");
+
+export const statementRoutes: Routes<StatementParams> = {
+  Statement: { screen: StatementScreen, path: "statement/:partyId", allowed: readsLedgers },
+  Balances: {
+    screen: BalancesScreen,
+    path: "balances",
+    allowed: readsLedgers,
+    hub: { group: "book", label: "documents.titles.balances", icon: "document" },
+  },
+  MonthEnd: {
+    screen: MonthEndScreen,
+    path: "month-end",
+    allowed: readsLedgers,
+    hub: { group: "book", label: "monthEnd.title", icon: "calendar" },
+  },
+  Export: {
+    screen: ExportScreen,
+    path: "export",
+    allowed: ({ access }) => may(access, "read", "transaction"),
+    hub: { group: "data", label: "exporting.title", icon: "export" },
+  },
+};

@@ -1,0 +1,61 @@
+import { localDay, localMoment, type Day } from "@daybook/core";
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { useState, type ReactNode } from "react";
+import { Platform, Pressable } from "react-native";
+import { Button } from "../components/Button";
+import { Sheet } from "../components/Sheet";
+import { Text } from "../components/Text";
+import { useTranslator } from "../state/translator";
+import { useColors, useScheme } from "../theme";
+
+export interface DayInputProps {
+  label: string;
+  /** Empty when no day is chosen. */
+  value: Day;
+  onChange: (day: Day) => void;
+}
+
+export function DayInput({ label, value, onChange }: DayInputProps): ReactNode {
+  const { t, day, locale } = useTranslator();
+  const [colors, scheme] = [useColors(), useScheme()];
+  const [isOpen, setOpen] = useState(false);
+  const shown = value || localDay();
+  const choose = (chosen: Day): void => {
+    setOpen(false);
+    onChange(chosen);
+  };
+  const picker = {
+    mode: "date",
+    value: localMoment(shown),
+    onValueChange: (_: unknown, date: Date) => choose(localDay(date)),
+  } as const;
+
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label={label}
+        aria-valuetext={value && day(value)}
+        onPress={() => setOpen(true)}
+        className="min-h-11 flex-1 justify-center px-3 active:opacity-60"
+      >
+        <Text tone={value ? "plain" : "muted"}>{value ? day(value) : t("common.none")}</Text>
+      </Pressable>
+      {isOpen && Platform.OS === "android" && <DateTimePicker {...picker} onDismiss={() => setOpen(false)} />}
+      {isOpen && Platform.OS === "ios" && (
+        <Sheet title={label} onClose={() => setOpen(false)}>
+          {/* Turning the month's wheel also changes the value, so here the sheet stays until Done. */}
+          <DateTimePicker
+            {...picker}
+            onValueChange={(_, date) => onChange(localDay(date))}
+            display="inline"
+            locale={locale}
+            themeVariant={scheme}
+            accentColor={colors.accent}
+          />
+          <Button label={t("common.done")} className="m-4" onPress={() => choose(shown)} />
+        </Sheet>
+      )}
+    </>
+  );
+}

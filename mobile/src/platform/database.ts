@@ -1,0 +1,68 @@
+import type { Driver } from "@daybook/store";
+import {
+  deleteDatabaseAsync,
+  openDatabaseAsync,
+  type SQLiteBindParams,
+  type SQLiteStatement,
+} from "expo-sqlite";
+
+const STATEMENTS_KEPT = 300;
+
+/** One database for each account, and one for the guest. */
+const fileOf = (userId: string | null): string => `daybook-${userId ?? "guest"}.db`;
+
+/** The database must be closed first. */
+export const deleteDatabase = (userId: string | null): Promise<void> => deleteDatabaseAsync(fileOf(userId));
+
+export async function openDatabase(userId: string | null): Promise<Driver> {
+  const database = await openDatabaseAsync(fileOf(userId));
+  const statements = new Map<string, SQLiteStatement>();
+
+  /** Each value that leaves SQLite costs a call across a bridge, so a query's rows leave as one JSON text. */
+  async function prepareSelect(text: string): Promise<SQLiteStatement> {
+    const plain = await database.prepareAsync(text);
+    const columns = (await plain.getColumnNamesAsync()).map((_, i) => `c${i}`).join();
+    await plain.finalizeAsync();
+    return database.prepareAsync(
+      `with found(${columns}) as (${text}) select json_group_array(json_array(${columns})) from found`,
+    );
+  }
+
+  async function forget(text: string): Promise<void> {
+    const statement = statements.get(text);
+    statements.delete(text);
+    // Finalizing a statement that failed reports that failure once more.
+    await statement?.finalizeAsync().catch(() => undefined);
+  }
+
+  async function execute(
+    text: string,
+    params: unknown[],
+    prepare: (text: string) => Promise<SQLiteStatement>,
+  ): Promise<unknown[]> {
+    if (!statements.has(text)) {
+      if (statements.size >= STATEMENTS_KEPT) await forget(statements.keys().next().value!);
+      statements.set(text, await prepare(text));
+    }
+    try {
+      const result = await statements
+        .get(text)!
+        .executeForRawResultAsync<Record<string, unknown>>(params as SQLiteBindParams);
+      return (await result.getAllAsync())[0] ?? [];
+    } catch (error) {
+      await forget(text);
+      throw error;
+    }
+  }
+
+  return {
+    exec: (script) => database.execAsync(script),
+    run: async (text, params) =>
+      void (await execute(text, params, (source) => database.prepareAsync(source))),
+    select: async (text, params) => JSON.parse((await execute(text, params, prepareSelect))[0] as string),
+    async close() {
+      for (const text of [...statements.keys()]) await forget(text);
+      await database.closeAsync();
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import type { StorageObstacle } from "./storage";
+
+const LOCK = "daybook.database";
+/** On a reload the last page lets go of the lock a moment late, which is no reason to mention another tab. */
+const PATIENCE_MS = 400;
+
+let claim: Promise<void> | undefined;
+
+/** Only one tab can hold the database's files. The next one waits, and takes over when that one closes. */
+export function claimStorage(onObstacle: (obstacle: StorageObstacle) => void): Promise<void> {
+  return (claim ??= new Promise((resolve) => {
+    if (!window.isSecureContext) return onObstacle("insecure");
+    const waiting = setTimeout(() => onObstacle("otherTab"), PATIENCE_MS);
+    void navigator.storage.persist();
+    void navigator.locks.request(LOCK, () => {
+      clearTimeout(waiting);
+      resolve();
+      return new Promise(() => {});
+    });
+  }));
+}

@@ -1,0 +1,174 @@
+import { may } from "@daybook/core";
+import { findParty, lastNotice, listLedger, owedNow, type LedgerFilter } from "@daybook/store";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { Button, IconButton } from "../../components/Button";
+import { Columns } from "../../components/Card";
+import { Chip, ChipRow } from "../../components/Chip";
+import { EmptyState } from "../../components/EmptyState";
+import { RecordScreen } from "../../components/layout/RecordScreen";
+import { Body, Header, Page, Screen, type ScreenProps } from "../../components/layout/Screen";
+import { Loaded } from "../../components/Loaded";
+import { PagedList } from "../../components/PagedList";
+import { PeriodChip } from "../../components/PeriodPicker";
+import { SearchBox } from "../../components/SearchBox";
+import { useBook } from "../../hooks/useBook";
+import { usePages, useRead, type Query } from "../../hooks/useRead";
+import { useNavigator } from "../../navigation/useNavigator";
+import { useToday } from "../../state/today";
+import { useTranslator } from "../../state/translator";
+import { PartyStatementActions } from "../statements/PartyStatementActions";
+import { LedgerItem } from "./LedgerItem";
+import { PartyMenu } from "./PartyMenu";
+import { PartySummary, type PartyDetail } from "./PartySummary";
+
+function usePartyDetail(id: string): Query<PartyDetail | null> {
+  const [book, today] = [useBook(), useToday()];
+  return useRead([id, today], async (db) => {
+    const party = await findParty(db, book.id, id);
+    return (
+      party && {
+        party,
+        owed: await owedNow(db, book.id, today, id),
+        reminder: await lastNotice(db, book.id, id, "reminder"),
+      }
+    );
+  });
+}
+
+function Ledger({ detail }: { detail: PartyDetail }): ReactNode {
+  const { t } = useTranslator();
+  const book = useBook();
+  const { id } = detail.party;
+  const [filter, setFilter] = useState<LedgerFilter>({});
+  const change = (part: LedgerFilter): void => setFilter({ ...filter, ...part });
+  const rows = usePages([id, filter], (db, page) => listLedger(db, book, id, filter, page));
+  const isSearching = filter.search !== undefined;
+  return (
+    <PagedList
+      query={rows}
+      renderRow={(row) => <LedgerItem row={row} />}
+      header={
+        <View className="gap-3 px-4 pt-4">
+          <PartySummary {...detail} />
+          <PartyStatementActions party={detail.party} />
+          <View className="gap-1">
+            <ChipRow>
+              <Chip
+                label={t("ledger.openOnly")}
+                selected={filter.openOnly}
+                onPress={() => change({ openOnly: !filter.openOnly })}
+              />
+              <PeriodChip period={filter} onChange={change} />
+              <IconButton
+                label={t("common.search")}
+                icon="search"
+                tone={isSearching ? "accent" : "muted"}
+                onPress={() => change({ search: isSearching ? undefined : "" })}
+              />
+            </ChipRow>
+            {isSearching && (
+              <SearchBox
+                label={t("ledger.search")}
+                value={filter.search!}
+                onChange={(search) => change({ search })}
+                autoFocus
+              />
+            )}
+          </View>
+        </View>
+      }
+      empty={
+        Object.values(filter).some(Boolean) ? (
+          <EmptyState
+            icon="search"
+            title={t("common.noMatches")}
+            action={{ label: t("common.clearFilters"), onPress: () => setFilter({}) }}
+          />
+        ) : (
+          <EmptyState icon="book" title={t("ledger.empty")} hint={t("ledger.emptyHint")} />
+        )
+      }
+    />
+  );
+}
+
+interface ViewProps {
+  detail: PartyDetail;
+  Frame: (props: ScreenProps) => ReactNode;
+  onGone: () => void;
+}
+
+function PartyView({ detail, Frame, onGone }: ViewProps): ReactNode {
+  const { t } = useTranslator();
+  const [{ access }, { push }] = [useBook(), useNavigator()];
+  const [isMenuOpen, setMenuOpen] = useState(false);
+  const { id: partyId, name, role } = detail.party;
+  const mayWrite = may(access, "update", "party");
+  const isSupplier = role === "supplier";
+  return (
+    <Frame
+      title={name}
+      scrolls={false}
+      actions={
+        mayWrite && (
+          <>
+            <IconButton
+              label={t("parties.edit")}
+              icon="edit"
+              onPress={() => push("PartyForm", { id: partyId })}
+            />
+            <IconButton label={t("common.moreActions")} icon="more" onPress={() => setMenuOpen(true)} />
+          </>
+        )
+      }
+      footer={
+        mayWrite && (
+          <Columns>
+            {may(access, "create", "transaction") && (
+              <Button
+                label={t(isSupplier ? "ledger.addPurchase" : "ledger.addSale")}
+                variant="secondary"
+                className="grow"
+                onPress={() => push("Transaction", { partyId, type: isSupplier ? "costOfSales" : "sale" })}
+              />
+            )}
+            <Button
+              label={t("ledger.recordPayment")}
+              className="grow"
+              onPress={() => push("Entry", { partyId, kind: "payment" })}
+            />
+          </Columns>
+        )
+      }
+    >
+      <Ledger detail={detail} />
+      {isMenuOpen && <PartyMenu party={detail.party} onClose={() => setMenuOpen(false)} onGone={onGone} />}
+    </Frame>
+  );
+}
+
+export function PartyScreen({ id }: { id: string }): ReactNode {
+  const { goBack } = useNavigator();
+  return (
+    <RecordScreen query={usePartyDetail(id)}>
+      {(detail) => <PartyView detail={detail} Frame={Screen} onGone={goBack} />}
+    </RecordScreen>
+  );
+}
+
+const PaneFrame = ({ title, actions, ...body }: ScreenProps): ReactNode => (
+  <Page aboveTabs>
+    <Header title={title} actions={actions} bookless />
+    <Body {...body} />
+  </Page>
+);
+
+/** The same, beside the list in a wide window. */
+export function PartyPane({ id, onGone }: { id: string; onGone: () => void }): ReactNode {
+  return (
+    <Loaded query={usePartyDetail(id)}>
+      {(detail) => detail && <PartyView detail={detail} Frame={PaneFrame} onGone={onGone} />}
+    </Loaded>
+  );
+}

@@ -1,0 +1,138 @@
+import { flowsOf, sumOf } from "@daybook/core";
+import { listSubtotals, listTransactions, type TransactionFilter, type TransactionRow } from "@daybook/store";
+import { useState, type ReactNode } from "react";
+import { View } from "react-native";
+import { IconButton } from "../../components/Button";
+import { EmptyState } from "../../components/EmptyState";
+import { Screen } from "../../components/layout/Screen";
+import { TabScreen } from "../../components/layout/TabScreen";
+import { PagedList } from "../../components/PagedList";
+import { SearchBox } from "../../components/SearchBox";
+import { Text } from "../../components/Text";
+import { useBook } from "../../hooks/useBook";
+import { usePages, useRead, type PagedQuery } from "../../hooks/useRead";
+import { useNavigator } from "../../navigation/useNavigator";
+import { useToday } from "../../state/today";
+import { useTranslator } from "../../state/translator";
+import { FilterChips } from "./FilterChips";
+import { NoTransactions, useAddTransaction } from "./NoTransactions";
+import { TransactionItem } from "./TransactionItem";
+
+function Totals({
+  filter,
+  rows,
+}: {
+  filter: TransactionFilter;
+  rows: PagedQuery<TransactionRow>;
+}): ReactNode {
+  const { t } = useTranslator();
+  const book = useBook();
+  // The rows come first, and a list that is all on hand needs no second pass over the book.
+  const summed = useRead([filter], (db) => listSubtotals(db, book, filter), {
+    enabled: rows.isCurrent && !rows.isWhole,
+  }).data;
+  const subtotals = rows.isWhole
+    ? rows.data?.map((row) => ({ ...row, amount: BigInt(row.amountMinor), count: 1 }))
+    : summed;
+  const flows = subtotals && flowsOf(subtotals);
+  return (
+    <View role="status" className="min-h-8 flex-row flex-wrap items-center gap-x-3 pb-1">
+      {subtotals && flows && (
+        <>
+          <Text look="small" tone="muted" className="grow">
+            {t("transactions.count", { count: Number(sumOf(subtotals, ({ count }) => count)) })}
+          </Text>
+          {flows.moneyIn > 0n && (
+            <Text look="label" tone="positive" tabular>
+              {book.money(flows.moneyIn, { signed: true })}
+            </Text>
+          )}
+          {flows.moneyOut > 0n && (
+            <Text look="label" tone="negative" tabular>
+              {book.money(-flows.moneyOut)}
+            </Text>
+          )}
+        </>
+      )}
+    </View>
+  );
+}
+
+interface ListProps {
+  filter: TransactionFilter;
+  onChange: (filter: TransactionFilter) => void;
+}
+
+function TransactionList({ filter, onChange }: ListProps): ReactNode {
+  const { t, day } = useTranslator();
+  const [book, today] = [useBook(), useToday()];
+  const rows = usePages([filter], (db, page) => listTransactions(db, book, filter, page));
+  const isFiltered = Object.values(filter).some((value) => value || value === null);
+  const clear = { label: t("common.clearFilters"), onPress: () => onChange({}) };
+  return (
+    <>
+      <View className="gap-1 border-b border-line px-4 pt-2">
+        <SearchBox
+          label={t("transactions.search")}
+          value={filter.search ?? ""}
+          onChange={(search) => onChange({ ...filter, search })}
+        />
+        <FilterChips filter={filter} onChange={(part) => onChange({ ...filter, ...part })} />
+        <Totals filter={filter} rows={rows} />
+      </View>
+      <PagedList
+        query={rows}
+        resetKey={JSON.stringify(filter)}
+        empty={
+          isFiltered ? (
+            <EmptyState icon="search" title={t("common.noMatches")} action={clear} />
+          ) : (
+            <NoTransactions />
+          )
+        }
+        renderRow={(row, previous) => (
+          <>
+            {row.date !== previous?.date && (
+              <Text role="heading" aria-level={2} look="label" tone="muted" className="px-4 pb-1 pt-4">
+                {row.date === today ? t("common.today") : day(row.date, "weekday")}
+              </Text>
+            )}
+            <TransactionItem transaction={row} />
+          </>
+        )}
+      />
+    </>
+  );
+}
+
+function ExportButton({ filter }: Pick<ListProps, "filter">): ReactNode {
+  const { t } = useTranslator();
+  const { navigate } = useNavigator();
+  return (
+    <IconButton
+      label={t("transactions.export")}
+      icon="export"
+      onPress={() => navigate("Export", { filter })}
+    />
+  );
+}
+
+export function TransactionsTab(): ReactNode {
+  const [filter, setFilter] = useState<TransactionFilter>({});
+  return (
+    <TabScreen scrolls={false} add={useAddTransaction()} actions={<ExportButton filter={filter} />}>
+      <TransactionList filter={filter} onChange={setFilter} />
+    </TabScreen>
+  );
+}
+
+/** The rows behind a figure. */
+export function TransactionListScreen({ filter: given = {} }: { filter?: TransactionFilter }): ReactNode {
+  const { t } = useTranslator();
+  const [filter, setFilter] = useState(given);
+  return (
+    <Screen title={t("tabs.transactions")} scrolls={false} actions={<ExportButton filter={filter} />}>
+      <TransactionList filter={filter} onChange={setFilter} />
+    </Screen>
+  );
+}
