@@ -1,5 +1,6 @@
 import { Refusal, toAsciiDigits } from "@daybook/core";
 import { use, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { TextInput, type TextInputProps } from "react-native";
 import { useAmounts } from "../../hooks/useAmounts";
 import { useBook } from "../../hooks/useBook";
@@ -56,6 +57,8 @@ export function TextField({ name, label, hint, check, suffix, large, ...input }:
 /** Holds an amount as typed. `useAmounts` turns it into minor units and back. */
 export function AmountField({ optional, ...field }: TextFieldProps & { optional?: boolean }): ReactNode {
   const { read, readOptional, toText } = useAmounts();
+  // A preset amount is typed over. A browser selects a moment late, which in an empty field would eat a digit.
+  const hasText = useWatch({ name: field.name }) !== "";
   const check = (text: string): void => {
     if (optional) readOptional(text);
     else if (read(text) === 0) throw new Refusal("amountNotPositive");
@@ -63,7 +66,7 @@ export function AmountField({ optional, ...field }: TextFieldProps & { optional?
   return (
     <TextField
       inputMode="decimal"
-      selectTextOnFocus
+      selectTextOnFocus={hasText}
       placeholder={optional ? undefined : toText(0)}
       suffix={useBook().currency}
       check={check}

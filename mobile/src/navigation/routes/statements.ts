@@ -1,11 +1,12 @@
 import { may } from "@daybook/core";
 import type { TransactionFilter } from "@daybook/store";
-import type { OpenBook } from "../../hooks/useBook";
+
 import { BalancesScreen } from "../../screens/statements/BalancesScreen";
 import { ExportScreen } from "../../screens/statements/ExportScreen";
 import { MonthEndScreen } from "../../screens/statements/MonthEndScreen";
 import { StatementScreen } from "../../screens/statements/StatementScreen";
 import type { Routes } from "../route";
+import { seesLedgers } from "../tabs";
 
 export type StatementParams = {
   Statement: { partyId: string };
@@ -14,20 +15,18 @@ export type StatementParams = {
   Export: { filter?: TransactionFilter } | undefined;
 };
 
-const readsLedgers = ({ access }: OpenBook): boolean => may(access, "read", "ledgerEntry");
-
 export const statementRoutes: Routes<StatementParams> = {
-  Statement: { screen: StatementScreen, path: "statement/:partyId", allowed: readsLedgers },
+  Statement: { screen: StatementScreen, path: "statement/:partyId", allowed: seesLedgers },
   Balances: {
     screen: BalancesScreen,
     path: "balances",
-    allowed: readsLedgers,
+    allowed: seesLedgers,
     hub: { group: "book", label: "documents.titles.balances", icon: "document" },
   },
   MonthEnd: {
     screen: MonthEndScreen,
     path: "month-end",
-    allowed: readsLedgers,
+    allowed: seesLedgers,
     hub: { group: "book", label: "monthEnd.title", icon: "calendar" },
   },
   Export: {

@@ -1,0 +1,18 @@
+import { existsSync } from "node:fs";
+import { delimiter, join } from "node:path";
+
+/** The service worker is off, since it would copy every file into each test's fresh profile. */
+export const PHONE = {
+  viewport: { width: 390, height: 844 },
+  locale: "en-US",
+  serviceWorkers: "block",
+} as const;
+
+/** `CHROMIUM`, else a Chromium on the path, else undefined for Playwright's own. */
+export function chromiumPath(): string | undefined {
+  const folders = (process.env.PATH ?? "").split(delimiter);
+  const candidates = ["chromium", "chromium-browser", "google-chrome"].flatMap((name) =>
+    folders.map((folder) => join(folder, name)),
+  );
+  return process.env.CHROMIUM ?? candidates.find((path) => existsSync(path));
+}
