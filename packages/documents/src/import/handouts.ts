@@ -53,23 +53,22 @@ export function rejectionReason({ kind, refusal }: RejectedRow, { t, explain }: 
   return t("documents.labelled", { label: t(fieldName(kind, field as Field)), value: explain(refusal) });
 }
 
-/** A sheet's rejected rows under its own heads, with each reason, to correct and import again. */
+/** The rejected rows under their sheet's own heads, with each reason, to correct and import again. */
 export function rejectedCsv(
-  reading: Reading,
+  sheets: readonly Reading[],
   rejected: readonly RejectedRow[],
   translator: Translator,
 ): string {
-  const { heads, records, mapping } = reading;
-  const reasons = new Map(
-    rejected
-      .filter(({ kind }) => kind === mapping.kind)
-      .map((row) => [row.line, rejectionReason(row, translator)]),
-  );
-  const rows = records
-    .filter(({ line }) => reasons.has(line))
-    .map(({ line, cells }) => [...heads.map((_, i) => textOf(cells[i])), String(line), reasons.get(line)!]);
-  const head = [...heads, translator.t("imports.columns.line"), translator.t("imports.columns.reason")];
-  return textRowsCsv([head, ...rows]);
+  const tables = sheets.map(({ heads, records, mapping }) => {
+    const own = rejected.filter(({ kind }) => kind === mapping.kind);
+    const reasons = new Map(own.map((row) => [row.line, rejectionReason(row, translator)]));
+    const head = [...heads, translator.t("imports.columns.line"), translator.t("imports.columns.reason")];
+    const rows = records
+      .filter(({ line }) => reasons.has(line))
+      .map(({ line, cells }) => [...heads.map((_, i) => textOf(cells[i])), String(line), reasons.get(line)!]);
+    return [head, ...rows];
+  });
+  return textRowsCsv(tables.flat());
 }
 
 /** A file to fill in, with one example of each side. */

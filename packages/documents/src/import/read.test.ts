@@ -186,7 +186,7 @@ describe("rejected rows", () => {
 
   it("can be saved, corrected and imported", async () => {
     const reading = await read("Date,Note,Amount\n2026-03-14,a,-1\n2026-02-31,=b,-2");
-    const saved = rejectedCsv(reading, reading.rejected, english);
+    const saved = rejectedCsv([reading], reading.rejected, english);
     expect(saved).toContain("isn't a date");
     expect((await read(saved.replace("2026-02-31", "2026-02-28"))).rows).toMatchObject([
       { date: "2026-02-28", note: "=b", amountMinor: 200 },

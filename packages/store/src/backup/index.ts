@@ -1,4 +1,4 @@
-import type { Book, Entity } from "@daybook/core";
+import { Refusal, type Book, type Entity } from "@daybook/core";
 import type { Db } from "../database/driver";
 import type { Writer } from "../writing/writer";
 import { backupWriter, openBackup } from "./file";
@@ -15,6 +15,14 @@ export interface BackupSummary {
   madeAt: string;
   /** The books that are not deleted, each with the number of its live records. */
   books: { book: Book; counts: Partial<Record<Entity, number>> }[];
+}
+
+/** A million transactions make about 100 MB. */
+const LARGEST_BACKUP = 500 * 1024 * 1024;
+
+/** Turns down a video or the like before it is read into memory. */
+export function checkBackupSize(size: number): void {
+  if (size > LARGEST_BACKUP) throw new Refusal("notBackup");
 }
 
 /** One file with every book that the user owns. */

@@ -55,7 +55,7 @@ export async function openFile(bytes: Uint8Array, options: OpenOptions = {}): Pr
   };
 
   if (String.fromCharCode(...bytes.subarray(0, 4)) === "PK\x03\x04") {
-    const { readWorkbook } = await import("./workbook");
+    const { readWorkbook } = await import("../../xlsx");
     return opened(readWorkbook(bytes, limits.unpackedBytes), { encoding: null, asksEncoding: false });
   }
   if (!normalizeEncoding(encoding)) throw new Refusal("encodingUnknown", { value: encoding });
