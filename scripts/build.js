@@ -31,8 +31,7 @@ function fingerprintOf(sources) {
   return hash.digest("hex");
 }
 
-async function buildServer(out) {
-  console.error("\nBuilding the server.");
+export async function buildServer(out) {
   const { build } = await import("esbuild");
   await build({
     entryPoints: [join(ROOT, "server/src/cli.ts")],

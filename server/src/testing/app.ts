@@ -75,3 +75,18 @@ export async function testApp({ environment = {}, database = undefined, ...optio
 
   return { app, db, clock, mails, user, staffOf, anyone: client(app), close: () => app.close().then(close) };
 }
+
+/** Registers a user through the API. */
+export async function registered(app, email = `${newId()}@example.com`) {
+  return client(app, await client(app).call("POST", "/auth/register", { email, password: PASSWORD }));
+}
+
+/** Every record that a user can pull, by id. */
+export async function pullAll(user) {
+  const records = new Map();
+  for (let page = { cursor: "", hasMore: true }; page.hasMore; ) {
+    page = await user.pull(page.cursor);
+    for (const record of page.records) records.set(record.id, record);
+  }
+  return records;
+}

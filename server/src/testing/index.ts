@@ -1,3 +1,4 @@
-export { freshDatabase } from "./database";
-export { client, testApp, wire, PASSWORD } from "./app";
-export { startStandIn } from "./stand-in";
+export * from "./app";
+export * from "./database";
+export * from "./process";
+export * from "./stand-in";
