@@ -18,7 +18,7 @@ export const rowsOf = async <Row>(db: Db, query: SQL): Promise<Row[]> =>
 /** Any number of values as one parameter. As text, since each driver would encode a JSON parameter its own way. */
 export const asJson = (value: unknown): SQL => sql`${JSON.stringify(value)}::text::jsonb`;
 
-export const uuids = (ids: Iterable<string>): SQL => sql`${`{${[...ids].join()}}`}::text::uuid[]`;
+export const uuids = (ids: Iterable<string>): SQL => sql`${sql.param([...ids])}::uuid[]`;
 
 /** Puts the rest of a transaction under row-level security, as this user. */
 export async function actAs(tx: Db, userId: string): Promise<void> {

@@ -18,6 +18,8 @@ export interface Line extends Activity {
   applied: boolean;
 }
 
+export class PolicyRefusal extends Error {}
+
 /** The records that one push touches, as they stand after the changes so far, and what is yet to be written. */
 export class Batch {
   readonly records = new Map<string, StoredRecord>();
@@ -115,7 +117,7 @@ export class Batch {
       );
       // A policy skips a forbidden row in silence, and its change must not be acknowledged.
       if (rows.length !== changed.length)
-        throw new Error("The policies refuse a change that the rules allow");
+        throw new PolicyRefusal();
     }
     for (const id of created) this.inDatabase.add(id);
     this.unwritten = new Set();

@@ -1,174 +1,61 @@
-import {
-  addDays,
-  changeSchema,
-  fieldOf,
-  fieldsOf,
-  parseOrRefuse,
-  Refusal,
-  SYNC_LIMITS,
-  viewOf,
-  type News,
-  type Push,
-  type PushAnswer,
-  type User,
-  type WireChange,
-} from "@daybook/core";
-import { sql } from "drizzle-orm";
+import type { Push, PushAnswer, User } from "@daybook/core";
+import { TransactionRollbackError } from "drizzle-orm";
 import type { Context } from "../context";
-import { sqlStateOf, uuids, type Db } from "../db/database";
-import { Batch, type Line } from "./batch";
-import { readCursor, unfetched, viewNumber, writeCursor, type Cursor } from "./cursor";
-import { checkNotBehind } from "./history";
-import { judge, type Evidence, type StoredRecord } from "./judge";
-import { bringBackParents, type Changed } from "./parents";
-import { amountsHeld, knownLines, lineIdOf, loadRecords, lockBooks, reserveBooks } from "./prepare";
-import { readStandings, type Standing } from "./standings";
+import { sqlStateOf } from "../db/database";
+import { applyChanges } from "./apply";
+import { PolicyRefusal } from "./batch";
 
 /** Another book took the same id at the same moment, or two writers met. Judging again settles it. */
-const WORTH_RETRYING = ["23505", "40P01"];
+const isRace = (error: unknown): boolean => /^(23505|40P01)$/.test(sqlStateOf(error) ?? "");
 
-const isReadable = (change: Push["changes"][number]): change is WireChange => !("unreadable" in change);
+/** Bad data, a broken constraint or a policy: it would fail again, unlike a full disk or a lost connection. */
+const isFaultOfChange = (error: unknown): boolean =>
+  error instanceof PolicyRefusal || /^(22...|23514|42501)$/.test(sqlStateOf(error) ?? "");
 
-function rejectionOf(change: unknown, { code, values, field }: Refusal): PushAnswer["rejected"][number] {
-  const { id, changeId } = (change ?? {}) as Record<string, unknown>;
-  const named = (value: unknown): string | null => (typeof value === "string" ? value.slice(0, 100) : null);
-  return { id: named(id), changeId: named(changeId), reason: code, values, field };
-}
+/** Bounds the work that one request can cause. */
+const MOST_TRIES = 8;
 
-const isAsSent = ({ entity, payload }: StoredRecord, sent: WireChange): boolean =>
-  entity === sent.entity &&
-  fieldsOf(entity).every((field) => fieldOf(payload, field) === sent.payload?.[field]);
+/**
+ * The rules should refuse whatever the database would. If they miss a change, it is found and rejected alone,
+ * since a device sends the same batch until it is answered, and its whole queue would wait behind that change.
+ */
+export async function push(
+  { db, now }: Context,
+  user: User,
+  request: Push,
+  report: (error: unknown) => void,
+): Promise<PushAnswer> {
+  const faulty = new Set<unknown>();
 
-/** The stored state of each record that the device would otherwise have wrong. */
-function correctionsFor(
-  doubted: Map<string, { entity: WireChange["entity"] }>,
-  { stored, accessTo, userId }: Evidence,
-): Pick<News, "records" | "removed"> {
-  const news: Pick<News, "records" | "removed"> = { records: [], removed: [] };
-  for (const [id, { entity }] of doubted) {
-    const record = stored(id);
-    const access = record?.entity === entity && accessTo(record.payload.bookId);
-    const payload = access && viewOf(access, userId, entity, record.payload);
-    if (payload) news.records.push({ entity, id, version: record.version, payload });
-    else news.removed.push({ entity, id });
-  }
-  return news;
-}
-
-/** A device that had everything before its push still has, and need not pull its own changes back. */
-function cursorAfter(since: Cursor, books: Standing[], batch: Batch): Cursor {
-  const cursor = new Map(since);
-  for (const { id, version, access } of books) {
-    const seen = batch.counters.get(id)?.version ?? version;
-    const isNew = version === 0;
-    const place = since.get(id) ?? { ...unfetched(seen), ...(isNew && { view: viewNumber(access) }) };
-    if (seen > 0) cursor.set(id, { ...place, seen, pulled: place.pulled === version ? seen : place.pulled });
-  }
-  return cursor;
-}
-
-async function pushOnce(tx: Db, user: User, request: Push, now: Date): Promise<PushAnswer> {
-  const since = readCursor(request.since);
-  const changes = request.changes.filter(isReadable);
-  const reserved = await reserveBooks(tx, user.id, changes);
-  const locked = await lockBooks(tx, user.id, changes);
-  const standings = await readStandings(tx, user);
-  await checkNotBehind(tx, since, standings);
-
-  const batch = new Batch(tx, user.id, standings, now);
-  await loadRecords(batch, changes, locked);
-  const lineIds = new Map(changes.map((change) => [change, lineIdOf(user.id, change)]));
-  const known = await knownLines(tx, [...lineIds.values()]);
-  const evidence: Evidence = {
-    userId: user.id,
-    writer: `${user.id} ${request.deviceId}`,
-    arrivedAt: now.toISOString(),
-    today: addDays(now.toISOString().slice(0, 10), 1),
-    stored: (id) => batch.records.get(id),
-    accessTo: (bookId) => (locked.has(bookId) ? standings.get(bookId)?.access : undefined),
-    holdsAmounts: await amountsHeld(tx, batch, changes),
-  };
-
-  const accepted: PushAnswer["accepted"] = [];
-  const rejected: PushAnswer["rejected"] = [];
-  const changed = new Map<string, Changed>();
-  /** Records, and lines, that are not as the device has them. */
-  const doubted = new Map<string, Pick<WireChange, "entity">>();
-  const lines: Line[] = [];
-
-  function take(sent: WireChange): void {
-    const { id, changeId } = sent;
-    const lineId = lineIds.get(sent)!;
-    const earlier = known.get(lineId);
-    if (earlier) {
-      if (earlier.entityId !== id || earlier.userId !== user.id)
-        throw new Refusal("invalidValue", {}, "changeId");
-      accepted.push({
-        changeId,
-        version: earlier.applied ? earlier.version : batch.records.get(id)!.version,
+  const failsWithin = (count: number): Promise<boolean> =>
+    db
+      .transaction(async (tx) => {
+        await applyChanges(tx, user, { ...request, changes: request.changes.slice(0, count) }, now(), faulty);
+        return tx.rollback();
+      })
+      .catch((error: unknown) => {
+        if (error instanceof TransactionRollbackError) return false;
+        return isFaultOfChange(error) || Promise.reject(error);
       });
-      doubted.set(id, sent);
-      return;
+
+  async function firstFaulty(): Promise<unknown> {
+    let [passes, fails] = [0, request.changes.length];
+    while (fails - passes > 1) {
+      const middle = (passes + fails) >> 1;
+      if (await failsWithin(middle)) fails = middle;
+      else passes = middle;
     }
-    const isNewBook = sent.entity === "book" && !standings.has(id) && !batch.records.has(id);
-    if (isNewBook && standings.size >= SYNC_LIMITS.books) {
-      throw new Refusal("tooManyBooks", { limit: SYNC_LIMITS.books });
-    }
-    const verdict = judge(sent, evidence);
-    if (verdict.outcome === "unchanged") {
-      accepted.push({ changeId, version: batch.records.get(id)!.version, unchanged: true });
-      doubted.set(id, sent);
-      return;
-    }
-    const line = batch.log(lineId, verdict.change, verdict.outcome === "applied", verdict.loser);
-    known.set(lineId, line);
-    if (line.applied) {
-      batch.put(verdict.change, line.version, evidence.writer);
-      changed.set(id, { id, knownUpTo: (sent.carried && sent.baseVersion) || 0 });
-    }
-    const stored = batch.records.get(id)!;
-    accepted.push({ changeId, version: stored.version });
-    if (verdict.loser || !isAsSent(stored, sent)) {
-      doubted.set(id, sent);
-      lines.push(line);
-    }
+    return request.changes[passes];
   }
 
-  for (const change of request.changes) {
+  for (let tries = 1; ; tries++) {
     try {
-      take(isReadable(change) ? change : parseOrRefuse(changeSchema, change.unreadable));
+      return await db.transaction((tx) => applyChanges(tx, user, request, now(), faulty));
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      rejected.push(rejectionOf(isReadable(change) ? change : change.unreadable, error));
-      if (isReadable(change)) doubted.set(change.id, change);
-    }
-  }
-
-  const unused = reserved.filter((id) => !batch.counters.has(id));
-  if (unused.length > 0) await tx.execute(sql`delete from books where id = any(${uuids(unused)})`);
-  await batch.write("user");
-  for (const line of await bringBackParents(tx, batch, [...changed.values()], evidence.arrivedAt)) {
-    doubted.set(line.entityId, line);
-    lines.push(line);
-  }
-
-  const books = [...locked].flatMap((id) => standings.get(id) ?? []);
-  return {
-    accepted,
-    rejected,
-    ...correctionsFor(doubted, evidence),
-    activity: lines.map(({ version, position, applied, ...line }) => line),
-    cursor: writeCursor(cursorAfter(since, books, batch)),
-  };
-}
-
-/** Applies changes in order, in one transaction. Each is accepted or rejected by itself. */
-export async function push({ db, now }: Context, user: User, request: Push): Promise<PushAnswer> {
-  for (let attempt = 1; ; attempt++) {
-    try {
-      return await db.transaction((tx) => pushOnce(tx, user, request, now()));
-    } catch (error) {
-      if (attempt === 3 || !WORTH_RETRYING.includes(sqlStateOf(error) ?? "")) throw error;
+      if (tries === MOST_TRIES || !(isRace(error) || isFaultOfChange(error))) throw error;
+      if (isRace(error)) continue;
+      report(error);
+      faulty.add(await firstFaulty());
     }
   }
 }

@@ -28,8 +28,8 @@ export function syncRoutes(api: Api, context: Context): void {
         response: { ...answers(pushAnswerSchema), 403: pushAnswerSchema, 409: behindSchema },
       },
     },
-    async ({ user, body }, reply) => {
-      const answer = await push(context, user, body);
+    async ({ user, body, log }, reply) => {
+      const answer = await push(context, user, body, (err) => log.error({ err }, "the database refused a change"));
       return reply.code(answer.rejected.length > 0 ? 403 : 200).send(answer);
     },
   );

@@ -54,7 +54,7 @@ async function pacedCall(
     if (!isQuick()) slowDown();
     throw error;
   });
-  if (response.status === 413) slowDown();
+  if (response.status === 413 || response.status === 500) slowDown();
   else if (isQuick() && wasFull(response)) pace.batchSize = Math.min(SYNC_LIMITS.batch, pace.batchSize * 2);
   return response;
 }
@@ -111,37 +111,49 @@ async function pushBatch(exchange: Exchange): Promise<number> {
   return batch.length;
 }
 
-async function pullPage(exchange: Exchange): Promise<PullAnswer | null> {
-  const { store, pace, connection } = exchange;
-  const { cursor: since } = await store.write(({ db }) => readState(db));
-  const request = { url: "/sync/pull", params: { since, limit: pace.batchSize } };
-  const response = await pacedCall(exchange, request, ({ data }) => data?.hasMore === true);
-  const answer = await newsOf<PullAnswer>(exchange, response);
-  if (!answer) return null;
-  await store.write(({ db }) => applyPullAnswer(db, answer));
-  await connection.learn(answer.user);
-  return answer;
+function askForPage(exchange: Exchange, since: string | null): { limit: number; response: Promise<AxiosResponse> } {
+  const limit = exchange.pace.batchSize;
+  const request = { url: "/sync/pull", params: { since, limit } };
+  const response = pacedCall(exchange, request, ({ data }) => data?.hasMore === true);
+  // It may fail before it is awaited, or be left unread.
+  response.catch(() => undefined);
+  return { limit, response };
+}
+
+/** Whether it got to the last page. Each page is asked for before the last is stored, so both ends work at once. */
+async function pullPages(exchange: Exchange): Promise<boolean> {
+  const { store, connection, report } = exchange;
+  let asked = askForPage(exchange, (await store.write(({ db }) => readState(db))).cursor);
+  for (let done = 0; !exchange.isStopped(); ) {
+    const page = await newsOf<PullAnswer>(exchange, await asked.response);
+    if (!page) return false;
+    done += asked.limit;
+    if (page.hasMore) {
+      asked = askForPage(exchange, page.cursor);
+      // Lets the request leave, and the screen draw.
+      await new Promise((resolve) => setTimeout(resolve));
+    }
+    await store.write(({ db }) => applyPullAnswer(db, page));
+    await connection.learn(page.user);
+    if (!page.hasMore) return true;
+    report({ direction: "down", done, total: done + page.remaining });
+  }
+  return false;
 }
 
 /** Pushes until the queue is empty and pulls until there is no more. With nothing new, that is one request. */
 export async function exchangeChanges(exchange: Exchange): Promise<void> {
   const { store, pace, report } = exchange;
-  const done = { up: 0, down: 0 };
+  let done = 0;
+  let isLong = false;
   let isPulled = false;
   while (!exchange.isStopped()) {
     const pending = await store.read(countPending);
+    if (pending === 0 && isPulled) return;
     if (pending > 0) {
-      if (done.up > 0 || pending > pace.batchSize)
-        report({ direction: "up", done: done.up, total: done.up + pending });
-      done.up += await pushBatch(exchange);
-      isPulled = false;
-    } else if (isPulled) return;
-    else {
-      const limit = pace.batchSize;
-      const page = await pullPage(exchange);
-      isPulled = page?.hasMore === false;
-      done.down += limit;
-      if (page?.hasMore) report({ direction: "down", done: done.down, total: done.down + page.remaining });
+      if ((isLong ||= pending > pace.batchSize)) report({ direction: "up", done, total: done + pending });
+      done += await pushBatch(exchange);
     }
+    isPulled = pending === 0 && (await pullPages(exchange));
   }
 }
