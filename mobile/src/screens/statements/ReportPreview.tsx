@@ -95,7 +95,7 @@ function Line({ report, row: { cells, style } }: { report: Report; row: ReportRo
   const last = cells[columns.length - 1];
   const others = columns.slice(0, -1).flatMap(({ title, type }, i) => {
     const text = cells[i]?.text;
-    return !text || text === "–" || type === "details" ? [] : [i === 0 ? text : `${title} ${text}`];
+    return !text || text === "–" || type === "details" ? [] : [{ title: i > 0 && title, text, type }];
   });
   const look = style === "line" || style === "message" ? "small" : "label";
   return (
@@ -124,10 +124,17 @@ function Line({ report, row: { cells, style } }: { report: Report; row: ReportRo
           </View>
         </View>
         <View className="flex-row flex-wrap gap-x-3">
-          {others.map((text, i) => (
-            <Text key={i} look="small" tone="muted" tabular>
-              {text}
-            </Text>
+          {others.map(({ title, text, type }, i) => (
+            <View key={i} className="max-w-full flex-row flex-wrap gap-x-1">
+              {title && (
+                <Text look="small" tone="muted">
+                  {title}
+                </Text>
+              )}
+              <Text look="small" tone={type === "figure" ? "plain" : "muted"} tabular>
+                {text}
+              </Text>
+            </View>
           ))}
         </View>
       </View>

@@ -74,7 +74,7 @@ export const documents = {
     endOfLastMonth: "End of last month",
     paper: "Paper",
     papers: { a4: "A4", letter: "Letter" },
-    notes: "Print notes",
+    notes: "With notes",
     preview: "Preview",
     shareStatement: "Share statement PDF",
     sharePdf: "Share PDF",
