@@ -10,6 +10,7 @@ export * from "./ledger/lines";
 export * from "./ledger/owed";
 export * from "./ledger/parties";
 export * from "./ledger/party-actions";
+export * from "./plans";
 export * from "./reports/overview";
 export * from "./reports/reports";
 export * from "./store";

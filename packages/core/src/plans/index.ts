@@ -1,0 +1,4 @@
+export * from "./bills";
+export * from "./budgets";
+export * from "./loans";
+export * from "./reminders";
