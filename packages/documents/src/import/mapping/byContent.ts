@@ -77,7 +77,8 @@ export function columnsByContent(sample: Sample, kind: ImportKind, named: Column
   const take = (field: keyof Columns, found: number | undefined): void => {
     if (found !== undefined) columns[field] ??= found;
   };
-  const isWords = (cell: Cell): boolean => !looksLikeAmount(cell) && !looksLikeDate(cell);
+  const isWords = (cell: Cell): boolean =>
+    /[a-z\u00c0-\uffff]/i.test(textOf(cell)) && !looksLikeAmount(cell) && !looksLikeDate(cell);
   const isUnnamed = Object.keys(named).length === 0;
   let sure = true;
 

@@ -72,8 +72,9 @@ function fits(field: Field, cells: Cell[], kind: ImportKind, wording: Wording): 
     case "role":
       return worded(wording.role);
     case "description":
+      return cells.some((cell) => !wording.side(textOf(cell)));
     case "note":
-      return cells.some((cell) => cell !== "-");
+      return cells.length > 0;
     default:
       return true;
   }

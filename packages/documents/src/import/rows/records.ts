@@ -43,6 +43,12 @@ function isTotal(cells: RowCells): boolean {
 /** A comment, or a rule drawn with signs. */
 const isDecoration = ({ cells }: TableRow): boolean => /^# |^[-=_*`~.,\s]+$/.test(cells.join());
 
+/** Such as "Beginning balance as of 1 March". */
+const statesBalance = ({ row, layout: { wording } }: RowCells): boolean =>
+  row.cells
+    .map(textOf)
+    .some((text) => wording.balance(text) ?? wording.balance(text.split(" ", 2).join(" ")));
+
 function isRepeatedHead({ row, layout }: RowCells): boolean {
   return row.cells.every((cell, i) => textOf(cell) === layout.heads[i]);
 }
@@ -77,12 +83,7 @@ export function recordRows(tableRows: TableRow[], layout: Layout): TableRow[] {
   for (let i = 0; i < rows.length; i++) {
     const cells = rows[i]!;
     if (readDate(cells.cell("date"), dateOrder)) {
-      if (
-        kind === "transactions" &&
-        !hasFigure(cells) &&
-        cells.row.cells.some((cell) => wording.balance(textOf(cell)))
-      )
-        continue;
+      if (kind === "transactions" && !hasFigure(cells) && statesBalance(cells)) continue;
       records.push(cells.row);
       nextLine = cells.row.line + 1;
       i += splitLines(rows, i + 1);

@@ -2,8 +2,8 @@ import type { Side } from "../values/amounts";
 
 /** What a direction column holds, beyond the words that also head debit and credit columns. */
 export const SIDE_WORDS: Record<Side, string> = {
-  debit: "d, db, dbit, s, af, paid, sent, give, 借, 支",
-  credit: "c, crdt, h, bij, receipt, get, 贷, 收",
+  debit: "d, db, dbit, s, af, exp, paid, sent, give, 借, 支",
+  credit: "c, crdt, h, bij, inc, receipt, get, 贷, 收",
 };
 
 export const ROLE_WORDS = {
