@@ -8,7 +8,7 @@ import {
   type MergeResult,
 } from "@daybook/store/backup";
 import { useState } from "react";
-import { useJob, type Job } from "../../hooks/useJob";
+import { useFileJob, type FileJob } from "../../hooks/useFileJob";
 import { useStore } from "../../hooks/useStore";
 import { shareFile } from "../../platform/files";
 import { pickFile, type PickedFile } from "../../platform/pick-file";
@@ -18,8 +18,8 @@ import { useRemembered } from "../../state/settings";
 export const useLastBackup = (): [madeAt: string | null, set: (madeAt: string) => void] =>
   useRemembered<string | null>(`backup.madeAt.${useStore().userId ?? "guest"}`, null);
 
-export function useBackUp(): { job: Job; backUp: () => void } {
-  const [store, job] = [useStore(), useJob()];
+export function useBackUp(): { job: FileJob; backUp: () => void } {
+  const [store, job] = [useStore(), useFileJob()];
   const [, setMadeAt] = useLastBackup();
   const backUp = (): void =>
     job.run(async (report) => {
@@ -37,7 +37,7 @@ export function useBackUp(): { job: Job; backUp: () => void } {
 }
 
 export interface Restoring {
-  job: Job;
+  job: FileJob;
   /** A file that has been checked and awaits the user's word. */
   chosen: (PickedFile & BackupSummary) | null;
   result: MergeResult | null;
@@ -47,7 +47,7 @@ export interface Restoring {
 }
 
 export function useRestore(): Restoring {
-  const [store, job] = [useStore(), useJob()];
+  const [store, job] = [useStore(), useFileJob()];
   const [chosen, setChosen] = useState<Restoring["chosen"]>(null);
   const [result, setResult] = useState<MergeResult | null>(null);
   return {

@@ -22,7 +22,7 @@ export function ColumnList({
   const top = records.slice(0, 50);
   const samples = heads.map((_, column) =>
     dotted(
-      ...[...new Set(top.map(({ cells }) => textOf(cells[column]).slice(0, 40)))]
+      ...[...new Set(top.map(({ cells }) => textOf(cells[column]).slice(0, 200)))]
         .filter(Boolean)
         .slice(0, SAMPLES),
     ),

@@ -8,14 +8,14 @@ import { Screen } from "../../components/layout/Screen";
 import { Notice } from "../../components/Notice";
 import { Row } from "../../components/Row";
 import { useBook } from "../../hooks/useBook";
-import type { Job } from "../../hooks/useJob";
+import type { FileJob } from "../../hooks/useFileJob";
 import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
 import { KIND_NAMES, kindsAllowed } from "./kinds";
 import { shareCsv } from "./shareCsv";
 import { undoLastImport, useLastImport } from "./useLastImport";
 
-export function FileStep({ job, onPick }: { job: Job; onPick: () => void }): ReactNode {
+export function FileStep({ job, onPick }: { job: FileJob; onPick: () => void }): ReactNode {
   const translator = useTranslator();
   const { t } = translator;
   const book = useBook();

@@ -29,7 +29,7 @@ export function PreviewStep({ source, onSaved }: { source: Source; onSaved: () =
   const controls = usePreview(source, onSaved);
   const [filter, setFilter] = useState<Status | null>(null);
   const { query, job } = controls;
-  const readings = [source.reading, ...controls.companions];
+  const readings = [source.reading, ...source.companions];
   const count = query.data?.saved.length ?? 0;
 
   const footer = query.data && (
@@ -46,7 +46,7 @@ export function PreviewStep({ source, onSaved }: { source: Source; onSaved: () =
   );
   const header = (preview: Preview): ReactNode => (
     <View className="gap-3 px-4 pt-4">
-      <PreviewSummary preview={preview} reading={source.reading} controls={controls} />
+      <PreviewSummary preview={preview} source={source} controls={controls} />
       <ChipRow>
         {STATUSES.map((status) => {
           const { length } = rowsWith(status, preview);

@@ -1,12 +1,11 @@
 import { PARTY_ROLES } from "@daybook/core";
-import type { Reading } from "@daybook/documents/import";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
+import { Button } from "../../components/Button";
 import { Card, Columns } from "../../components/Card";
 import { Figure } from "../../components/Figure";
 import { Toggle } from "../../components/form/ChoiceFields";
 import { Field } from "../../components/form/Field";
-import { Button } from "../../components/Button";
 import { Notice } from "../../components/Notice";
 import { dotted } from "../../components/Row";
 import { optionsOf, Segmented } from "../../components/Segmented";
@@ -15,6 +14,7 @@ import { useBook } from "../../hooks/useBook";
 import { useTranslator } from "../../state/translator";
 import { FLOW_NAMES } from "./kinds";
 import type { Preview, PreviewControls } from "./usePreview";
+import type { Source } from "./useSource";
 
 const NAMES_AT_FIRST = 8;
 
@@ -43,15 +43,19 @@ function Names({ title, names }: { title: string; names: string[] }): ReactNode 
 
 interface SummaryProps {
   preview: Preview;
-  reading: Reading;
+  source: Source;
   controls: PreviewControls;
 }
 
-export function PreviewSummary({ preview, reading, controls }: SummaryProps): ReactNode {
-  const { t, period, number } = useTranslator();
+export function PreviewSummary({
+  preview,
+  source: { reading, companions },
+  controls,
+}: SummaryProps): ReactNode {
+  const { t, period } = useTranslator();
   const { money } = useBook();
   const { plan, totals, rejected, duplicates } = preview;
-  const { options, setOptions, companions } = controls;
+  const { options, setOptions } = controls;
   const { mapping, skippedLines } = reading;
   const isMixed = options.withCompanions && companions.length > 0;
   const flows = FLOW_NAMES[isMixed ? "transactions" : mapping.kind];
@@ -95,7 +99,7 @@ export function PreviewSummary({ preview, reading, controls }: SummaryProps): Re
             />
           </Field>
         )}
-        <Names title={t("imports.skipped")} names={skippedLines.map(number)} />
+        <Names title={t("imports.skipped")} names={skippedLines.map((line) => t("imports.line", { line }))} />
         {companions.length > 0 && (
           <Toggle
             label={t("imports.otherSheets")}

@@ -6,11 +6,11 @@ import {
   type PlanOptions,
   type RejectedRow,
 } from "@daybook/core";
-import { companionsOf, rejectedCsv, type Reading } from "@daybook/documents/import";
+import { rejectedCsv, type Reading } from "@daybook/documents/import";
 import { previewImport, saveImport } from "@daybook/store/import";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { useBook } from "../../hooks/useBook";
-import { useJob, type Job } from "../../hooks/useJob";
+import { useFileJob, type FileJob } from "../../hooks/useFileJob";
 import { useRead, type Query } from "../../hooks/useRead";
 import { useStore } from "../../hooks/useStore";
 import { useToday } from "../../state/today";
@@ -35,12 +35,10 @@ export interface Preview {
 
 export interface PreviewControls {
   query: Query<Preview>;
-  /** The other sheets of a workbook that we exported. */
-  companions: Reading[];
   options: PreviewOptions;
   setOptions: (options: Partial<PreviewOptions>) => void;
   shareRejected: (rejected: RejectedRow[]) => void;
-  job: Job;
+  job: FileJob;
   save: () => void;
 }
 
@@ -58,20 +56,15 @@ function previewOf(plan: ImportPlan, readings: Reading[]): Preview {
   };
 }
 
-export function usePreview({ name, file, reading }: Source, onSaved: () => void): PreviewControls {
+export function usePreview({ name, reading, companions }: Source, onSaved: () => void): PreviewControls {
   const translator = useTranslator();
   const { t } = translator;
-  const [store, book, today, job] = [useStore(), useBook(), useToday(), useJob()];
+  const [store, book, today, job] = [useStore(), useBook(), useToday(), useFileJob()];
   const [options, setAll] = useState<PreviewOptions>({
     newRole: "customer",
     keepDuplicates: false,
     withCompanions: true,
   });
-  const { currency } = book;
-  const companions = useMemo(
-    () => companionsOf(file, reading, { currency, today }),
-    [file, reading, currency, today],
-  );
   const readings = options.withCompanions ? [reading, ...companions] : [reading];
   const rows = readings.flatMap((sheet) => sheet.rows);
 
@@ -92,7 +85,6 @@ export function usePreview({ name, file, reading }: Source, onSaved: () => void)
 
   return {
     query,
-    companions,
     options,
     setOptions: (change) => setAll({ ...options, ...change }),
     shareRejected,

@@ -1,6 +1,7 @@
 import type { ImportKind } from "@daybook/core";
 import {
   checkFileSize,
+  companionsOf,
   openFile,
   readImport,
   type Choices,
@@ -9,7 +10,7 @@ import {
 } from "@daybook/documents/import";
 import { useState } from "react";
 import { useBook } from "../../hooks/useBook";
-import { useJob, type Job } from "../../hooks/useJob";
+import { useFileJob, type FileJob } from "../../hooks/useFileJob";
 import { pickFile, type PickedFile } from "../../platform/pick-file";
 import { useRemembered } from "../../state/settings";
 import { useToday } from "../../state/today";
@@ -19,11 +20,13 @@ export interface Source extends PickedFile {
   file: SheetFile;
   choices: Choices;
   reading: Reading;
+  /** The other sheets of a workbook that we exported. */
+  companions: Reading[];
 }
 
 export interface SourceControls {
   source: Source | null;
-  job: Job;
+  job: FileJob;
   pick: () => void;
   choose: (choices: Choices) => void;
   chooseEncoding: (encoding: string) => void;
@@ -48,13 +51,20 @@ function withChoice(earlier: Choices, change: Choices): Choices {
 export function useSource(kind: ImportKind | undefined): SourceControls {
   const { currency } = useBook();
   const today = useToday();
-  const job = useJob();
+  const job = useFileJob();
   const [source, setSource] = useState<Source | null>(null);
   const [recalled, setRecalled] = useRemembered<Recalled>("import.mappings", []);
 
   const show = (picked: PickedFile, file: SheetFile, choices: Choices): void => {
     const recall = (key: string): Choices | undefined => new Map(recalled).get(key);
-    setSource({ ...picked, file, choices, reading: readImport(file, { currency, today, recall }, choices) });
+    const reading = readImport(file, { currency, today, recall }, choices);
+    setSource({
+      ...picked,
+      file,
+      choices,
+      reading,
+      companions: companionsOf(file, reading, { currency, today }),
+    });
   };
 
   return {

@@ -74,8 +74,8 @@ export const imports = {
     newCategories: { one: "%{count} new category", other: "%{count} new categories" },
     newParties: { one: "%{count} new party", other: "%{count} new parties" },
     newRole: "Add new parties as",
-    /** Line numbers follow. */
-    skipped: "Lines that are totals or continue another row",
+    /** Heads a list of lines of the file. */
+    skipped: "Skipped as totals or as parts of another row",
     showAll: "Show all",
     otherSheets: "Import the other sheets too",
     keepDuplicates: "Import duplicates too",

@@ -4,7 +4,7 @@ import { useTranslator } from "../state/translator";
 /** Reports a fraction from 0 to 1, and lets the screen paint it before the work goes on. */
 export type Report = (done: number) => Promise<void>;
 
-export interface Job {
+export interface FileJob {
   /** Null while nothing runs. */
   progress: number | null;
   /** Why the last run failed, as a sentence. */
@@ -14,7 +14,7 @@ export interface Job {
 }
 
 /** Long work on a file, whose progress and failure stay on the screen. It counts as running from its first report. */
-export function useJob(): Job {
+export function useFileJob(): FileJob {
   const { explain } = useTranslator();
   const [progress, setProgress] = useState<number | null>(null);
   const [error, setError] = useState<unknown>(null);
