@@ -18,12 +18,13 @@ import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
 import { CustomDays } from "./ChoiceChips";
 import { attempt, useChoices, usePaper } from "./choices";
-import { EXPORT_SPANS, exportPaperwork, exportsLedgers, rangeOf } from "./exportPaperwork";
+import { EXPORT_SPANS, exportPaperwork, exportsLedgers, isNarrowed, rangeOf } from "./exportPaperwork";
 import { FORMATS, sharePaperwork, type Format } from "./paperwork";
 import { useJob } from "./useJob";
 
 /** Exports a chosen book and period, or with `filter`, what the Transactions tab is showing. */
-export function ExportScreen({ filter: given }: { filter?: TransactionFilter }): ReactNode {
+export function ExportScreen({ filter: shown = {} }: { filter?: TransactionFilter }): ReactNode {
+  const given = isNarrowed(shown) || shown.from || shown.to ? shown : undefined;
   const translator = useTranslator();
   const { t, explain, money } = translator;
   const [open, store, today] = [useBook(), useStore(), useToday()];
