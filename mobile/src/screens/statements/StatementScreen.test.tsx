@@ -19,7 +19,7 @@ beforeEach(() => {
 async function openPartyOwing250() {
   await startAsGuest();
   await press("tab", "Parties");
-  await tap("ADDPARTY");
+  await tap("Add party");
   await type("Name", "Amina Yusuf");
   await type("Opening balance", "250");
   await tap("Save");
