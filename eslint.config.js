@@ -27,6 +27,7 @@ export default defineConfig(
   js.configs.recommended,
   tseslint.configs.recommended,
   { languageOptions: { globals: globals.node } },
+  { files: ["mobile/public/*.js"], languageOptions: { globals: globals.serviceworker } },
   { rules: { "@typescript-eslint/no-unused-vars": ["error", { ignoreRestSiblings: true }] } },
   {
     files: ["{packages,server,mobile,scripts}/**/*.{ts,tsx}"],

@@ -8,6 +8,9 @@
     />
     <meta name="theme-color" content="#0b0d10" />
     <title>Daybook</title>
+    <link rel="icon" href="/icon-192.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="manifest" href="/manifest.json" />
     <style id="expo-reset">
       html,
       body,

@@ -68,7 +68,7 @@ export function ChipRow({ scrolls, children }: { scrolls?: boolean; children: Re
 
 export function Badge({ label, tone = "muted" }: { label: string; tone?: Tone }): ReactNode {
   return (
-    <View className={`rounded-full px-2 py-0.5 ${WASHES[tone]}`}>
+    <View className={`max-w-full rounded-full px-2 py-0.5 ${WASHES[tone]}`}>
       <Text look="tiny" tone={tone}>
         {label}
       </Text>

@@ -31,7 +31,7 @@ export function Row(props: RowProps): ReactNode {
   const { title, subtitle, tone, icon, leading, value, caption, trailing, checked, onPress } = props;
   const isChoice = checked !== undefined;
   const details = subtitle ? (
-    <Text look="small" tone="muted" numberOfLines={2} className="max-w-full">
+    <Text look="small" tone="muted" numberOfLines={leading ? 1 : 3} className="shrink">
       {subtitle}
     </Text>
   ) : null;
@@ -44,7 +44,7 @@ export function Row(props: RowProps): ReactNode {
             {title}
           </Text>
           {props.badge ? (
-            <View className="flex-row flex-wrap items-center gap-x-1.5">
+            <View className="flex-row items-center gap-x-1.5">
               {props.badge}
               {details}
             </View>
@@ -73,7 +73,7 @@ export function Row(props: RowProps): ReactNode {
         ) : null}
       </View>
       {trailing}
-      {checked && <Icon name="check" tone="accent" />}
+      {isChoice && <View className="w-5">{checked && <Icon name="check" tone="accent" />}</View>}
       {icon && onPress && !isChoice && !trailing && !tone && <Icon name="next" />}
     </>
   );

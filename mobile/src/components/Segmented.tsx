@@ -30,7 +30,7 @@ export function Segmented<Value>({ label, options, value, onChange }: SegmentedP
             role="radio"
             aria-checked={isChosen}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 max-w-full grow justify-center rounded-md px-2 active:opacity-60 ${isChosen ? "bg-accent" : "bg-transparent"}`}
+            className={`min-h-11 max-w-full grow justify-center web:min-w-fit web:basis-0 rounded-md px-2 active:opacity-60 ${isChosen ? "bg-accent" : "bg-transparent"}`}
           >
             <Text look="label" tone={isChosen ? "onAccent" : "plain"} align="center">
               {option.label}

@@ -51,7 +51,8 @@ export const useSettings = keptState<Settings>("daybook.settings", {
   remembered: {},
 });
 
-export const openBook = (openBookId: string): void => useSettings.setState({ openBookId });
+/** Null opens the first book there is. */
+export const openBook = (openBookId: string | null): void => useSettings.setState({ openBookId });
 
 /** Like `useState`, but kept on this device. */
 export function useRemembered<T>(name: string, fallback: T): [T, (value: T) => void] {

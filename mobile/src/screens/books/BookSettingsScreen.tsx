@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { RowGroup } from "../../components/Card";
 import { Screen } from "../../components/layout/Screen";
 import { Row } from "../../components/Row";
-import { useActiveBooks, useBook } from "../../hooks/useBook";
+import { useBook } from "../../hooks/useBook";
 import { useWrite } from "../../hooks/useWrite";
 import { useNavigator } from "../../navigation/useNavigator";
 import { openBook } from "../../state/settings";
@@ -12,14 +12,14 @@ import { useTranslator } from "../../state/translator";
 export function BookSettingsScreen(): ReactNode {
   const { t, day } = useTranslator();
   const [book, write, { navigate }] = [useBook(), useWrite(), useNavigator()];
-  const another = useActiveBooks().find(({ id }) => id !== book.id);
+  
 
   async function setArchived(archived: boolean): Promise<void> {
     const worked = await write(
       (writer) => updateBook(writer, book.id, { archived }),
       t(archived ? "common.archived" : "common.restored"),
     );
-    if (worked && archived && another) openBook(another.id);
+    if (worked && archived) openBook(null);
   }
 
   return (

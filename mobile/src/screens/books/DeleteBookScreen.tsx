@@ -7,6 +7,7 @@ import { Notice } from "../../components/Notice";
 import { useBook } from "../../hooks/useBook";
 import { useStore } from "../../hooks/useStore";
 import { writeWithUndo } from "../../hooks/useWrite";
+import { openBook } from "../../state/settings";
 import { useTranslator } from "../../state/translator";
 
 export function DeleteBookScreen(): ReactNode {
@@ -17,6 +18,7 @@ export function DeleteBookScreen(): ReactNode {
   async function remove({ name }: { name: string }): Promise<void> {
     if (fold(name) !== fold(book.name)) throw new Refusal("nameDiffers", {}, "name");
     await writeWithUndo(store, t("common.deleted"), (writer) => writer.remove("book", book.id, [book.id]));
+openBook(null);
   }
 
   return (

@@ -48,7 +48,7 @@ function Shortcuts({ party: { id: partyId, contact, balance } }: Pick<PartyDetai
     contact && { label: t("ledger.message"), icon: "sms", onPress: () => openLink(smsLink(contact)) },
   ];
   return (
-    <View className="flex-row flex-wrap justify-around gap-y-2">
+    <View className="-mx-4 -mb-1 flex-row flex-wrap justify-around gap-y-2 border-t border-line px-2 pt-3">
       {shortcuts.map(
         (shortcut) =>
           shortcut && (
@@ -92,29 +92,27 @@ export function PartySummary({ party, owed, reminder }: PartyDetail): ReactNode 
     party.note,
   );
   return (
-    <>
-      <Card>
-        <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-2">
-          <Figure
-            size="hero"
-            label={dotted(
-              t("fields.balance"),
-              t(balanceWords(balance)),
-              balance !== 0n && !oldestDue && t("parties.states.advance"),
-            )}
-            value={money(magnitude(balance))}
-            tone={toneOf(balance)}
-          />
-          {overdue > 0n && <Figure label={t("figures.overdue")} value={money(overdue)} tone="accent" />}
-        </View>
-        {overdue > 0n && <AgeingBar label={t("parties.ageing")} ageing={ageing} />}
-        {notes !== "" && (
-          <Text look="small" tone="muted" numberOfLines={3}>
-            {notes}
-          </Text>
-        )}
-      </Card>
+    <Card>
+      <View className="flex-row flex-wrap items-end justify-between gap-x-4 gap-y-2">
+        <Figure
+          size="hero"
+          label={dotted(
+            t("fields.balance"),
+            t(balanceWords(balance)),
+            balance !== 0n && !oldestDue && t("parties.states.advance"),
+          )}
+          value={money(magnitude(balance))}
+          tone={toneOf(balance)}
+        />
+        {overdue > 0n && <Figure label={t("figures.overdue")} value={money(overdue)} tone="accent" />}
+      </View>
+      {overdue > 0n && <AgeingBar label={t("parties.ageing")} ageing={ageing} />}
+      {notes !== "" && (
+        <Text look="small" tone="muted" numberOfLines={3}>
+          {notes}
+        </Text>
+      )}
       <Shortcuts party={party} />
-    </>
+    </Card>
   );
 }

@@ -56,7 +56,7 @@ export function AgeingBar({ label, ageing, chosen, onChoose }: Props): ReactNode
               "aria-checked": bucket === chosen,
               onPress: () => toggle(bucket),
             })}
-            className={`min-h-11 min-w-[33%] justify-center rounded-lg px-2 ${bucket === chosen ? "bg-accent-wash" : ""} ${onChoose ? "active:opacity-60" : ""}`}
+            className={`min-h-11 grow justify-center rounded-lg px-2 ${bucket === chosen ? "bg-accent-wash" : ""} ${onChoose ? "active:opacity-60" : ""}`}
           >
             <View className="flex-row items-center gap-1">
               <View className={`h-2 w-2 rounded-full ${FILLS[bucket]}`} />

@@ -71,7 +71,8 @@ export function PairedBars({ title, series, pairs }: Props): ReactNode {
                   barWidth={barWidth}
                   barBorderTopLeftRadius={3}
                   barBorderTopRightRadius={3}
-                  initialSpacing={outerGap / 2}
+                  // The chart indents by twice what it is given.
+initialSpacing={outerGap / 4}
                   endSpacing={0}
                   hideYAxisText
                   yAxisLabelWidth={0}

@@ -18,7 +18,7 @@ async function typeExpense(amount) {
 test("an expense takes three taps and the amount", async () => {
   await typeExpense("12.50");
   await tap("Save");
-  await find("button", /^Expenses \$12\.50/);
+  await find("button", /^Expenses\s*\$12\.50/);
   expect(stored()).toMatchObject([{ amountMinor: 1250 }]);
 });
 
@@ -26,7 +26,7 @@ test("a double tap on Save makes one record", async () => {
   await typeExpense("3");
   const save = await find("button", "Save");
   await act(async () => [fireEvent.press(save), fireEvent.press(save)]);
-  await find("button", /^Expenses \$3\.00/);
+  await find("button", /^Expenses\s*\$3\.00/);
   expect(stored()).toHaveLength(1);
 });
 
@@ -43,7 +43,7 @@ test("a failed write says so and keeps the form", async () => {
 
   database.exec("drop trigger full");
   await tap("Save");
-  await find("button", /^Expenses \$3\.00/);
+  await find("button", /^Expenses\s*\$3\.00/);
 });
 
 test("the day chosen in the platform's picker is the day stored", async () => {
