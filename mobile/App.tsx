@@ -3,14 +3,13 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
-import { BookGate } from "./src/app/BookGate";
 import { CrashBoundary } from "./src/app/CrashBoundary";
 import { StoreGate } from "./src/app/StoreGate";
 import { useStartUp } from "./src/app/useStartUp";
 import { DialogHost } from "./src/components/Dialog";
 import { ToastHost } from "./src/components/Toast";
 import { RootNavigator } from "./src/navigation/RootNavigator";
-import { OnboardingScreen } from "./src/screens/onboarding/OnboardingScreen";
+import { AccountGate } from "./src/screens/account/AccountGate";
 import { useScheme } from "./src/theme";
 
 export function App(): ReactNode {
@@ -24,9 +23,9 @@ export function App(): ReactNode {
           {isReady && (
             <CrashBoundary>
               <StoreGate>
-                <BookGate withoutBooks={<OnboardingScreen />}>
+                <AccountGate>
                   <RootNavigator />
-                </BookGate>
+                </AccountGate>
               </StoreGate>
               <ToastHost />
               <DialogHost />

@@ -1,11 +1,13 @@
 import { useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { useBook } from "../../hooks/useBook";
+import { SyncBadge, SyncProgress } from "../../screens/account/SyncState";
 import { BookSwitcher } from "../../screens/books/BookSwitcher";
 import { useTranslator } from "../../state/translator";
 import { BookMark } from "../BookMark";
 import { Badge } from "../Chip";
 import { Icon } from "../Icon";
+import { Notice } from "../Notice";
 import { Text } from "../Text";
 import { Body, Page, type BodyProps } from "./Screen";
 
@@ -31,7 +33,14 @@ export function TabScreen({ actions, ...body }: BodyProps & { actions?: ReactNod
           {book.sample && <Badge label={t("books.sample")} tone="accent" />}
           {book.archived && <Badge label={t("common.archived")} />}
         </Pressable>
-        <View className="flex-row items-center">{actions}</View>
+        <View className="flex-row items-center">
+          <SyncBadge />
+          {actions}
+        </View>
+      </View>
+      <View className="w-full max-w-[760px] gap-1 self-center px-4">
+        <SyncProgress />
+        {book.access.readOnly && <Notice icon="lock" text={t("team.readOnly")} />}
       </View>
       <Body {...body} />
       {isSwitching && <BookSwitcher onClose={() => setSwitching(false)} />}

@@ -8,6 +8,7 @@ import { Body, Page } from "../../components/layout/Screen";
 import { Logo } from "../../components/Logo";
 import { Text } from "../../components/Text";
 import { useWrite } from "../../hooks/useWrite";
+import { useNavigator } from "../../navigation/useNavigator";
 import { useSettings } from "../../state/settings";
 import { useTranslator } from "../../state/translator";
 import { openSamples } from "../books/samples";
@@ -15,7 +16,7 @@ import { openSamples } from "../books/samples";
 export function OnboardingScreen(): ReactNode {
   const translator = useTranslator();
   const { t } = translator;
-  const write = useWrite();
+  const [write, { navigate }] = [useWrite(), useNavigator()];
   const language = useSettings((settings) => settings.language);
   const currency = useSettings((settings) => settings.currency);
   const [started, setStarted] = useState<"guest" | "samples" | null>(null);
@@ -33,7 +34,7 @@ export function OnboardingScreen(): ReactNode {
   return (
     <Page>
       <Body>
-        <View role="main" className="w-full max-w-96 grow justify-center gap-4 self-center">
+        <View className="w-full max-w-96 grow justify-center gap-4 self-center">
           <View className="items-center gap-2 py-6">
             <Logo size={72} />
             <Text role="heading" aria-level={1} look="hero" className="pt-2">
@@ -57,6 +58,11 @@ export function OnboardingScreen(): ReactNode {
           />
           <View className="gap-2 pt-2">
             <Button label={t("onboarding.guest")} busy={started === "guest"} onPress={() => start("guest")} />
+            <Button
+              label={t("account.signInWithEmail")}
+              variant="secondary"
+              onPress={() => navigate("SignIn")}
+            />
             <Button
               label={t("books.trySamples")}
               variant="link"
