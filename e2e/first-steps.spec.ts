@@ -101,7 +101,7 @@ test("an insecure address is explained", async ({ app, page, baseURL }) => {
   });
   await page.goto("http://shop.test/");
   await expect(app.text("This address is not secure")).toBeVisible();
-await page.unrouteAll({ behavior: "ignoreErrors" });
+  await page.unrouteAll({ behavior: "ignoreErrors" });
 });
 
 test("the browser is asked to keep the storage", async ({ app, page }) => {

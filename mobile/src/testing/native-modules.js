@@ -20,6 +20,7 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
 jest.mock("expo-localization", () => ({
   getLocales: () => [{ languageCode: "en", regionCode: "US", currencyCode: "USD" }],
 }));
+jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
 jest.mock("expo-sqlite", () => require("./expo-sqlite"));
 jest.mock("expo-file-system", () => require("./expo-file-system"));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));

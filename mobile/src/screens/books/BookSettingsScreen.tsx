@@ -12,7 +12,6 @@ import { useTranslator } from "../../state/translator";
 export function BookSettingsScreen(): ReactNode {
   const { t, day } = useTranslator();
   const [book, write, { navigate }] = [useBook(), useWrite(), useNavigator()];
-  
 
   async function setArchived(archived: boolean): Promise<void> {
     const worked = await write(

@@ -18,7 +18,7 @@ export function DeleteBookScreen(): ReactNode {
   async function remove({ name }: { name: string }): Promise<void> {
     if (fold(name) !== fold(book.name)) throw new Refusal("nameDiffers", {}, "name");
     await writeWithUndo(store, t("common.deleted"), (writer) => writer.remove("book", book.id, [book.id]));
-openBook(null);
+    openBook(null);
   }
 
   return (

@@ -72,7 +72,7 @@ export function PairedBars({ title, series, pairs }: Props): ReactNode {
                   barBorderTopLeftRadius={3}
                   barBorderTopRightRadius={3}
                   // The chart indents by twice what it is given.
-initialSpacing={outerGap / 4}
+                  initialSpacing={outerGap / 4}
                   endSpacing={0}
                   hideYAxisText
                   yAxisLabelWidth={0}

@@ -3,8 +3,6 @@ import { act, fireEvent, screen } from "@testing-library/react-native";
 import { databases } from "expo-sqlite";
 import { find, findText, press, startAsGuest, tap, type } from "../../testing/app";
 
-jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
-
 const stored = () =>
   databases.get("daybook-guest.db").prepare("select amountMinor, date, deletedAt from transactions").all();
 
