@@ -5,6 +5,7 @@ import {
   type Book,
   type LedgerLine,
   type Minor,
+  type OutstandingStatement,
   type PartyStatement,
 } from "@daybook/core";
 import type { TextKey, Translator } from "@daybook/i18n";
@@ -39,14 +40,19 @@ function phrasing({ party, to, closing }: Standing, book: Book, translator: Tran
 }
 
 /** A message that tells a party the statement's closing balance and, if they owe it, how to pay. */
-export function reminderText(statement: Standing, book: Book, translator: Translator): string {
+export function reminderText(statement: OutstandingStatement, book: Book, translator: Translator): string {
   const { say, balance, letter } = phrasing(statement, book, translator);
   const { closing } = statement;
   if (closing <= 0n) return letter([balance("messages.reminder")]);
   const overdue = overdueOf(statement.ageing);
+  const [oldestDue] = statement.rows.flatMap(({ due }) => due ?? []).sort();
   const late = overdue === closing ? "messages.allOverdue" : "messages.overdue";
   return letter(
-    [balance("messages.reminder"), overdue > 0n ? say(late, overdue) : ""],
+    [
+      balance("messages.reminder"),
+      overdue > 0n ? say(late, overdue) : "",
+      oldestDue ? say("messages.oldestDue", 0, oldestDue) : "",
+    ],
     [book.paymentInstructions, paymentLinkFor(book, closing)],
   );
 }

@@ -82,6 +82,7 @@ test("the screen, the PDF, both CSVs and the reminder agree", async () => {
     fc.asyncProperty(lines, fc.constantFrom("customer", "supplier", "both"), async (lines, role) => {
       const issue = issueOf();
       const statement = marchOf(lines, { role });
+      const outstanding = outstandingStatement(ledgerOf(lines, { role }), MARCH.to, TODAY);
       const report = partyReport(statement, issue);
       const csv = csvRows(activitySheet([statement], issue)).map((row) => minor(row.Balance));
       // A balance on the unusual side has words in place of a sign.
@@ -98,11 +99,9 @@ test("the screen, the PDF, both CSVs and the reminder agree", async () => {
       const result = report.summary.at(-1);
       expect(printed).toContain(`${result.label} ${result.text}`);
       if (statement.closing !== 0n)
-        expect(reminderText(statement, issue.book, issue.translator)).toContain(result.text);
+        expect(reminderText(outstanding, issue.book, issue.translator)).toContain(result.text);
 
-      const open = csvRows(
-        outstandingSheet([outstandingStatement(ledgerOf(lines, { role }), MARCH.to, TODAY)], issue),
-      );
+      const open = csvRows(outstandingSheet([outstanding], issue));
       expect(open.reduce((sum, row) => sum + minor(row.Open), 0n)).toBe(csv.at(-1));
     }),
     { numRuns: 25 },
@@ -188,14 +187,11 @@ test("a PDF of more transactions than the limit is refused", () => {
 test("a reminder names what is due, what is late and how to pay; a receipt names what is left", () => {
   const { book, translator } = issueOf({ paymentInstructions: "Till 5521" });
   const payment = entry(-3_500, { kind: "payment", method: "cash" });
-  const statement = marchOf([
-    transaction({ amountMinor: 9_000 }),
-    entry(1_000, { dueDate: "2026-05-01" }),
-    payment,
-  ]);
+  const lines = [transaction({ amountMinor: 9_000 }), entry(1_000, { dueDate: "2026-05-01" }), payment];
+  const statement = outstandingStatement(ledgerOf(lines), MARCH.to, TODAY);
   expect(reminderText(statement, book, translator)).toBe(
     "Hello Amina Yusuf,\n\nThis is a friendly reminder that $65.00 is due to Corner Bakery as of Mar 31, 2026.\n" +
-      "Of that, $55.00 is overdue.\n\nTill 5521\n\nThank you.",
+      "Of that, $55.00 is overdue.\nThe earliest due date is Mar 10, 2026.\n\nTill 5521\n\nThank you.",
   );
   expect(receiptText(statement, payment, book, translator)).toMatch(
     /received \$35\.00 from you.*Method: Cash.*still due.*\$65\.00/s,

@@ -57,6 +57,7 @@ export const documents = {
     reminder: "This is a friendly reminder that %{amount} is due to %{business} as of %{day}.",
     overdue: "Of that, %{amount} is overdue.",
     allOverdue: "This amount is overdue.",
+    oldestDue: "The earliest due date is %{day}.",
     inYourFavour: "Your balance with %{business} is %{amount} in your favour as of %{day}.",
     settled: "Your account with %{business} is settled as of %{day}.",
     received: "%{business} received %{amount} from you on %{day}.",
