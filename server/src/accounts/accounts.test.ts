@@ -7,7 +7,10 @@ import { rowsOf } from "../db/database";
 import { client, PASSWORD, pullAll, registered, testApp } from "../testing";
 
 const log = [];
-const server = await testApp({ environment: { DAYBOOK_LOG: "info" }, logTo: { write: (line) => log.push(line) } });
+const server = await testApp({
+  environment: { DAYBOOK_LOG: "info" },
+  logTo: { write: (line) => log.push(line) },
+});
 const { app, anyone, clock, mails, db } = server;
 afterAll(server.close);
 afterEach(() => void (clock.aheadMs = 0));
@@ -17,7 +20,9 @@ const signIn = (email, password = PASSWORD) => anyone.call("POST", "/auth/login"
 const refresh = ({ refreshToken }) => anyone.call("POST", "/auth/refresh", { refreshToken });
 const statusOf = async (tokens) => (await client(app, tokens).pull()).status;
 const everything = async () =>
-  JSON.stringify(await Promise.all(BACKED_UP.map((table) => rowsOf(db, sql`select * from ${sql.identifier(table)}`))));
+  JSON.stringify(
+    await Promise.all(BACKED_UP.map((table) => rowsOf(db, sql`select * from ${sql.identifier(table)}`))),
+  );
 
 test("an address has one account, however it is cased or spaced", async () => {
   const user = await registered(app, " Amina@Example.com ");
@@ -49,7 +54,9 @@ test("after ten wrong passwords even the right one waits, but only from that add
   for (let i = 0; i < 10; i++) expect((await signIn(email, "wrong")).status).toBe(401);
   expect(await signIn(email)).toMatchObject({ status: 429, code: "tooManyAttempts" });
   const attempt = { method: "POST", url: "/auth/login", payload: { email, password: PASSWORD } };
-  expect((await app.inject({ ...attempt, headers: { "x-forwarded-for": "192.0.2.1" } })).statusCode).toBe(429);
+  expect((await app.inject({ ...attempt, headers: { "x-forwarded-for": "192.0.2.1" } })).statusCode).toBe(
+    429,
+  );
   expect((await app.inject({ ...attempt, remoteAddress: "192.0.2.1" })).statusCode).toBe(200);
   clock.aheadMs = 16 * MINUTE;
   expect((await signIn(email)).status).toBe(200);
@@ -72,7 +79,9 @@ test("a refresh token survives a lost reply, and ends the session if used after 
   expect(second.refreshToken).not.toBe(first.refreshToken);
   expect((await refresh({ refreshToken: first.refreshToken.replace(".0.", ".5.") })).status).toBe(401);
   const third = await refresh(second);
-  expect([third.status, (await refresh(first)).status, (await refresh(third)).status]).toEqual([200, 401, 401]);
+  expect([third.status, (await refresh(first)).status, (await refresh(third)).status]).toEqual([
+    200, 401, 401,
+  ]);
 });
 
 test("a session that is unused for 90 days is over", async () => {
@@ -83,18 +92,23 @@ test("a session that is unused for 90 days is over", async () => {
 
 test.each(["refresh", "access"])("signing out with the %s token ends both", async (kind) => {
   const user = await server.user();
-  await (kind === "access" ? user.call("POST", "/auth/logout") : anyone.call("POST", "/auth/logout", user.tokens));
+  await (kind === "access"
+    ? user.call("POST", "/auth/logout")
+    : anyone.call("POST", "/auth/logout", user.tokens));
   expect([await statusOf(user.tokens), (await refresh(user.tokens)).status]).toEqual([401, 401]);
 });
 
 test("changing the password needs the old one, and signs out the other devices", async () => {
   const user = await registered(app);
   const other = await signIn(user.email);
-  const change = (password) => user.call("PUT", "/account/password", { password, newPassword: "a new secret" });
+  const change = (password) =>
+    user.call("PUT", "/account/password", { password, newPassword: "a new secret" });
   expect(await change("wrong")).toMatchObject({ status: 403, code: "passwordWrong" });
   await change(PASSWORD);
   expect([await statusOf(user.tokens), await statusOf(other)]).toEqual([200, 401]);
-  expect([(await signIn(user.email)).status, (await signIn(user.email, "a new secret")).status]).toEqual([401, 200]);
+  expect([(await signIn(user.email)).status, (await signIn(user.email, "a new secret")).status]).toEqual([
+    401, 200,
+  ]);
 });
 
 test("a mailed code sets the password once, within 30 minutes", async () => {
@@ -117,7 +131,9 @@ test("a server with no mail, or whose operator sets Premium, says so", async () 
   const environment = { DAYBOOK_TRUST_PREMIUM: "false" };
   const strict = await testApp({ database: { db, close: () => {} }, environment, sendMail: undefined });
   const user = await strict.user();
-  expect(await user.call("POST", "/auth/forgot", { email: user.email })).toMatchObject({ code: "resetUnavailable" });
+  expect(await user.call("POST", "/auth/forgot", { email: user.email })).toMatchObject({
+    code: "resetUnavailable",
+  });
   expect(await user.call("PUT", "/account/premium", { active: true })).toMatchObject({ status: 403 });
   expect(await user.call("GET", "/account/profile")).toMatchObject({ premium: false });
   await strict.close();
@@ -126,7 +142,10 @@ test("a server with no mail, or whose operator sets Premium, says so", async () 
 test("deleting an account erases its books, and leaves what it entered for others", async () => {
   const [user, employer] = [await registered(app), await server.user(true)];
   const { id: bookId } = await employer.add("book");
-  const { code } = await employer.call("POST", `/books/${bookId}/members`, { email: user.email, perms: { addTx: true } });
+  const { code } = await employer.call("POST", `/books/${bookId}/members`, {
+    email: user.email,
+    perms: { addTx: true },
+  });
   await user.call("POST", "/invites/accept", { code });
   const sale = await user.add("transaction", { bookId });
   await user.add("transaction", { bookId: (await user.add("book")).id, note: "private matter" });

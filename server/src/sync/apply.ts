@@ -64,7 +64,13 @@ function cursorAfter(since: Cursor, books: Standing[], batch: Batch): Cursor {
 }
 
 /** Applies changes in order, in the transaction `tx`. Each is accepted or rejected by itself, and the `faulty` are rejected unjudged. */
-export async function applyChanges(tx: Db, user: User, request: Push, now: Date, faulty: Set<unknown>): Promise<PushAnswer> {
+export async function applyChanges(
+  tx: Db,
+  user: User,
+  request: Push,
+  now: Date,
+  faulty: Set<unknown>,
+): Promise<PushAnswer> {
   const since = readCursor(request.since);
   const changes = request.changes.filter(isReadable);
   const reserved = await reserveBooks(tx, user.id, changes);
@@ -159,4 +165,3 @@ export async function applyChanges(tx: Db, user: User, request: Push, now: Date,
     cursor: writeCursor(cursorAfter(since, books, batch)),
   };
 }
-

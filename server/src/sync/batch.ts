@@ -116,8 +116,7 @@ export class Batch {
           from ${given(changed)} where records.id = given.id and records.id = any(${uuids(changed)}) returning 1`,
       );
       // A policy skips a forbidden row in silence, and its change must not be acknowledged.
-      if (rows.length !== changed.length)
-        throw new PolicyRefusal();
+      if (rows.length !== changed.length) throw new PolicyRefusal();
     }
     for (const id of created) this.inDatabase.add(id);
     this.unwritten = new Set();

@@ -22,7 +22,14 @@ const reasons = ({ rejected }) => rejected.map(({ reason }) => reason);
 test("a client that sends only the required fields is understood, and leaves the others as they are", async () => {
   const { owner, bookId, stored } = await shop();
   const party = await owner.add("party", { bookId, note: "kept" });
-  const bare = { id: party.id, bookId, name: "Amina Y.", role: "customer", contact: null, syncState: "pending" };
+  const bare = {
+    id: party.id,
+    bookId,
+    name: "Amina Y.",
+    role: "customer",
+    contact: null,
+    syncState: "pending",
+  };
   const { accepted } = await owner.push(wire("party", bare, { op: "update", changeId: "1" }));
   expect(accepted).toEqual([{ changeId: "1", version: expect.any(Number) }]);
   expect(await stored(party)).toMatchObject({ name: "Amina Y.", note: "kept" });
@@ -117,7 +124,9 @@ test("the currency locks once the book holds an amount, also within one push", a
 test("a stamp in the future counts as its time of arrival", async () => {
   const { owner, bookId, stored } = await shop();
   const sale = await owner.add("transaction", { bookId });
-  await owner.otherDevice().push(wire("transaction", { ...sale, amountMinor: 10 }, { updatedAt: "2999-01-01T00:00:00Z" }));
+  await owner
+    .otherDevice()
+    .push(wire("transaction", { ...sale, amountMinor: 10 }, { updatedAt: "2999-01-01T00:00:00Z" }));
   await owner.otherDevice().push(wire("transaction", { ...sale, amountMinor: 12 }));
   expect((await stored(sale)).amountMinor).toBe(12);
 });
@@ -128,7 +137,9 @@ test("a change that is sent twice, in one push or in two, is applied once", asyn
   const { accepted } = await owner.push(change, change);
   expect([accepted[1], ...(await owner.push(change)).accepted]).toEqual([accepted[0], accepted[0]]);
   expect((await owner.call("GET", `/books/${bookId}/activity`)).activity).toHaveLength(2);
-  expect(reasons(await owner.push(wire("transaction", sale(), { changeId: change.changeId })))).toEqual(["invalidValue"]);
+  expect(reasons(await owner.push(wire("transaction", sale(), { changeId: change.changeId })))).toEqual([
+    "invalidValue",
+  ]);
 });
 
 test("a payment brings back its deleted bill, and the bill its category", async () => {
@@ -137,7 +148,9 @@ test("a payment brings back its deleted bill, and the bill its category", async 
   const bill = await owner.add("bill", { bookId, categoryId: category.id });
   await owner.push(wire("bill", bill, { op: "delete" }), wire("category", category, { op: "delete" }));
   expect((await stored(category)).deletedAt).not.toBeNull();
-  await (await server.staffOf(owner, bookId, { bills: true })).add("billPayment", { bookId, billId: bill.id });
+  await (
+    await server.staffOf(owner, bookId, { bills: true })
+  ).add("billPayment", { bookId, billId: bill.id });
   expect([(await stored(bill)).deletedAt, (await stored(category)).deletedAt]).toEqual([null, null]);
 });
 
@@ -145,14 +158,20 @@ test("repayments that together pass the principal are kept", async () => {
   const { owner, bookId, stored } = await shop();
   const loan = await owner.add("loan", { bookId, principalMinor: 100 });
   for (const phone of [owner, owner.otherDevice()]) {
-    expect(await stored(await phone.add("repayment", { bookId, loanId: loan.id, amountMinor: 70 }))).toBeDefined();
+    expect(
+      await stored(await phone.add("repayment", { bookId, loanId: loan.id, amountMinor: 70 })),
+    ).toBeDefined();
   }
 });
 
 test("a change that only the database refuses is rejected alone, and logged without its amount", async () => {
   const { owner, sale } = await shop();
-  await server.db.execute(sql`alter table records add constraint unlucky check (payload->>'amountMinor' <> '131313')`);
-  const changes = [1, 2, 131_313, 4, 5, 131_313, 7].map((amountMinor) => wire("transaction", sale({ amountMinor })));
+  await server.db.execute(
+    sql`alter table records add constraint unlucky check (payload->>'amountMinor' <> '131313')`,
+  );
+  const changes = [1, 2, 131_313, 4, 5, 131_313, 7].map((amountMinor) =>
+    wire("transaction", sale({ amountMinor })),
+  );
   const answer = await owner.push(...changes);
   await server.db.execute(sql`alter table records drop constraint unlucky`);
   expect(answer.rejected).toMatchObject([2, 5].map((i) => ({ id: changes[i].id, reason: "unexpected" })));
@@ -165,9 +184,13 @@ test("a push past a stated limit is refused at once", async () => {
   const { owner, sale } = await shop();
   const tooMany = await owner.push(...Array(SYNC_LIMITS.batch + 1).fill(null));
   expect(tooMany).toMatchObject({ status: 413, code: "batchTooLarge", values: { limit: SYNC_LIMITS.batch } });
-  const tooLarge = await owner.push(wire("transaction", { ...sale(), note: "x".repeat(SYNC_LIMITS.bodyBytes) }));
+  const tooLarge = await owner.push(
+    wire("transaction", { ...sale(), note: "x".repeat(SYNC_LIMITS.bodyBytes) }),
+  );
   expect(tooLarge).toMatchObject({ status: 413, code: "requestTooLarge" });
-  const books = Array.from({ length: SYNC_LIMITS.books }, () => wire("book", example("book", { id: newId() })));
+  const books = Array.from({ length: SYNC_LIMITS.books }, () =>
+    wire("book", example("book", { id: newId() })),
+  );
   expect(reasons(await owner.push(...books))).toEqual(["tooManyBooks", "tooManyBooks"]);
   expect((await owner.pull((await owner.pull()).cursor)).records).toEqual([]);
 });
@@ -175,37 +198,74 @@ test("a push past a stated limit is refused at once", async () => {
 test("whatever is pushed gets an answer or a refusal, and what is stored can be read back", async () => {
   const { owner, book, bookId } = await shop();
   const parents = { bookId };
-  for (const entity of ["category", "party", "loan", "bill"]) parents[`${entity}Id`] = (await owner.add(entity, { bookId })).id;
+  for (const entity of ["category", "party", "loan", "bill"])
+    parents[`${entity}Id`] = (await owner.add(entity, { bookId })).id;
   const staff = await server.staffOf(owner, bookId, { addTx: true, deleteTx: true, bills: true });
   const ids = [...Object.values(parents), ...Array.from({ length: 20 }, newId)];
   const odd = fc.oneof(
     fc.jsonValue({ maxDepth: 2, stringUnit: "binary" }),
     fc.constantFrom(...ids, ...ENTITIES, "create", "delete", undefined, null, true),
-    fc.constantFrom("\0", "\ud800", "\\u0000", "'; --", "constructor", 1e12 + 1, 2 ** 53, 1e308, -1, 0.5, "2026-02-30"),
-    fc.constantFrom("0000-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59", "2026-01-01T00:00:00.123456789Z"),
+    fc.constantFrom(
+      "\0",
+      "\ud800",
+      "\\u0000",
+      "'; --",
+      "constructor",
+      1e12 + 1,
+      2 ** 53,
+      1e308,
+      -1,
+      0.5,
+      "2026-02-30",
+    ),
+    fc.constantFrom(
+      "0000-01-01T00:00:00+23:59",
+      "9999-12-31T23:59:59-23:59",
+      "2026-01-01T00:00:00.123456789Z",
+    ),
   );
-  const envelope = ["id", "entity", "op", "payload", "updatedAt", "changeId", "baseVersion", "currency", "carried"];
-  const spoil = (fields, maxLength) => fc.array(fc.tuple(fc.constantFrom(...fields), odd), { maxLength }).map(Object.fromEntries);
+  const envelope = [
+    "id",
+    "entity",
+    "op",
+    "payload",
+    "updatedAt",
+    "changeId",
+    "baseVersion",
+    "currency",
+    "carried",
+  ];
+  const spoil = (fields, maxLength) =>
+    fc.array(fc.tuple(fc.constantFrom(...fields), odd), { maxLength }).map(Object.fromEntries);
   const change = fc.constantFrom(...ENTITIES).chain((entity) =>
-    fc.tuple(fc.constantFrom(...ids), spoil(fieldsOf(entity), 2), spoil(envelope, 1)).map(([id, fields, more]) => {
-      const record = entity === "book" ? book : example(entity, { ...parents, id });
-      return { ...wire(entity, { ...record, ...fields }), ...more };
-    }),
+    fc
+      .tuple(fc.constantFrom(...ids), spoil(fieldsOf(entity), 2), spoil(envelope, 1))
+      .map(([id, fields, more]) => {
+        const record = entity === "book" ? book : example(entity, { ...parents, id });
+        return { ...wire(entity, { ...record, ...fields }), ...more };
+      }),
   );
 
   await fc.assert(
-    fc.asyncProperty(fc.array(fc.oneof({ arbitrary: change, weight: 12 }, odd), { maxLength: 40, size: "max" }), fc.boolean(), async (changes, byOwner) => {
-      const answer = await (byOwner ? owner : staff).push(...changes);
-      expect(answer.accepted.length + answer.rejected.length).toBe(changes.length);
-      expect(reasons(answer)).not.toContain("unexpected");
-      for (const { entity, payload } of (await pullAll(owner)).values()) expect(parseRecord(entity, payload)).toEqual(payload);
-      await owner.push(wire("book", book));
-    }),
+    fc.asyncProperty(
+      fc.array(fc.oneof({ arbitrary: change, weight: 12 }, odd), { maxLength: 40, size: "max" }),
+      fc.boolean(),
+      async (changes, byOwner) => {
+        const answer = await (byOwner ? owner : staff).push(...changes);
+        expect(answer.accepted.length + answer.rejected.length).toBe(changes.length);
+        expect(reasons(answer)).not.toContain("unexpected");
+        for (const { entity, payload } of (await pullAll(owner)).values())
+          expect(parseRecord(entity, payload)).toEqual(payload);
+        await owner.push(wire("book", book));
+      },
+    ),
     { endOnFailure: true },
   );
   await fc.assert(
     fc.asyncProperty(spoil(["deviceId", "changes", "since"], 2), async (more) => {
-      expect([200, 400, 403]).toContain((await owner.call("POST", "/sync/push", { deviceId: "a", changes: [], ...more })).status);
+      expect([200, 400, 403]).toContain(
+        (await owner.call("POST", "/sync/push", { deviceId: "a", changes: [], ...more })).status,
+      );
     }),
   );
   expect(log).toEqual([]);

@@ -23,12 +23,23 @@ const CASES = [
   { entity: "book", ...all(nobody), read: anyone, edit: { name: "Renamed" } },
   { entity: "category", ...all(nobody), read: anyone, create: (p) => p.addTx, edit: { name: "Renamed" } },
   { entity: "party", ...all((p) => p.ledger), fields: details, edit: { name: "Renamed" } },
-  { entity: "party", kind: "by name", ...all((p) => p.ledger), create: (p) => p.ledger || p.addTx, edit: { name: "Renamed" } },
+  {
+    entity: "party",
+    kind: "by name",
+    ...all((p) => p.ledger),
+    create: (p) => p.ledger || p.addTx,
+    edit: { name: "Renamed" },
+  },
   { entity: "transaction", ...sale, fields: { partyId: null } },
   { entity: "transaction", kind: "with a party", ...sale, read: (p) => readsSales(p) || p.ledger },
   { entity: "transaction", kind: "written off", ...forgiving, fields: { type: "expense", flag: "writeOff" } },
   { entity: "transaction", kind: "discounted", ...forgiving, fields: { flag: "discount" } },
-  { entity: "ledgerEntry", ...all((p) => p.ledger), update: (p) => p.ledger && p.editTx, delete: (p) => p.ledger && p.deleteTx },
+  {
+    entity: "ledgerEntry",
+    ...all((p) => p.ledger),
+    update: (p) => p.ledger && p.editTx,
+    delete: (p) => p.ledger && p.deleteTx,
+  },
   { entity: "partyNotice", ...all((p) => p.ledger), edit: { balance: "7" } },
   { entity: "loan", ...all((p) => p.loans) },
   { entity: "repayment", ...all((p) => p.loans) },
@@ -44,7 +55,10 @@ const PEOPLE = [
   ...[[], ...RIGHTS.map((right) => [right]), RIGHTS].map((rights) => ({ perms: only(...rights) })),
   ...RIGHTS.map((lacking) => ({ perms: only(...RIGHTS.filter((right) => right !== lacking)) })),
   ...["addTx", "editTx", "deleteTx"].map((right) => ({ perms: only("ledger", right) })),
-  ...["owner", "lapsed", "removed", "invited", "stranger"].map((standing) => ({ standing, perms: only(...RIGHTS) })),
+  ...["owner", "lapsed", "removed", "invited", "stranger"].map((standing) => ({
+    standing,
+    perms: only(...RIGHTS),
+  })),
 ].map((person) => ({ ...person, name: person.standing ?? `staff with [${Object.keys(person.perms)}]` }));
 
 function isAllowed({ standing, perms }, rule, action) {
@@ -61,10 +75,14 @@ async function setUp({ standing, perms }) {
   const owner = await server.user(true);
   const book = await owner.add("book");
   const parents = {};
-  for (const entity of ["category", "party", "loan", "bill"]) parents[entity] = await owner.add(entity, { bookId: book.id });
+  for (const entity of ["category", "party", "loan", "bill"])
+    parents[entity] = await owner.add(entity, { bookId: book.id });
   const make = ({ entity, fields }) => {
     if (entity === "book") return book;
-    const references = Object.entries(traitsOf(entity).references ?? {}).map(([field, to]) => [field, parents[to].id]);
+    const references = Object.entries(traitsOf(entity).references ?? {}).map(([field, to]) => [
+      field,
+      parents[to].id,
+    ]);
     return example(entity, { id: newId(), bookId: book.id, ...Object.fromEntries(references), ...fields });
   };
   const checks = CASES.flatMap((rule) =>
@@ -72,19 +90,35 @@ async function setUp({ standing, perms }) {
     ACTIONS.filter((action) => rule.entity !== "book" || action !== "create").map((action) => {
       const edit = rule.edit ?? { [traitsOf(rule.entity).amount]: 7 };
       const change = { update: edit, delete: { deletedAt: new Date().toISOString() } }[action];
-      return { rule, action, change, record: make(rule), label: `${action} ${rule.entity} ${rule.kind ?? ""}` };
+      return {
+        rule,
+        action,
+        change,
+        record: make(rule),
+        label: `${action} ${rule.entity} ${rule.kind ?? ""}`,
+      };
     }),
   );
   const stored = checks.filter(({ rule, action }) => action !== "create" && rule.entity !== "book");
   expect((await owner.push(...stored.map(({ rule, record }) => wire(rule.entity, record)))).status).toBe(200);
 
   const isOutside = standing === "invited" || standing === "stranger";
-  const user = standing === "owner" ? owner : isOutside ? await server.user() : await server.staffOf(owner, book.id, perms);
-  if (standing === "invited") await owner.call("POST", `/books/${book.id}/members`, { email: user.email, perms });
+  const user =
+    standing === "owner"
+      ? owner
+      : isOutside
+        ? await server.user()
+        : await server.staffOf(owner, book.id, perms);
+  if (standing === "invited")
+    await owner.call("POST", `/books/${book.id}/members`, { email: user.email, perms });
   if (standing === "removed") await owner.call("DELETE", `/books/${book.id}/members/${user.id}`);
   if (standing === "lapsed") await owner.call("PUT", "/account/premium", { active: false });
   // Nothing more can be added to a book once it is deleted.
-  return { user, book, checks: checks.sort((a, b) => (a.rule.entity === "book") - (b.rule.entity === "book")) };
+  return {
+    user,
+    book,
+    checks: checks.sort((a, b) => (a.rule.entity === "book") - (b.rule.entity === "book")),
+  };
 }
 
 /** Runs a statement under the policies and undoes it. A refusal gives no rows. */
@@ -93,7 +127,9 @@ async function tryAs(user, statement) {
   await server.db
     .transaction(async (tx) => {
       await actAs(tx, user.id);
-      rows = await rowsOf(tx, statement).catch((error) => (sqlStateOf(error) === "42501" ? null : Promise.reject(error)));
+      rows = await rowsOf(tx, statement).catch((error) =>
+        sqlStateOf(error) === "42501" ? null : Promise.reject(error),
+      );
       throw "undo";
     })
     .catch((error) => error === "undo" || Promise.reject(error));
@@ -101,11 +137,18 @@ async function tryAs(user, statement) {
 }
 
 async function allowsInSql(user, { rule, action, record, change }) {
-  if (action === "read") return (await tryAs(user, sql`select from records where id = ${record.id}`)).length === 1;
+  if (action === "read")
+    return (await tryAs(user, sql`select from records where id = ${record.id}`)).length === 1;
   if (action === "create") {
     const payload = asJson({ ...record, createdBy: user.id });
-    return null !== (await tryAs(user, sql`insert into records (id, book_id, version, entity, payload)
-      values (${record.id}, ${record.bookId}, 1, ${rule.entity}, ${payload})`));
+    return (
+      null !==
+      (await tryAs(
+        user,
+        sql`insert into records (id, book_id, version, entity, payload)
+      values (${record.id}, ${record.bookId}, 1, ${rule.entity}, ${payload})`,
+      ))
+    );
   }
   const update = sql`update records set payload = payload || ${asJson(change)} where id = ${record.id} returning 1`;
   return (await tryAs(user, update))?.length === 1;
@@ -128,20 +171,29 @@ describe.each(PEOPLE)("$name", (person) => {
 
     const isMember = isAllowed(person, { read: anyone }, "read");
     const names = await tryAs(user, sql`select payload from party_names where book_id = ${book.id}`);
-    expect([names.length > 0, /555 0100|slow payer|creditLimit/.test(JSON.stringify(names))]).toEqual([isMember, false]);
+    expect([names.length > 0, /555 0100|slow payer|creditLimit/.test(JSON.stringify(names))]).toEqual([
+      isMember,
+      false,
+    ]);
 
     const pulled = await pullAll(user);
     const writes = checks.filter(({ action }) => action !== "read");
     for (const check of writes) {
       const { rule, action, record, change } = check;
-      check.sent = wire(rule.entity, { ...record, ...change }, { op: action, baseVersion: Number.MAX_SAFE_INTEGER });
+      check.sent = wire(
+        rule.entity,
+        { ...record, ...change },
+        { op: action, baseVersion: Number.MAX_SAFE_INTEGER },
+      );
     }
     const answer = await user.push(...writes.map(({ sent }) => sent));
     const throughApi = await verdicts(({ rule, action, record, sent }) => {
       if (action !== "read") return answer.accepted.some(({ changeId }) => changeId === sent.changeId);
       if (rule.entity !== "party") return pulled.has(record.id);
       expect(pulled.get(record.id)?.payload.name).toBe(isMember ? record.name : undefined);
-      return rule.kind ? isAllowed(person, rule, "read") : pulled.get(record.id)?.payload.note === details.note;
+      return rule.kind
+        ? isAllowed(person, rule, "read")
+        : pulled.get(record.id)?.payload.note === details.note;
     });
     expect(throughApi).toEqual(expected);
     expect(answer.rejected.filter(({ reason }) => reason !== "notAllowed")).toEqual([]);
@@ -155,16 +207,25 @@ describe.each(PEOPLE)("$name", (person) => {
 test("staff read only their own membership, activity and, with addTx alone, transactions", async () => {
   const owner = await server.user(true);
   const { id: bookId } = await owner.add("book");
-  const [staff, other] = [await server.staffOf(owner, bookId, { addTx: true }), await server.staffOf(owner, bookId, { addTx: true })];
+  const [staff, other] = [
+    await server.staffOf(owner, bookId, { addTx: true }),
+    await server.staffOf(owner, bookId, { addTx: true }),
+  ];
   const own = await staff.add("transaction", { bookId });
   await other.add("transaction", { bookId });
 
-  expect(await tryAs(staff, sql`select id from records where entity = 'transaction'`)).toEqual([{ id: own.id }]);
+  expect(await tryAs(staff, sql`select id from records where entity = 'transaction'`)).toEqual([
+    { id: own.id },
+  ]);
   expect(await tryAs(staff, sql`select email from members`)).toEqual([{ email: staff.email }]);
   expect(await tryAs(staff, sql`select entity_id as id from activity`)).toEqual([{ id: own.id }]);
   expect([...(await pullAll(staff)).keys()].sort()).toEqual([bookId, own.id].sort());
-  expect((await staff.call("GET", `/books/${bookId}/members`)).members).toMatchObject([{ email: staff.email }]);
-  expect((await staff.call("GET", `/books/${bookId}/activity`)).activity).toMatchObject([{ entityId: own.id }]);
+  expect((await staff.call("GET", `/books/${bookId}/members`)).members).toMatchObject([
+    { email: staff.email },
+  ]);
+  expect((await staff.call("GET", `/books/${bookId}/activity`)).activity).toMatchObject([
+    { entityId: own.id },
+  ]);
   expect((await owner.call("GET", `/books/${bookId}/activity`)).activity).toHaveLength(3);
 });
 

@@ -29,7 +29,9 @@ export function syncRoutes(api: Api, context: Context): void {
       },
     },
     async ({ user, body, log }, reply) => {
-      const answer = await push(context, user, body, (err) => log.error({ err }, "the database refused a change"));
+      const answer = await push(context, user, body, (err) =>
+        log.error({ err }, "the database refused a change"),
+      );
       return reply.code(answer.rejected.length > 0 ? 403 : 200).send(answer);
     },
   );

@@ -20,7 +20,10 @@ test("joining takes the invited address and the code, however it is typed, once"
   const { code, userId } = await invite(guest.email.toUpperCase());
   expect([userId, (await pullAll(guest)).size]).toEqual([null, 0]);
   expect(await accept(await server.user(), code)).toMatchObject({ status: 403, code: "inviteWrong" });
-  expect(await accept(guest, ` ${code.toLowerCase().replaceAll("-", " ")} `)).toMatchObject({ bookId, userId: guest.id });
+  expect(await accept(guest, ` ${code.toLowerCase().replaceAll("-", " ")} `)).toMatchObject({
+    bookId,
+    userId: guest.id,
+  });
   expect((await pullAll(guest)).has(bookId)).toBe(true);
   expect(await accept(guest, code)).toMatchObject({ code: "inviteWrong" });
   expect(await invite()).toMatchObject({ code: "alreadyMember" });
@@ -30,7 +33,8 @@ test("a code stops working when it is replaced, withdrawn or a week old", async 
   const { owner, guest, members, invite } = await shop();
   const [replaced, withdrawn] = [await invite(), await invite()];
   await owner.call("DELETE", `${members}/${withdrawn.id}`);
-  for (const { code } of [replaced, withdrawn]) expect(await accept(guest, code)).toMatchObject({ code: "inviteWrong" });
+  for (const { code } of [replaced, withdrawn])
+    expect(await accept(guest, code)).toMatchObject({ code: "inviteWrong" });
   const { code } = await invite();
   server.clock.aheadMs = 8 * 86_400_000;
   Object.assign(guest.tokens, await guest.call("POST", "/auth/refresh", guest.tokens));
@@ -69,11 +73,17 @@ test("only the owner changes the team, and an outsider reads nothing of it", asy
   await staff.call("PUT", "/account/premium", { active: true });
   for (const user of [staff, guest]) {
     expect((await user.call("POST", members, { email: guest.email, perms: {} })).status).toBe(403);
-    expect((await user.call("PATCH", `${members}/${staff.id}`, { perms: { ledger: true } })).status).toBe(403);
+    expect((await user.call("PATCH", `${members}/${staff.id}`, { perms: { ledger: true } })).status).toBe(
+      403,
+    );
     expect((await user.call("DELETE", `${members}/${staff.id}`)).status).toBe(403);
   }
-  for (const path of [members, `/books/${bookId}/activity`]) expect((await guest.call("GET", path)).status).toBe(403);
-  expect(await owner.call("DELETE", `${members}/${owner.id}`)).toMatchObject({ status: 404, code: "memberMissing" });
+  for (const path of [members, `/books/${bookId}/activity`])
+    expect((await guest.call("GET", path)).status).toBe(403);
+  expect(await owner.call("DELETE", `${members}/${owner.id}`)).toMatchObject({
+    status: 404,
+    code: "memberMissing",
+  });
 });
 
 test("activity is paged, newest first", async () => {

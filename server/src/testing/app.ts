@@ -84,7 +84,7 @@ export async function registered(app, email = `${newId()}@example.com`) {
 /** Every record that a user can pull, by id. */
 export async function pullAll(user) {
   const records = new Map();
-  for (let page = { cursor: "", hasMore: true }; page.hasMore; ) {
+  for (let page = { cursor: "", hasMore: true }; page.hasMore;) {
     page = await user.pull(page.cursor);
     for (const record of page.records) records.set(record.id, record);
   }

@@ -51,7 +51,11 @@ export async function buildCommand() {
 export const overHttp = (base) => ({
   async inject({ method, url, payload, headers }) {
     const body = payload && JSON.stringify(payload);
-    const response = await fetch(base + url, { method, body, headers: { ...headers, "content-type": "application/json" } });
+    const response = await fetch(base + url, {
+      method,
+      body,
+      headers: { ...headers, "content-type": "application/json" },
+    });
     const json = await response.json();
     return { statusCode: response.status, json: () => json };
   },

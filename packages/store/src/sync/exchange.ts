@@ -111,7 +111,10 @@ async function pushBatch(exchange: Exchange): Promise<number> {
   return batch.length;
 }
 
-function askForPage(exchange: Exchange, since: string | null): { limit: number; response: Promise<AxiosResponse> } {
+function askForPage(
+  exchange: Exchange,
+  since: string | null,
+): { limit: number; response: Promise<AxiosResponse> } {
   const limit = exchange.pace.batchSize;
   const request = { url: "/sync/pull", params: { since, limit } };
   const response = pacedCall(exchange, request, ({ data }) => data?.hasMore === true);
@@ -124,7 +127,7 @@ function askForPage(exchange: Exchange, since: string | null): { limit: number; 
 async function pullPages(exchange: Exchange): Promise<boolean> {
   const { store, connection, report } = exchange;
   let asked = askForPage(exchange, (await store.write(({ db }) => readState(db))).cursor);
-  for (let done = 0; !exchange.isStopped(); ) {
+  for (let done = 0; !exchange.isStopped();) {
     const page = await newsOf<PullAnswer>(exchange, await asked.response);
     if (!page) return false;
     done += asked.limit;
