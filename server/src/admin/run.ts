@@ -1,4 +1,3 @@
-import { once } from "node:events";
 import { existsSync } from "node:fs";
 import type { Server, Socket } from "node:net";
 import { join } from "node:path";
@@ -34,13 +33,12 @@ function takeCommands(lock: Server, opening: Promise<Database>, dataFolder: stri
 /** The database, or else a line to the process that has it. */
 async function open({ DATABASE_URL, DAYBOOK_DATA }: Settings): Promise<Database | Socket> {
   if (DATABASE_URL) return openPostgres(DATABASE_URL);
-  const { lock, holder } = await claimFolder(DAYBOOK_DATA);
-  if (holder) return holder;
-  const unlock = async (): Promise<void> => void (await once(lock.close(), "close"));
+  const claim = await claimFolder(DAYBOOK_DATA);
+  if (claim.holder) return claim.holder;
   const opening = openEmbedded(DAYBOOK_DATA);
-  takeCommands(lock, opening, DAYBOOK_DATA);
-  const { db, close } = await opening.catch((error: unknown) => unlock().then(() => Promise.reject(error)));
-  return { db, close: () => close().finally(unlock) };
+  takeCommands(claim.lock, opening, DAYBOOK_DATA);
+  const { db, close } = await opening.catch((error: unknown) => (claim.release(), Promise.reject(error)));
+  return { db, close: () => close().finally(claim.release) };
 }
 
 const inUse = (settings: Settings, advice: string): SetupError =>

@@ -55,6 +55,7 @@ function flushTree(folder: string): void {
 async function create(folder: string): Promise<void> {
   const draft = `${folder}.new`;
   fs.rmSync(draft, { recursive: true, force: true });
+  fs.mkdirSync(draft, { mode: 0o700 });
   await (await openDurably(draft)).close();
   flushTree(draft);
   fs.renameSync(draft, folder);

@@ -9,21 +9,27 @@ import { join } from "node:path";
 // process, however that dies, and it is seen from another container on the same volume, which a process id is not.
 
 /** The lock, or else a line to the process that holds it. */
-export type Claim = { lock: Server; holder?: undefined } | { lock?: undefined; holder: Socket };
+export type Claim = { lock: Server; release: () => void; holder?: undefined } | { holder: Socket };
 
 async function listenAt(path: string): Promise<Server> {
-  const server = createServer().listen(path);
+  const server = createServer((socket) => socket.on("error", () => undefined).unref());
+  // Whoever can connect can give commands, so the socket is its owner's alone from the start.
+  const mask = process.umask(0o077);
+  server.listen(path);
+  process.umask(mask);
   await once(server, "listening");
   return server;
 }
 
 async function reach(path: string): Promise<Socket | undefined> {
-  const socket = connect(path);
+  // The holder may go away at any time, which whoever reads from it finds out.
+  const socket = connect(path).on("error", () => undefined);
   try {
     await once(socket, "connect");
     return socket;
   } catch (error) {
-    if (["ECONNREFUSED", "ENOENT"].includes((error as NodeJS.ErrnoException).code!)) return undefined;
+    if (["ECONNREFUSED", "ECONNRESET", "ENOENT"].includes((error as NodeJS.ErrnoException).code!))
+      return undefined;
     throw error;
   }
 }
@@ -31,7 +37,9 @@ async function reach(path: string): Promise<Socket | undefined> {
 async function claimPipe(folder: string): Promise<Claim> {
   const pipe = `\\\\.\\pipe\\daybook-${createHash("sha256").update(folder.toLowerCase()).digest("hex")}`;
   const holder = await reach(pipe);
-  return holder ? { holder } : { lock: await listenAt(pipe) };
+  if (holder) return { holder };
+  const lock = await listenAt(pipe);
+  return { lock, release: () => void lock.close() };
 }
 
 /** Each process listens under a name of its own before it looks for others, so two can never both find none. */
@@ -42,18 +50,17 @@ async function claimSocket(folder: string): Promise<Claim> {
   fs.symlinkSync(folder, link);
   try {
     const lock = await listenAt(join(link, name));
-    fs.chmodSync(join(folder, name), 0o600);
-    lock.on("close", () => fs.rmSync(join(folder, name), { force: true }));
+    const release = (): void => (lock.close(), fs.rmSync(join(folder, name), { force: true }));
     for (const other of fs.readdirSync(folder)) {
       if (other === name || !/^[0-9a-f]{12}\.lock$/.test(other)) continue;
       const holder = await reach(join(link, other));
       if (holder) {
-        await once(lock.close(), "close");
+        release();
         return { holder };
       }
       fs.rmSync(join(folder, other), { force: true });
     }
-    return { lock };
+    return { lock, release };
   } finally {
     fs.unlinkSync(link);
   }

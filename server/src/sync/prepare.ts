@@ -41,12 +41,11 @@ export async function reserveBooks(tx: Db, userId: string, changes: WireChange[]
 
 /** Locks, in one order for every writer, those of the user's books that the changes can touch. */
 export async function lockBooks(tx: Db, userId: string, changes: WireChange[]): Promise<Set<string>> {
-  const unnamed = changes.filter((change) => !claimedBookId(change)).map(({ id }) => id);
   const rows = await rowsOf<{ id: string }>(
     tx,
     sql`select id from books where id = any(${bookIdsOf(userId)}) and (
         id = any(${uuids(idsAmong(changes.map(claimedBookId)))})
-        ${unnamed.length > 0 ? sql`or id in (select book_id from records where id = any(${uuids(unnamed)}))` : undefined})
+        or id in (select book_id from records where id = any(${uuids(changes.map(({ id }) => id))})))
       order by id for update`,
   );
   return new Set(rows.map(({ id }) => id));

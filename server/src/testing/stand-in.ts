@@ -15,7 +15,7 @@ function refusable(body) {
 }
 
 /**
- * The real routes on an in-memory database, on a loopback port, behind a switch. `fail(fault, { times, path })`
+ * The real routes on an in-memory database, on a loopback port, behind a switch. `fail(fault, { after, times, path })`
  * applies one of these to the next requests whose path matches, and `mend()` ends it:
  * 401, 403 (every change of a push), "timeout", "offline", "lostReply", or `{ delayMs }`.
  */
@@ -30,8 +30,8 @@ export async function startStandIn({ port = 0, ...options } = {}) {
     let payload = await text(request).catch(() => "");
     const path = url.split("?")[0];
     if (method !== "OPTIONS") requests.push(path);
-    const fault =
-      method !== "OPTIONS" && planned?.path.test(path) && planned.times-- > 0 ? planned.fault : null;
+    const matches = method !== "OPTIONS" && planned?.path.test(path);
+    const fault = matches && planned.after-- <= 0 && planned.times-- > 0 ? planned.fault : null;
 
     if (fault === "timeout") return;
     if (fault === "offline") return response.destroy();
@@ -60,7 +60,8 @@ export async function startStandIn({ port = 0, ...options } = {}) {
     url: `http://127.0.0.1:${front.address().port}`,
     /** The path of every request so far. */
     requests,
-    fail: (fault, { times = Infinity, path = /./ } = {}) => void (planned = { fault, times, path }),
+    fail: (fault, { after = 0, times = Infinity, path = /./ } = {}) =>
+      void (planned = { fault, after, times, path }),
     mend: () => void (planned = null),
     async close() {
       front.close().closeAllConnections();
