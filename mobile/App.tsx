@@ -4,6 +4,8 @@ import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { CrashBoundary } from "./src/app/CrashBoundary";
+import { LockGate } from "./src/app/LockGate";
+import { ReminderOpener, Reminders } from "./src/app/Reminders";
 import { StoreGate } from "./src/app/StoreGate";
 import { useStartUp } from "./src/app/useStartUp";
 import { DialogHost } from "./src/components/Dialog";
@@ -22,11 +24,15 @@ export function App(): ReactNode {
         <View className="flex-1 bg-page">
           {isReady && (
             <CrashBoundary>
-              <StoreGate>
-                <AccountGate>
-                  <RootNavigator />
-                </AccountGate>
-              </StoreGate>
+              <LockGate>
+                <StoreGate>
+                  <Reminders />
+                  <AccountGate>
+                    <RootNavigator />
+                    <ReminderOpener />
+                  </AccountGate>
+                </StoreGate>
+              </LockGate>
               <ToastHost />
               <DialogHost />
             </CrashBoundary>

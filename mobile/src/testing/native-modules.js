@@ -34,3 +34,4 @@ jest.mock("expo-secure-store", () => {
 });
 // nativewind reads this from the compiled stylesheet, which Jest does not build.
 jest.mock("nativewind", () => ({ colorScheme: { set: jest.fn() } }));
+jest.mock("expo-notifications", () => require("./expo-notifications"));

@@ -10,6 +10,7 @@ import { useNavigator } from "../../navigation/useNavigator";
 import { confirm } from "../../state/overlays";
 import { useTranslator } from "../../state/translator";
 import { openSamples } from "../books/samples";
+import { AdBanner } from "./AdBanner";
 
 const GROUPS = ["tracking", "book", "data", "app"] as const;
 
@@ -54,6 +55,7 @@ export function MoreScreen(): ReactNode {
           {group === "app" && <SamplesRow />}
         </RowGroup>
       ))}
+      <AdBanner />
     </TabScreen>
   );
 }

@@ -59,7 +59,13 @@ export function firstDueDateAfterEdit(bill: BillStanding, edited: BillSchedule):
   return edited.dueDate;
 }
 
-/** Two devices that both pay one due date make the same payment, and the same expense. */
-export const billPaymentId = (billId: string, dueDate: Day): string => derivedId(billId, "payment", dueDate);
+/**
+ * Two devices that both pay one due date make the same payment, and the same expense. The id ends as the
+ * bill's does, since a restore into another account changes those ends, and the three must still belong together.
+ */
+const dueDateId = (billId: string, dueDate: Day, part: string): string =>
+  derivedId(billId.slice(0, -8), part, dueDate).slice(0, -8) + billId.slice(-8);
 
-export const billExpenseId = (billId: string, dueDate: Day): string => derivedId(billId, "expense", dueDate);
+export const billPaymentId = (billId: string, dueDate: Day): string => dueDateId(billId, dueDate, "payment");
+
+export const billExpenseId = (billId: string, dueDate: Day): string => dueDateId(billId, dueDate, "expense");

@@ -27,6 +27,7 @@ export function budgetProgress(budget: Budget, subtotals: readonly Subtotal[]): 
 
 export interface GoalProgress extends Goal {
   saved: bigint;
+  left: bigint;
   share: number;
   isReached: boolean;
 }
@@ -34,5 +35,6 @@ export interface GoalProgress extends Goal {
 /** `subtotals` are those from the goal's first day on. A manual goal needs none. */
 export function goalProgress(goal: Goal, subtotals: readonly Subtotal[]): GoalProgress {
   const saved = goal.mode === "manual" ? BigInt(goal.manualSavedMinor) : profitAndLoss(subtotals).netProfit;
-  return { ...goal, saved, share: shareOf(saved, goal.targetMinor)!, isReached: saved >= goal.targetMinor };
+  const left = BigInt(goal.targetMinor) - saved;
+  return { ...goal, saved, left, share: shareOf(saved, goal.targetMinor)!, isReached: left <= 0n };
 }

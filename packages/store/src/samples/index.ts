@@ -3,6 +3,7 @@ import { createBook, listBooks, type NewBook } from "../books/books";
 import { dropBook } from "../writing/put";
 import type { Writer } from "../writing/writer";
 import { Diary } from "./diary";
+import { bakeryPlans, householdPlans } from "./plans";
 import { bakeryYear, householdYear, noodleStallYear } from "./stories";
 
 /** Sample books hold nothing of the user's, so they go without a trace. */
@@ -10,9 +11,13 @@ export async function removeSamples(writer: Writer): Promise<void> {
   for (const book of await listBooks(writer.db)) if (book.sample) await dropBook(writer.db, book.id);
 }
 
-async function addSample(writer: Writer, draft: NewBook, story: (diary: Diary) => void): Promise<Book> {
+async function addSample(
+  writer: Writer,
+  draft: NewBook,
+  ...stories: ((diary: Diary) => void)[]
+): Promise<Book> {
   const diary = new Diary(await createBook(writer, { ...draft, sample: true }), writer.today);
-  story(diary);
+  for (const story of stories) story(diary);
   for (const entity of ENTITIES) await writer.saveAll(entity, diary.drafts[entity] ?? []);
   return diary.book;
 }
@@ -32,12 +37,13 @@ export async function addSamples(writer: Writer, currency: string): Promise<Book
     writer,
     { kind: "business", name: "Corner Bakery", currency, ...profile },
     bakeryYear,
+    bakeryPlans,
   );
   await addSample(
     writer,
     { kind: "business", name: "Night Market Noodles", currency: currency === "THB" ? "MYR" : "THB" },
     noodleStallYear,
   );
-  await addSample(writer, { kind: "personal", name: "Household", currency }, householdYear);
+  await addSample(writer, { kind: "personal", name: "Household", currency }, householdYear, householdPlans);
   return bakery;
 }

@@ -104,9 +104,9 @@ export const plans = {
     biometrics: "Unlock with fingerprint or face",
     forgot: "Forgot your PIN?",
     passwordHint: "Enter the password of %{email} to remove the PIN. This needs a connection.",
-    password: "Password",
+    noPassword: "I can't sign in",
     resetHint:
-      "A guest has no password to prove who they are. The only way in is to erase the guest's books from this device and start again. This can't be undone.",
+      "Without a password, the only way in is to erase every book on this device and start again. Whatever is not synced or in a backup file is lost for good.",
     resetAgree: "I understand that my books will be erased",
     reset: "Erase and start again",
   },

@@ -1,0 +1,106 @@
+import { billState, may, type BillPayment, type BillStanding } from "@daybook/core";
+import { billHistory, findBill, PAGE_SIZE, undoBillPayment } from "@daybook/store";
+import { useState, type ReactNode } from "react";
+import { Button, IconButton } from "../../components/Button";
+import { Card, Columns, RowGroup } from "../../components/Card";
+import { Figure } from "../../components/Figure";
+import { RecordScreen } from "../../components/layout/RecordScreen";
+import { Screen } from "../../components/layout/Screen";
+import { Row } from "../../components/Row";
+import { useBook } from "../../hooks/useBook";
+import { useRead } from "../../hooks/useRead";
+import { useWrite } from "../../hooks/useWrite";
+import { useNavigator } from "../../navigation/useNavigator";
+import { useToday } from "../../state/today";
+import { useTranslator } from "../../state/translator";
+import { ShareReminder } from "./ReminderParts";
+
+const STATE_WORDS = {
+  upcoming: ["bills.upcoming", "muted"],
+  overdue: ["figures.overdue", "negative"],
+  paid: ["statuses.paid", "positive"],
+  paused: ["bills.paused", "muted"],
+} as const;
+
+function History({ payments }: { payments: BillPayment[] }): ReactNode {
+  const { t, day } = useTranslator();
+  const [book, write] = [useBook(), useWrite()];
+  const [isWhole, setWhole] = useState(false);
+  const shown = isWhole ? payments : payments.slice(0, PAGE_SIZE);
+  const seeAll = { label: t("common.seeAll"), onPress: () => setWhole(true) };
+  return (
+    <RowGroup title={t("bills.history")} action={shown.length < payments.length ? seeAll : undefined}>
+      {shown.map(({ id, paidOn, forDueDate, amountMinor }) => (
+        <Row
+          key={id}
+          title={t("bills.paidOn", { day: day(paidOn) })}
+          subtitle={t("parties.dueOn", { day: day(forDueDate) })}
+          value={book.money(amountMinor)}
+          trailing={
+            may(book.access, "delete", "billPayment") && (
+              <IconButton
+                label={t("bills.undoPayment", { day: day(forDueDate) })}
+                icon="restore"
+                tone="muted"
+                onPress={() =>
+                  write((writer) => undoBillPayment(writer, book.id, id), t("bills.paymentUndone"))
+                }
+              />
+            )
+          }
+        />
+      ))}
+    </RowGroup>
+  );
+}
+
+function BillDetails({ bill, payments }: { bill: BillStanding; payments: BillPayment[] }): ReactNode {
+  const { t, day } = useTranslator();
+  const [book, today, { navigate }] = [useBook(), useToday(), useNavigator()];
+  const { id, name, nextDue } = bill;
+  const amount = book.money(bill.amountMinor);
+  const [stateWord, stateTone] = STATE_WORDS[billState(bill, today)];
+  const mayEdit = may(book.access, "update", "bill");
+  const edit = (
+    <IconButton label={t("bills.edit")} icon="edit" onPress={() => navigate("BillForm", { id })} />
+  );
+  return (
+    <Screen title={name} actions={mayEdit && edit}>
+      <Card>
+        <Figure
+          label={t("fields.amount")}
+          value={amount}
+          size="hero"
+          caption={t(stateWord)}
+          captionTone={stateTone}
+        />
+        <Columns>
+          <Figure label={t("fields.dueDate")} value={day(nextDue ?? bill.dueDate)} size="strong" />
+          <Figure label={t("bills.repeat")} value={t(`bills.repeats.${bill.repeat}`)} size="strong" />
+        </Columns>
+      </Card>
+      {nextDue && bill.active && (
+        <Columns>
+          {mayEdit && (
+            <Button
+              label={t("bills.markPaid")}
+              icon="payment"
+              onPress={() => navigate("BillPayment", { billId: id, dueDate: nextDue })}
+            />
+          )}
+          <ShareReminder message={t("bills.message", { name, amount, day: day(nextDue) })} />
+        </Columns>
+      )}
+      <History payments={payments} />
+    </Screen>
+  );
+}
+
+export function BillScreen({ id }: { id: string }): ReactNode {
+  const book = useBook();
+  const query = useRead([id], async (db) => {
+    const bill = await findBill(db, book.id, id);
+    return bill && { bill, payments: await billHistory(db, book.id, id) };
+  });
+  return <RecordScreen query={query}>{(found) => <BillDetails {...found} />}</RecordScreen>;
+}
