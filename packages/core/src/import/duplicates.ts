@@ -18,14 +18,15 @@ const transactionKey = (t: Omit<HeldTransaction, "categoryId" | "partyId">): str
  */
 export class Duplicates {
   private readonly transactions: Map<string, HeldTransaction[]>;
-  private readonly sides: Map<string, { key: string; line: HeldLine }[]>;
+  private readonly sides: Map<string, { key: string; line: HeldLine; foldedNote: string }[]>;
 
   constructor({ transactions, lines }: Pick<Holdings, "transactions" | "lines">) {
     this.transactions = groupBy(transactions, transactionKey);
     const sides = lines.flatMap((line) =>
       (["gave", "got"] as const).map((side) => ({
-        key: `${line.partyId} ${line.date} ${side} ${line[side]}`,
+        key: `${line.partyId} ${line.date} ${side} ${line[side]} ${fold(line.reference)}`,
         line,
+        foldedNote: fold(line.note),
       })),
     );
     this.sides = groupBy(sides, ({ key }) => key);
@@ -45,12 +46,12 @@ export class Duplicates {
 
   /** A statement can be made without its notes, so an empty note fits any. */
   takeEntry(row: LedgerRow, partyId: string | undefined): boolean {
+    const note = fold(row.note);
     return takeFirst(
-      this.sides.get(`${partyId} ${row.date} ${row.direction} ${row.amountMinor}`),
-      ({ line }) =>
+      this.sides.get(`${partyId} ${row.date} ${row.direction} ${row.amountMinor} ${fold(row.reference)}`),
+      ({ line, foldedNote }) =>
         (line.source === "ledgerEntry" || row.fromStatement || row.reference !== "") &&
-        fold(line.reference) === fold(row.reference) &&
-        (row.reference !== "" || (row.fromStatement && !row.note) || fold(line.note) === fold(row.note)),
+        (row.reference !== "" || (row.fromStatement && !row.note) || foldedNote === note),
     );
   }
 }

@@ -33,7 +33,9 @@ function separatorOf(text: string, vocabulary: Vocabulary): string {
 }
 
 export function readCsv(source: string, vocabulary: Vocabulary, rowLimit: number): Table {
-  const text = source.replace(/\r+\n?/g, (ends) => (ends.endsWith("\n") ? "\n" : "\n".repeat(ends.length)));
+  const text = source
+    .trimEnd()
+    .replace(/\r+\n?/g, (ends) => (ends.endsWith("\n") ? "\n" : "\n".repeat(ends.length)));
   const rows: TableRow[] = [];
   let line = 1;
   Papa.parse<string[]>(text, {

@@ -61,7 +61,9 @@ function runsOn({ row, layout: { columns } }: RowCells): boolean {
 const joined = (row: TableRow, more: TableRow): TableRow => ({
   line: row.line,
   cells: Array.from({ length: Math.max(row.cells.length, more.cells.length) }, (_, i) =>
-    isFilled(more.cells[i]) ? `${textOf(row.cells[i])} ${more.cells[i]}`.trim() : (row.cells[i] ?? ""),
+    isFilled(row.cells[i]) && isFilled(more.cells[i])
+      ? `${row.cells[i]} ${more.cells[i]}`
+      : more.cells[i] || (row.cells[i] ?? ""),
   ),
 });
 

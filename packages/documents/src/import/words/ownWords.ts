@@ -60,6 +60,7 @@ const HEADS: [TextKey, HeadMeaning][] = [
   ["documents.columns.credit", "credit"],
   ["documents.columns.details", "description"],
   ["documents.columns.role", "role"],
+  ["documents.columns.due", "dueDate"],
   ["imports.columns.settles", "settles"],
   ["imports.columns.termsDays", "termsDays"],
   ["imports.columns.creditLimit", "creditLimit"],
