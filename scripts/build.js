@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
-import { cpSync, existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
+import { cpSync, existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from "node:fs";
 import { readFile, writeFile } from "node:fs/promises";
 import { createRequire } from "node:module";
-import { join } from "node:path";
+import { basename, join, sep } from "node:path";
 import { fileURLToPath } from "node:url";
 import { promisify } from "node:util";
 import zlib from "node:zlib";
@@ -49,13 +49,25 @@ export async function buildServer(out) {
   cpSync(join(ROOT, "server/src/db/migrations"), join(out, "migrations"), { recursive: true });
 }
 
-async function compress(file) {
+async function compress(file, page) {
   const bytes = await readFile(file);
   // The best quality is slow, so it is kept for the code that the first load waits for.
-  const quality = /\.(js|css|html|wasm)$/.test(file) ? 11 : 5;
+  const quality = page.includes(basename(file)) || /worker-|\.wasm$/.test(basename(file)) ? 11 : 6;
   const params = { [zlib.constants.BROTLI_PARAM_QUALITY]: quality };
   await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(bytes, { params }));
   await writeFile(`${file}.gz`, await promisify(zlib.gzip)(bytes));
+}
+
+/** Tells the service worker each file's address and size. A new list is also how a browser learns of a new build. */
+function listFilesForOffline(out) {
+  const worker = join(out, "service-worker.js");
+  const sizes = filesIn(`${out}/`)
+    .filter((file) => file !== worker && file !== join(out, "metadata.json"))
+    .map((file) => [file.slice(out.length).replaceAll(sep, "/"), statSync(file).size]);
+  writeFileSync(
+    worker,
+    `const FILES = ${JSON.stringify(Object.fromEntries(sizes))};\n${readFileSync(worker, "utf8")}`,
+  );
 }
 
 async function buildWeb(out) {
@@ -67,9 +79,11 @@ async function buildWeb(out) {
     [expo, "export", "--platform", "web", "--output-dir", out],
     { cwd: mobile, env: { ...process.env, EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" } },
   );
+  listFilesForOffline(out);
   console.error("\nCompressing it.");
   const compressible = filesIn(`${out}/`).filter((file) => /\.(js|css|html|json|svg|wasm|ttf)$/.test(file));
-  await Promise.all(compressible.map(compress));
+  const page = readFileSync(join(out, "index.html"), "utf8");
+  await Promise.all(compressible.map((file) => compress(file, page)));
 }
 
 const PARTS = {

@@ -143,6 +143,20 @@ describe("a server restored from a backup", () => {
     expect((await owner.activity(book)).filter(({ details }) => details.loser)).toEqual([]);
   });
 
+  test("gets back the lost edit of a record that has since been deleted offline", async () => {
+    const { phone, shop, book } = await syncedShop();
+    const sale = await shop.record("sale", 10);
+    await phone.sync();
+    const backup = newPath();
+    await writeBackup(server.db, backup);
+    await phone.edit("transaction", sale, { amountMinor: 12 });
+    await phone.sync();
+    await phone.write((w) => w.remove("transaction", book.id, [sale.id]));
+    await restoreBackup(server.db, backup);
+    await phone.sync();
+    expect(await phone.find(sale)).toMatchObject({ amountMinor: 12, deletedAt: expect.any(String) });
+  });
+
   test("is noticed when it lost only a push that the device never pulled after", async () => {
     const { phone, shop } = await syncedShop();
     const backup = newPath();

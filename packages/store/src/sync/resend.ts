@@ -26,8 +26,10 @@ export async function queueAgain(db: Db, bookId: string, versions: number[]): Pr
   const changes: Omit<Queued, "seq">[] = [];
   // Whoever sends a book that the server lacks becomes its owner.
   for (const entity of ENTITIES.filter((entity) => isOwner || entity !== "book")) {
-    // A waiting change carries its whole record anyway, but a parent has to arrive before its children.
-    const unlessWaiting = isParent(entity) ? undefined : sql`and id not in (select recordId from outbox)`;
+    // A waiting edit carries its whole record anyway, but a parent has to arrive before its children.
+    const unlessWaiting = isParent(entity)
+      ? undefined
+      : sql`and id not in (select recordId from outbox where op <> 'delete')`;
     const lost = sql`where bookId = ${bookId} and version in ${listOf(versions)} ${unlessWaiting} order by version`;
     for (const payload of await selectRecords(db, entity, lost)) {
       const op = payload.deletedAt ? "delete" : "update";
