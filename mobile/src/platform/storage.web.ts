@@ -10,11 +10,14 @@ let claim: Promise<void> | undefined;
 export function claimStorage(onObstacle: (obstacle: StorageObstacle) => void): Promise<void> {
   return (claim ??= new Promise((resolve) => {
     if (!window.isSecureContext) return onObstacle("insecure");
-    const waiting = setTimeout(() => onObstacle("otherTab"), PATIENCE_MS);
+    let hasWaited = false;
+    const waiting = setTimeout(() => ((hasWaited = true), onObstacle("otherTab")), PATIENCE_MS);
     void navigator.storage.persist();
     void navigator.locks.request(LOCK, () => {
       clearTimeout(waiting);
-      resolve();
+      // The other tab may have changed the account or the PIN since this one read the settings.
+      if (hasWaited) location.reload();
+      else resolve();
       return new Promise(() => {});
     });
   }));

@@ -60,6 +60,7 @@ export function BookSwitcher({ onClose }: { onClose: () => void }): ReactNode {
         title={t("books.newBusiness")}
         onPress={() => (onClose(), navigate("NewBusiness"))}
       />
+      <Row icon="key" title={t("team.join")} onPress={() => (onClose(), navigate("Join"))} />
       <Row icon="allBooks" title={t("books.overview")} onPress={() => (onClose(), navigate("Overview"))} />
     </>
   );

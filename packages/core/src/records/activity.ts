@@ -28,7 +28,17 @@ export interface Activity {
   details: ActivityDetails;
 }
 
-const IDENTIFYING_FIELDS = ["type", "flag", "kind", "direction", "partyId", "categoryId", "preset"];
+const IDENTIFYING_FIELDS = [
+  "type",
+  "flag",
+  "kind",
+  "direction",
+  "partyId",
+  "categoryId",
+  "loanId",
+  "billId",
+  "preset",
+];
 
 function valuesOf(record: AnyRecord, fields: (string | undefined)[], keepEmpty: boolean): FieldValues {
   const values: FieldValues = {};
