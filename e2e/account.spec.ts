@@ -133,6 +133,8 @@ test("a new password sends other devices to sign-in with their data, and a delet
   await phone.save();
 
   await tablet.page.reload();
+  await expect(tablet.text(/^Sign in again to sync/)).toBeVisible();
+  await tablet.tap("Cancel");
   await expect(tablet.button("Signed out")).toBeVisible();
   await expect(tablet.row("Coffee")).toBeVisible();
 

@@ -26,11 +26,11 @@ export async function enterAccount(signIn: (api: Api) => Promise<User>): Promise
   await leaving;
   const api = await getApi();
   const { id, email } = await signIn(api);
-  const { account } = useSettings.getState();
+  const [{ account }, server] = [useSettings.getState(), lastServer()];
   useAccounts.setState({ server: api.account.get()!.server });
   if (account?.id === id) return false;
   useAccounts.setState(({ covered }) => ({
-    covered: [...covered.filter((other) => other.id !== id), ...(account ? [account] : [])],
+    covered: [...covered.filter((other) => other.id !== id), ...(account ? [{ ...account, server }] : [])],
     isArriving: true,
   }));
   openAccount({ id, email });
@@ -60,8 +60,13 @@ export async function leaveAccount({ erase }: { erase: boolean }): Promise<void>
   await signOut();
   const stopped = syncOnly(null);
   const { covered } = useAccounts.getState();
-  openAccount(covered.at(-1) ?? null);
-  useAccounts.setState({ covered: covered.slice(0, -1), isArriving: false });
+  const former = covered.at(-1);
+  openAccount(former ? { id: former.id, email: former.email } : null);
+  useAccounts.setState({
+    covered: covered.slice(0, -1),
+    server: former?.server ?? lastServer(),
+    isArriving: false,
+  });
   const gone = stopped.then(() => (erase ? eraseCopy(account.id) : undefined));
   leaving = gone.catch(() => undefined);
   await gone;

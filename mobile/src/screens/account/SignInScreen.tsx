@@ -15,6 +15,7 @@ import { getApi } from "../../api/client";
 import { Button } from "../../components/Button";
 import { FormScreen, type AfterSave } from "../../components/form/FormScreen";
 import { TextField } from "../../components/form/TextField";
+import { Notice } from "../../components/Notice";
 import { useSettings } from "../../state/settings";
 import { useTranslator } from "../../state/translator";
 import { CodeField, EmailField, PasswordField, VERBATIM } from "./fields";
@@ -64,6 +65,7 @@ export function SignInScreen(): ReactNode {
       form={form}
       onSave={save}
     >
+      {email !== "" && step === "signIn" && <Notice text={t("errors.signInAgain")} />}
       <EmailField autoComplete="email" autoFocus={step !== "reset"} />
       {step === "reset" && <CodeField hint={t("account.codeSent")} />}
       {step !== "forgot" && (

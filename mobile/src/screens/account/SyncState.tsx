@@ -1,8 +1,8 @@
 import type { Translator } from "@daybook/i18n";
 import type { SyncStatus } from "@daybook/store/sync";
-import type { ReactNode } from "react";
+import { useEffect, type ReactNode } from "react";
 import { Pressable } from "react-native";
-import { useIsSignedIn } from "../../api/client";
+import { useIsSignedIn, useSession } from "../../api/client";
 import { useSyncStatus } from "../../api/sync";
 import { ProgressBar } from "../../components/Figure";
 import { Icon, type IconName } from "../../components/Icon";
@@ -36,10 +36,24 @@ export function useSyncWord(): SyncWord | null {
   return { label: translator.t("sync.signedOut"), icon: "offline", tone: "negative" };
 }
 
+/** Sessions that the server has ended, of which the user has been told. Every tab would otherwise tell them. */
+const told = new WeakSet<object>();
+
+/** Opens the sign-in form, once, when the server stops taking this device's tokens. */
+function useReturnToSignIn(): void {
+  const [{ session }, { navigate }] = [useSession(), useNavigator()];
+  useEffect(() => {
+    if (!session?.needsSignIn || told.has(session)) return;
+    told.add(session);
+    navigate("SignIn");
+  }, [session, navigate]);
+}
+
 /** In the header of every tab. Refused changes go before all else, since they need the user. */
 export function SyncBadge(): ReactNode {
   const { t } = useTranslator();
   const [word, notSaved, { navigate }] = [useSyncWord(), useSyncStatus()?.notSaved, useNavigator()];
+  useReturnToSignIn();
   if (!word) return null;
   const { label, icon, tone }: SyncWord = notSaved
     ? { label: t("notSaved.title"), icon: "warning", tone: "negative" }

@@ -47,7 +47,7 @@ const EDITS = {
   bill: [
     { name: "Rent", amountMinor, dueDate: date, repeat: "none" },
     { repeat: "yearly" },
-    "Repeat: None → Yearly",
+    "Repeat: Never → Yearly",
   ],
   billPayment: [
     { billId: parent, amountMinor, paidOn: date, forDueDate: date },
@@ -62,7 +62,7 @@ const EDITS = {
   goal: [
     { name: "Van", targetMinor: 100, mode: "manual" },
     { mode: "netSavings" },
-    "Type: Manual → Net savings",
+    "Counts: What I enter → Net savings",
   ],
 };
 

@@ -27,7 +27,6 @@ const wordIn =
   (group: string, exceptions: Record<string, TextKey> = {}) =>
   (value: string, { translator }: Reader): string =>
     translator.t(exceptions[value] ?? (`${group}.${value}` as TextKey));
-const choice = wordIn("activity.choices");
 
 /** Every field of every entity, so that a new one cannot be forgotten. Null is for those that people never see. */
 const WORDINGS: Record<Field, Wording | null> = {
@@ -45,33 +44,27 @@ const WORDINGS: Record<Field, Wording | null> = {
   counterparty: ["fields.name"],
   type: ["fields.type", wordIn("types")],
   flag: [
-    "activity.fields.flag",
+    "activity.flag",
     wordIn("kinds", { return: "transactions.isReturn", discount: "documents.kinds.discount" }),
   ],
   kind: [
     "fields.type",
-    wordIn("activity.choices", {
+    wordIn("kinds", {
       personal: "books.personal",
       business: "activity.entities.book",
-      income: "types.income",
-      expense: "types.expense",
+      payment: "activity.payment",
       plain: "activity.entities.ledgerEntry",
-      opening: "kinds.opening",
-      refund: "kinds.refund",
       reminder: "reminders.title",
       statement: "statements.title",
     }),
   ],
-  direction: [
-    "imports.columns.direction",
-    wordIn("activity.choices", { gave: "kinds.gave", got: "kinds.got" }),
-  ],
+  direction: ["imports.columns.direction", wordIn("loans", { gave: "kinds.gave", got: "kinds.got" })],
   amountMinor: ["fields.amount", money],
   principalMinor: ["fields.amount", money],
   paidMinor: ["fields.paid", money, "transactions.paidInFull"],
-  limitMinor: ["activity.fields.limit", money],
-  targetMinor: ["activity.fields.target", money],
-  manualSavedMinor: ["activity.fields.saved", money],
+  limitMinor: ["budgets.limit", money],
+  targetMinor: ["goals.target", money],
+  manualSavedMinor: ["goals.saved", money],
   creditLimitMinor: ["parties.creditLimit", money],
   balance: ["fields.balance", money],
   date: ["fields.date", day],
@@ -79,7 +72,7 @@ const WORDINGS: Record<Field, Wording | null> = {
   startDate: ["fields.date", day],
   dueDate: ["fields.dueDate", day],
   forDueDate: ["fields.dueDate", day],
-  targetDate: ["activity.fields.targetDate", day],
+  targetDate: ["goals.targetDate", day],
   closedThrough: ["books.closeThrough", day],
   categoryId: ["fields.category", named],
   partyId: ["fields.party", named],
@@ -92,9 +85,9 @@ const WORDINGS: Record<Field, Wording | null> = {
   ],
   method: ["fields.method", wordIn("methods")],
   role: ["documents.columns.role", wordIn("roles")],
-  repeat: ["activity.fields.repeat", wordIn("activity.choices", { none: "common.none" })],
-  period: ["fields.period", choice],
-  mode: ["fields.type", choice],
+  repeat: ["bills.repeat", wordIn("bills.repeats")],
+  period: ["fields.period", wordIn("bills.repeats")],
+  mode: ["goals.mode", wordIn("goals.modes")],
   reference: ["fields.reference"],
   note: ["fields.note"],
   phone: ["fields.phone"],
@@ -107,7 +100,7 @@ const WORDINGS: Record<Field, Wording | null> = {
   logo: ["books.logo", yesOrNo],
   language: ["parties.statementLanguage", (code: Language) => LANGUAGE_NAMES[code], "parties.sameAsApp"],
   termsDays: ["books.terms", count],
-  remindDaysBefore: ["activity.fields.remindDaysBefore", count],
+  remindDaysBefore: ["alerts.daysBefore", count],
   paymentInstructions: ["books.paymentInstructions"],
   paymentLink: ["books.paymentLink"],
   yearStartMonth: [

@@ -136,25 +136,9 @@ export const account = {
       budget: "Budget",
       goal: "Goal",
     },
-    fields: {
-      flag: "Marked as",
-      limit: "Limit",
-      target: "Target",
-      targetDate: "Target date",
-      saved: "Amount saved",
-      repeat: "Repeat",
-      remindDaysBefore: "Days before to remind",
-    },
-    choices: {
-      payment: "Payment",
-      lent: "Lent",
-      borrowed: "Borrowed",
-      weekly: "Weekly",
-      monthly: "Monthly",
-      yearly: "Yearly",
-      netSavings: "Net savings",
-      manual: "Manual",
-    },
+    /** Heads what sets a transaction apart, such as being a return. */
+    flag: "Marked as",
+    payment: "Payment",
   },
   notSaved: {
     title: "Not saved",
