@@ -1,6 +1,7 @@
 import type { Direction } from "@daybook/i18n";
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\ufb1d-\ufdff\ufe70-\ufefc]/;
+const RIGHT_TO_LEFT_MARK = "\u200f";
 const ISOLATED = /\u2068[^\u2069]*\u2069/g;
 const FIRST_LETTER = /[\p{L}\u200f\u061c]/u;
 
@@ -12,6 +13,7 @@ export const isolated = (text: string, around: Direction): string =>
 
 /** Texts in a row with a dot between them, in the order in which the page is read. */
 export const dotted = (texts: readonly string[], around: Direction): string =>
+  (around === "rtl" ? RIGHT_TO_LEFT_MARK : "") +
   texts
     .filter(Boolean)
     .map((text) => isolated(text, around))
@@ -19,7 +21,6 @@ export const dotted = (texts: readonly string[], around: Direction): string =>
 
 /** The way that a paragraph runs on a page. A phone number or a Latin note runs left to right on any page. */
 export function directionOfText(text: string, page: Direction): Direction {
-  if (text.startsWith("\u2068")) return page;
   if (!hasRightToLeft(text)) return "ltr";
   const first = FIRST_LETTER.exec(text.replace(ISOLATED, ""))?.[0];
   return page === "rtl" || (first && hasRightToLeft(first)) ? "rtl" : "ltr";

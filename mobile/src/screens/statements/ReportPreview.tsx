@@ -26,11 +26,11 @@ function Strip({
 
 function Pair({ label, text, remark }: Report["facts"][0]): ReactNode {
   return (
-    <View className="flex-row flex-wrap justify-between gap-x-3">
-      <Text look="small" tone="muted" className="shrink">
+    <View className="flex-row flex-wrap justify-end gap-x-3">
+      <Text look="small" tone="muted" className="shrink grow">
         {remark ? `${label} · ${remark}` : label}
       </Text>
-      <Text look="small" tabular className="ms-auto">
+      <Text look="small" tabular>
         {text}
       </Text>
     </View>
@@ -68,11 +68,11 @@ function Head({ report }: { report: Report }): ReactNode {
         {summary.slice(0, -1).map((fact) => (
           <Pair key={fact.label} {...fact} />
         ))}
-        <View className="flex-row flex-wrap items-center justify-between gap-x-3 pt-1">
-          <Text look="label" className="shrink">
+        <View className="flex-row flex-wrap items-center justify-end gap-x-3 pt-1">
+          <Text look="label" className="shrink grow">
             {result.label}
           </Text>
-          <Text look="figure" tabular className="ms-auto">
+          <Text look="figure" tabular>
             {result.text}
           </Text>
         </View>
