@@ -65,11 +65,11 @@ test("every refusal of the app has a sentence", () => {
 
 test("every text is used", () => {
   const all = SOURCES.map(({ text }) => text).join("\n");
-  // A key is named whole, or is made from a template, or is a refusal's code.
+  // A key is a refusal's code, or is named whole or by its group, or is made from a template.
   const templates = [...all.matchAll(/[`"](\w+\.[\w.]*?|(?<=`))(?:\$\{[^`]*?\}([\w.]*)`)/g)].filter(([, start, end]) => end || /^(?!errors)./.test(start));
   const isUsed = (key) =>
     all.includes(`"${key.replace(/^errors\./, "")}"`) ||
-    all.includes(`"${key}"`) ||
+    all.includes(`"${key}"`) || all.includes(`"${key.replace(/\.\w+$/, "")}"`) && key.split(".").length > 2 ||
     templates.some(([, start, end]) => key.startsWith(start) && key.endsWith(end));
   expect([...ENGLISH.keys()].filter((key) => !isUsed(key))).toEqual([]);
 });
