@@ -17,17 +17,28 @@ for (const colorScheme of ["light", "dark"]) {
         findings.push(...serious.map(({ id, nodes }) => `${screen}: ${id} ${nodes[0].html.slice(0, 160)}`));
       });
       expect(findings).toEqual([]);
-      expect(await page.evaluate(() => getComputedStyle(document.documentElement).colorScheme)).toBe(colorScheme);
+      expect(await page.evaluate(() => getComputedStyle(document.documentElement).colorScheme)).toBe(
+        colorScheme,
+      );
     });
   });
 }
 
 /** The visible texts that reach past the window's side, outside anything that scrolls sideways. */
 function spilling() {
-  const scrollsSideways = (element) => element && (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
+  const scrollsSideways = (element) =>
+    element &&
+    (/auto|scroll/.test(getComputedStyle(element).overflowX) || scrollsSideways(element.parentElement));
   return [...document.querySelectorAll("[dir=auto]")]
-    .filter((text) => text.checkVisibility({ visibilityProperty: true }) && !text.closest("[aria-hidden=true]") && !scrollsSideways(text.parentElement))
-    .filter((text) => text.getBoundingClientRect().left < -1 || text.getBoundingClientRect().right > innerWidth + 1)
+    .filter(
+      (text) =>
+        text.checkVisibility({ visibilityProperty: true }) &&
+        !text.closest("[aria-hidden=true]") &&
+        !scrollsSideways(text.parentElement),
+    )
+    .filter(
+      (text) => text.getBoundingClientRect().left < -1 || text.getBoundingClientRect().right > innerWidth + 1,
+    )
     .map((text) => text.textContent);
 }
 
@@ -40,16 +51,25 @@ for (const [name, language, width, fontSize] of [
     test.use({ locale: `${language}-US`, viewport: { width, height: 700 } });
 
     test("fits on every screen", async ({ app, page }) => {
-      await page.addInitScript((size) => addEventListener("DOMContentLoaded", () => (document.documentElement.style.fontSize = size)), fontSize);
+      await page.addInitScript(
+        (size) =>
+          addEventListener("DOMContentLoaded", () => (document.documentElement.style.fontSize = size)),
+        fontSize,
+      );
       const spills = [];
-      await tour(app, language, async (screen) => spills.push(...(await page.evaluate(spilling)).map((text) => `${screen}: ${text}`)));
+      await tour(app, language, async (screen) =>
+        spills.push(...(await page.evaluate(spilling)).map((text) => `${screen}: ${text}`)),
+      );
       expect(spills).toEqual([]);
       await expect(page.locator("html")).toHaveAttribute("dir", language === "ar" ? "rtl" : "ltr");
     });
   });
 }
 
-test("with a keyboard taking half the screen, Save and the last field can both be reached", async ({ app, page }) => {
+test("with a keyboard taking half the screen, Save and the last field can both be reached", async ({
+  app,
+  page,
+}) => {
   await app.start();
   await app.tap("Add transaction");
   await page.setViewportSize({ width: 390, height: 380 });

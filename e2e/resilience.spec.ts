@@ -4,24 +4,38 @@ import { App, expect, test } from "./support/app";
 import { chromiumPath, PHONE } from "./support/browser";
 import { pickFile } from "./support/files";
 
-test("the first load is at most 1.2 MB, with no spreadsheet or PDF code and no other language", async ({ app, page }) => {
+test("the first load is at most 1.2 MB, with no spreadsheet or PDF code and no other language", async ({
+  app,
+  page,
+}) => {
   const sizes = [];
-  page.on("requestfinished", (request) => sizes.push(request.sizes().then(({ responseBodySize }) => [request.url(), responseBodySize])));
+  page.on("requestfinished", (request) =>
+    sizes.push(request.sizes().then(({ responseBodySize }) => [request.url(), responseBodySize])),
+  );
   await app.start();
   const files = await Promise.all(sizes);
   expect(files.reduce((sum, [, size]) => sum + size, 0)).toBeLessThanOrEqual(1_200_000);
 
-  const scripts = files.filter(([url]) => url.endsWith(".js")).map(([url]) => readFileSync(`dist/web${new URL(url).pathname}`, "utf8"));
-  for (const sign of ["SheetJS", "FontDescriptor", "Guthaben", "Cancelar"]) expect(scripts.join().includes(sign), sign).toBe(false);
+  const scripts = files
+    .filter(([url]) => url.endsWith(".js"))
+    .map(([url]) => readFileSync(`dist/web${new URL(url).pathname}`, "utf8"));
+  for (const sign of ["SheetJS", "FontDescriptor", "Guthaben", "Cancelar"])
+    expect(scripts.join().includes(sign), sign).toBe(false);
 });
 
 test.describe("after one visit", () => {
   test.use({ serviceWorkers: "allow" });
 
-  test("the app can be installed, and opens and makes a statement with no network", async ({ app, page, context }) => {
+  test("the app can be installed, and opens and makes a statement with no network", async ({
+    app,
+    page,
+    context,
+  }) => {
     await app.startWithSamples();
     await page.waitForFunction(() => navigator.serviceWorker.controller, null, { timeout: 120_000 });
-    const { installabilityErrors } = await (await context.newCDPSession(page)).send("Page.getInstallabilityErrors");
+    const { installabilityErrors } = await (
+      await context.newCDPSession(page)
+    ).send("Page.getInstallabilityErrors");
     expect(installabilityErrors.filter(({ errorId }) => errorId !== "in-incognito")).toEqual([]);
 
     await context.setOffline(true);
@@ -35,11 +49,17 @@ test.describe("after one visit", () => {
 
 /** A browser whose storage is on disk, and so outlives it. */
 async function launch(baseURL, folder) {
-  const context = await chromium.launchPersistentContext(folder, { ...PHONE, baseURL, executablePath: chromiumPath() });
+  const context = await chromium.launchPersistentContext(folder, {
+    ...PHONE,
+    baseURL,
+    executablePath: chromiumPath(),
+  });
   return { context, app: new App(context.pages()[0]) };
 }
 
-test("a crash keeps what was saved, and leaves a write under way whole or absent", async ({ baseURL }, { outputDir }) => {
+test("a crash keeps what was saved, and leaves a write under way whole or absent", async ({ baseURL }, {
+  outputDir,
+}) => {
   let { context, app } = await launch(baseURL, outputDir);
   await app.start();
   await app.record("Expense", "7", { category: "Food" });
@@ -75,7 +95,10 @@ test("a full browser storage is named, and what was stored is intact", async ({ 
   await context.close();
 });
 
-test("scrolling a long list far down and back keeps few rows in the page, and loses none", async ({ app, page }) => {
+test("scrolling a long list far down and back keeps few rows in the page, and loses none", async ({
+  app,
+  page,
+}) => {
   await app.start();
   await app.more("Import");
   const rows = Array.from({ length: 1500 }, (_, i) => `2026-01-05,-1.00,Row ${i + 1}.`);
@@ -85,12 +108,19 @@ test("scrolling a long list far down and back keeps few rows in the page, and lo
   await app.tap("See transactions");
   await app.row("Row 1500.").waitFor();
 
-  for (const [step, last] of [[1, 1], [-1, 1500]]) {
+  for (const [step, last] of [
+    [1, 1],
+    [-1, 1500],
+  ]) {
     const { seen, most } = await page.evaluate(
       async ([step, last]) => {
-        const shown = () => [...document.querySelectorAll("[role=button]")].filter((row) => row.checkVisibility() && /Row \d+\./.test(row.textContent));
+        const shown = () =>
+          [...document.querySelectorAll("[role=button]")].filter(
+            (row) => row.checkVisibility() && /Row \d+\./.test(row.textContent),
+          );
         let list = shown()[0];
-        while (list.scrollHeight < list.clientHeight + 100 || getComputedStyle(list).overflowY === "visible") list = list.parentElement;
+        while (list.scrollHeight < list.clientHeight + 100 || getComputedStyle(list).overflowY === "visible")
+          list = list.parentElement;
         const seen = new Set();
         let most = 0;
         for (let frame = 0; !seen.has(last) && frame < 3000; frame++) {

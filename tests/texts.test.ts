@@ -46,7 +46,9 @@ function bypassesIn({ file, text }) {
   visit(ts.createSourceFile(file, text, ts.ScriptTarget.Latest, true));
   const isKey = (literal) => ENGLISH.has(literal) || /^\w+(\.\w+)*\. *$/.test(literal);
   return found
-    .filter((literal) => /\p{L}{2}/u.test(literal) && !isKey(literal) && !/:\/\/|^[a-z]+-[a-z\d -]+$/.test(literal))
+    .filter(
+      (literal) => /\p{L}{2}/u.test(literal) && !isKey(literal) && !/:\/\/|^[a-z]+-[a-z\d -]+$/.test(literal),
+    )
     .map((literal) => `${file}: ${literal.trim()}`);
 }
 
@@ -58,7 +60,8 @@ test("no text on a screen bypasses the translator", () => {
 });
 
 test("every refusal of the app has a sentence", () => {
-  const codes = SOURCES.filter(({ file }) => !file.startsWith("server")).flatMap(({ text }) => [...text.matchAll(/new Refusal\(\s*"(\w+)"/g)].map((match) => match[1]),
+  const codes = SOURCES.filter(({ file }) => !file.startsWith("server")).flatMap(({ text }) =>
+    [...text.matchAll(/new Refusal\(\s*"(\w+)"/g)].map((match) => match[1]),
   );
   expect([...new Set(codes)].filter((code) => !ENGLISH.has(`errors.${code}`))).toEqual([]);
 });
@@ -66,10 +69,13 @@ test("every refusal of the app has a sentence", () => {
 test("every text is used", () => {
   const all = SOURCES.map(({ text }) => text).join("\n");
   // A key is a refusal's code, or is named whole or by its group, or is made from a template.
-  const templates = [...all.matchAll(/[`"](\w+\.[\w.]*?|(?<=`))(?:\$\{[^`]*?\}([\w.]*)`)/g)].filter(([, start, end]) => end || /^(?!errors)./.test(start));
+  const templates = [...all.matchAll(/[`"](\w+\.[\w.]*?|(?<=`))(?:\$\{[^`]*?\}([\w.]*)`)/g)].filter(
+    ([, start, end]) => end || /^(?!errors)./.test(start),
+  );
   const isUsed = (key) =>
     all.includes(`"${key.replace(/^errors\./, "")}"`) ||
-    all.includes(`"${key}"`) || all.includes(`"${key.replace(/\.\w+$/, "")}"`) && key.split(".").length > 2 ||
+    all.includes(`"${key}"`) ||
+    (all.includes(`"${key.replace(/\.\w+$/, "")}"`) && key.split(".").length > 2) ||
     templates.some(([, start, end]) => key.startsWith(start) && key.endsWith(end));
   expect([...ENGLISH.keys()].filter((key) => !isUsed(key))).toEqual([]);
 });

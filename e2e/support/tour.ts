@@ -6,10 +6,17 @@ export async function tour(app, language, visit) {
   const { page } = app;
   const at = async (name) => {
     // A screen has drawn its data once its text stands still.
-    for (let before, text = ""; text !== before; await page.waitForTimeout(250)) [before, text] = [text, await page.locator("body").innerText()];
+    for (let before, text = ""; text !== before; await page.waitForTimeout(250))
+      [before, text] = [text, await page.locator("body").innerText()];
     await visit(name);
   };
-  const leave = () => app.button(t("common.back")).or(app.button(t("common.cancel"))).or(app.button(t("common.close"))).first().click();
+  const leave = () =>
+    app
+      .button(t("common.back"))
+      .or(app.button(t("common.cancel")))
+      .or(app.button(t("common.close")))
+      .first()
+      .click();
   /** Opens a screen, visits it and whatever `inside` opens from it, and leaves it. */
   const through = async (name, control, inside = undefined) => {
     await control.first().click();
@@ -29,7 +36,9 @@ export async function tour(app, language, visit) {
     await app.tap(t("books.newBusiness"));
     await at("new business");
   });
-  await through("add transaction", button("transactions.add"), () => through("party picker", app.role("combobox", t("roles.customer"))));
+  await through("add transaction", button("transactions.add"), () =>
+    through("party picker", app.role("combobox", t("roles.customer"))),
+  );
 
   await app.tab(t("tabs.transactions"));
   await at("transactions");
@@ -63,7 +72,19 @@ export async function tour(app, language, visit) {
     "budgets.screen": ["budgets.add", "goals.add"],
     "account.title": ["account.signInWithEmail"],
   };
-  const rest = ["reminders.chase", "documents.titles.balances", "monthEnd.title", "team.title", "activity.title", "exporting.title", "imports.title", "backup.title", "books.overview", "team.join", "settings.title"];
+  const rest = [
+    "reminders.chase",
+    "documents.titles.balances",
+    "monthEnd.title",
+    "team.title",
+    "activity.title",
+    "exporting.title",
+    "imports.title",
+    "backup.title",
+    "books.overview",
+    "team.join",
+    "settings.title",
+  ];
   for (const key of [...Object.keys(inside), ...rest]) {
     await through(key, button(key), async () => {
       for (const inner of inside[key] ?? []) await through(inner, app.row(t(inner)));
