@@ -1,6 +1,7 @@
 import { Refusal } from "@daybook/core";
 import { listReminders } from "@daybook/store";
-import { useEffect, type ReactNode } from "react";
+import { StackActions } from "@react-navigation/native";
+import { useEffect, useState, type ReactNode } from "react";
 import { AppState } from "react-native";
 import { create } from "zustand";
 import { useAllBooks, useBook } from "../hooks/useBook";
@@ -65,20 +66,32 @@ export function Reminders(): ReactNode {
   return null;
 }
 
+const hasScreensOpen = (): boolean => Boolean(rootNavigation.getRootState()?.index);
+
 /** Opens the bill or loan of a tapped notification, after its book. It stands after the navigator. */
 export function ReminderOpener(): ReactNode {
   const [books, open, tapped] = [useAllBooks(), useBook(), useTapped(({ id }) => id)];
+  const [isReady, setReady] = useState(false);
+  useEffect(
+    () =>
+      rootNavigation.isReady() ? setReady(true) : rootNavigation.addListener("ready", () => setReady(true)),
+    [],
+  );
+
   useEffect(() => {
-    if (!tapped) return;
+    if (!tapped || !isReady) return;
     const { bookId, recordId, isBill } = subjectOf(tapped);
-    if (!books.some(({ id, deletedAt }) => id === bookId && !deletedAt))
-      return useTapped.setState({ id: null });
-    if (open.id !== bookId) return openBook(bookId);
-    const go = (): void => {
+    if (open.id === bookId || !books.some(({ id, deletedAt }) => id === bookId && !deletedAt)) {
       useTapped.setState({ id: null });
-      rootNavigation.navigate(isBill ? "Bill" : "Loan", { id: recordId });
-    };
-    return rootNavigation.isReady() ? go() : rootNavigation.addListener("ready", go);
-  }, [tapped, books, open.id]);
+      if (open.id === bookId) rootNavigation.navigate(isBill ? "Bill" : "Loan", { id: recordId });
+      return;
+    }
+    // Switching books would empty an open form, so that is closed first, which asks about what was typed.
+    const switchWhenClear = (): void => void (hasScreensOpen() || openBook(bookId));
+    if (!hasScreensOpen()) return switchWhenClear();
+    const stop = rootNavigation.addListener("state", switchWhenClear);
+    rootNavigation.dispatch(StackActions.popToTop());
+    return stop;
+  }, [tapped, isReady, books, open.id]);
   return null;
 }

@@ -80,7 +80,7 @@ function BillDetails({ bill, payments }: { bill: BillStanding; payments: BillPay
         </Columns>
       </Card>
       {nextDue && bill.active && (
-        <Columns>
+        <>
           {mayEdit && (
             <Button
               label={t("bills.markPaid")}
@@ -89,7 +89,7 @@ function BillDetails({ bill, payments }: { bill: BillStanding; payments: BillPay
             />
           )}
           <ShareReminder message={t("bills.message", { name, amount, day: day(nextDue) })} />
-        </Columns>
+        </>
       )}
       <History payments={payments} />
     </Screen>

@@ -29,14 +29,11 @@ function Payments(): ReactNode {
     <PagedList
       query={payments}
       empty={<EmptyState icon="payment" title={t("bills.empty.paid")} />}
-      renderRow={({ billId, billName, paidOn, forDueDate, amountMinor }) => (
+      renderRow={({ billId, billName, paidOn, amountMinor }) => (
         <Row
           leading={<IconDisc name="payment" tone="positive" />}
           title={billName}
-          subtitle={dotted(
-            t("bills.paidOn", { day: nearDay(translator, paidOn, today) }),
-            t("parties.dueOn", { day: nearDay(translator, forDueDate, today) }),
-          )}
+          subtitle={t("bills.paidOn", { day: nearDay(translator, paidOn, today) })}
           value={book.money(amountMinor)}
           onPress={() => navigate("Bill", { id: billId })}
         />

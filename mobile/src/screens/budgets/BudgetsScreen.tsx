@@ -1,4 +1,3 @@
-import { may } from "@daybook/core";
 import { listBudgets, listGoals } from "@daybook/store";
 import type { ReactNode } from "react";
 import type { Action } from "../../components/Button";
@@ -8,29 +7,26 @@ import { Loaded } from "../../components/Loaded";
 import { Text } from "../../components/Text";
 import { useBook } from "../../hooks/useBook";
 import { useRead } from "../../hooks/useRead";
+import { ownsBook } from "../../navigation/route";
 import { useNavigator } from "../../navigation/useNavigator";
 import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
 import { BudgetItem, GoalItem } from "./ProgressItems";
 
-function Section({
-  kind,
-  rows,
-  add,
-}: {
-  kind: "budgets" | "goals";
+interface SectionProps {
+  title: string;
+  emptyHint: string;
+  add: Action;
   rows: ReactNode[];
-  add: () => void;
-}): ReactNode {
+}
+
+function Section({ title, emptyHint, add, rows }: SectionProps): ReactNode {
   const { t } = useTranslator();
-  const mayAdd = may(useBook().access, "create", kind === "budgets" ? "budget" : "goal");
-  const action: Action | undefined = mayAdd
-    ? { label: t(`${kind}.add`), icon: "add", onPress: add }
-    : undefined;
+  const mayAdd = ownsBook(useBook());
   const Frame = rows.length > 0 ? RowGroup : Card;
   return (
-    <Frame title={t(`${kind}.title`)} action={action}>
-      {rows.length > 0 ? rows : <Text tone="muted">{t(mayAdd ? `${kind}.emptyHint` : "common.none")}</Text>}
+    <Frame title={title} action={mayAdd ? { ...add, icon: "add" } : undefined}>
+      {rows.length > 0 ? rows : <Text tone="muted">{mayAdd ? emptyHint : t("common.none")}</Text>}
     </Frame>
   );
 }
@@ -48,18 +44,20 @@ export function BudgetsScreen(): ReactNode {
         {({ budgets, goals }) => (
           <>
             <Section
-              kind="budgets"
+              title={t("budgets.title")}
+              emptyHint={t("budgets.emptyHint")}
               rows={budgets.map((budget) => (
                 <BudgetItem key={budget.id} budget={budget} />
               ))}
-              add={() => navigate("Budget", {})}
+              add={{ label: t("budgets.add"), onPress: () => navigate("Budget", {}) }}
             />
             <Section
-              kind="goals"
+              title={t("goals.title")}
+              emptyHint={t("goals.emptyHint")}
               rows={goals.map((goal) => (
                 <GoalItem key={goal.id} goal={goal} />
               ))}
-              add={() => navigate("Goal", {})}
+              add={{ label: t("goals.add"), onPress: () => navigate("Goal", {}) }}
             />
           </>
         )}

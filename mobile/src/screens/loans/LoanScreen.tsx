@@ -56,12 +56,12 @@ function LoanDetails({ loan }: { loan: LoanWithRepayments }): ReactNode {
         <Notice tone="accent" text={t("loans.overpaid", { amount: money(loan.overpaid) })} />
       )}
       {loan.status === "open" && (
-        <Columns>
+        <>
           {mayEdit && (
             <Button label={t("loans.addRepayment")} onPress={() => navigate("Repayment", { loanId: id })} />
           )}
           <ShareReminder message={message} />
-        </Columns>
+        </>
       )}
       <RowGroup title={t("loans.repayments")}>
         {loan.repayments.map((repayment) => (

@@ -1,7 +1,7 @@
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { Card, RowGroup } from "../../components/Card";
+import { Card, Heading, RowGroup } from "../../components/Card";
 import { Toggle } from "../../components/form/ChoiceFields";
 import { Field } from "../../components/form/Field";
 import { currencyChoices, LANGUAGE_CHOICES } from "../../components/form/locale-choices";
@@ -60,6 +60,7 @@ export function SettingsScreen(): ReactNode {
         <LastBackupRow />
       </RowGroup>
       <LockRows />
+      <Heading title={t("hub.app")} />
       <Card>
         <Field label={t("settings.theme")} bare>
           <Segmented

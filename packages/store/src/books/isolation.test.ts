@@ -1,4 +1,5 @@
 import { addDays, ENTITIES, monthOf, newId, TRANSACTION_TYPES } from "@daybook/core";
+import { example } from "@daybook/core/testing";
 import fc from "fast-check";
 import { expect, test } from "vitest";
 import * as api from "..";
@@ -9,9 +10,12 @@ const JUNE = monthOf(TODAY);
 /** Every query that takes a book, asked of `book` about the records in `ids`, which may be another book's. */
 const QUERIES = {
   allLines: (db, book, ids) => api.allLines(db, book.id, ids.party),
+  billHistory: (db, book, ids) => api.billHistory(db, book.id, ids.bill),
   bookBalances: (db, book) => api.bookBalances(db, book.id, null, TODAY),
-countLines: (db, book, ids) => api.countLines(db, book.id, ids.party),
+  countLines: (db, book, ids) => api.countLines(db, book.id, ids.party),
+  findBill: (db, book, ids) => api.findBill(db, book.id, ids.bill),
   findLine: (db, book, ids) => api.findLine(db, book.id, ids.entry),
+  findLoan: (db, book, ids) => api.findLoan(db, book.id, ids.loan),
   findOpening: (db, book, ids) => api.findOpening(db, book.id, ids.party),
   findParty: (db, book, ids) => api.findParty(db, book.id, ids.party),
   findRecord: (db, book, ids) => api.findRecord(db, "transaction", book.id, ids.sale),
@@ -23,8 +27,13 @@ countLines: (db, book, ids) => api.countLines(db, book.id, ids.party),
   lastStatement: (db, book, ids) => api.lastStatement(db, book.id, ids.party),
   likelyDuplicates: (db, book) => api.likelyDuplicates(db, book.id, { id: "", name: "Amina", contact: null }),
   lineDetail: (db, book, ids) => api.lineDetail(db, book.id, ids.entry),
+  listBillPayments: (db, book) => api.listBillPayments(db, book.id),
+  listBills: (db, book) => api.listBills(db, book.id),
+  listBudgets: (db, book) => api.listBudgets(db, book, TODAY),
   listCategories: (db, book) => api.listCategories(db, book.id),
+  listGoals: (db, book) => api.listGoals(db, book),
   listLedger: (db, book, ids) => api.listLedger(db, book, ids.party, { search: "bread" }),
+  listLoans: (db, book) => api.listLoans(db, book.id),
   listOpen: (db, book, ids) => api.listOpen(db, book.id, ids.party, TODAY),
   listOpenWithout: (db, book, ids) =>
     api.listOpenWithout(db, { id: ids.party, bookId: book.id, role: "both" }, ids.sale, TODAY),
@@ -38,12 +47,12 @@ countLines: (db, book, ids) => api.countLines(db, book.id, ids.party),
   partyLedgers: (db, book, ids) => api.partyLedgers(db, book.id, [ids.party]),
   profitFor: (db, book) => api.profitFor(db, book, JUNE),
   recordsToExport: (db, book, ids) => api.recordsToExport(db, book, { partyId: ids.party }, true),
-salesOn: (db, book) => api.salesOn(db, book, TODAY),
+  salesOn: (db, book) => api.salesOn(db, book, TODAY),
   topCustomers: (db, book) => api.topCustomers(db, book.id, JUNE),
 };
 
-/** The switcher and the overview are the two views across books. */
-const ACROSS_BOOKS = ["listBooks", "overview"];
+/** Only the switcher, the overview and the notifications look across books. */
+const ACROSS_BOOKS = ["listBooks", "listReminders", "overview"];
 
 /** Changes made in `book` that point at the records in `theirs`. */
 const TRESPASSES = [
@@ -88,7 +97,14 @@ async function trade(shop, trades, settlesId = null) {
       partyId: named ? party.id : null,
     });
   }
-  return { party: party.id, sale: sale.id, entry: entry.id };
+  const plan = (entity, fields = {}) =>
+    shop.store.write((w) => w.save(entity, example(entity, { bookId: shop.book.id, ...fields })));
+  const [bill, loan] = [await plan("bill"), await plan("loan")];
+  await plan("billPayment", { billId: bill.id });
+  await plan("repayment", { loanId: loan.id });
+  await plan("budget", { categoryId: sale.categoryId });
+  await plan("goal", { mode: "netSavings", startDate: TODAY });
+  return { party: party.id, sale: sale.id, entry: entry.id, bill: bill.id, loan: loan.id };
 }
 
 const answers = ({ store, book }, ids) =>
@@ -113,7 +129,7 @@ test("no query returns another book's rows, and no change reaches them", async (
       const inA = await trade(a, tradeOfA);
       const [aloneInA, unknownToA] = [
         await answers(a, inA),
-        await answers(a, { party: newId(), sale: newId(), entry: newId() }),
+        await answers(a, { party: newId(), sale: newId(), entry: newId(), bill: newId(), loan: newId() }),
       ];
 
       const inB = await trade(b, tradeOfB, inA.sale);
