@@ -126,6 +126,12 @@ describe("what a file cannot tell", () => {
     expect(await read(file, { positive: "out" })).toMatchObject({ questions: [], amounts: [-1250] });
   });
 
+  it("asks what a supplier's positive balance means, though a customer is in credit", async () => {
+    const file = "Name,Role,Balance\nAmina,Customer,25\nRavi,Customer,-5\nMill,Supplier,40";
+    expect((await read(file)).questions).toEqual(["positive"]);
+    expect((await read(file, { positive: "byRole" })).amounts).toEqual([-2500, 500, 4000]);
+  });
+
   it("asks for the encoding, and never imports garbled text", async () => {
     const file = new Uint8Array(Buffer.from("Date,Note,Amount\n2026-03-14,Café,-1", "latin1"));
     expect(await read(file)).toMatchObject({ questions: ["encoding"], rows: [] });

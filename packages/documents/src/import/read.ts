@@ -153,9 +153,12 @@ export function readImport(file: SheetFile, options: ReadOptions, choices: Choic
   const columns = decide("columns", columnsByContent(sample, kind, columnsByHeads(sample, kind)));
   const missing = missingFields(kind, columns);
   if (missing.length > 0 && !questions.includes("columns")) questions.push("columns");
-  const dated =
-    kind === "parties" ? body : body.filter(({ cells }) => looksLikeDate(cells[columns.date ?? -1] ?? ""));
-  const telling = dated.length > 0 ? dated : body;
+  const likely = body.filter(({ cells }) =>
+    kind === "parties"
+      ? !wording.isTotal(textOf(cells[columns.party ?? 0]))
+      : looksLikeDate(cells[columns.date ?? -1] ?? ""),
+  );
+  const telling = likely.length > 0 ? likely : body;
   const cellsOf = (...fields: Field[]): TableRow["cells"] =>
     fields.flatMap((field) => filledIn(telling, columns[field]));
   const balances = filledIn(

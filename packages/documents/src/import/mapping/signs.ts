@@ -44,14 +44,21 @@ function guessPositive(
   kind: ImportKind,
   wording: Wording,
 ): Guess<Positive> {
-  const negatives = countOf(rows, (row) => writtenIn(row, columns.amount)!.negative);
+  const negativesIn = (some: TableRow[]): number =>
+    countOf(some, (row) => writtenIn(row, columns.amount)!.negative);
   // A card's statement is mostly positive charges, and a shop's account mostly positive takings.
-  if (kind === "transactions") return { value: "in", sure: negatives * 4 >= rows.length };
+  const isSigned = negativesIn(rows) * 4 >= rows.length;
+  if (kind === "transactions") return { value: "in", sure: isSigned };
   if (kind === "ledger") return { value: "out", sure: false };
-  const areCustomers = rows.every(
-    ({ cells }) => wording.role(textOf(cells[columns.role ?? -1])) === "customer",
-  );
-  return { value: "out", sure: negatives > 0 || areCustomers };
+  // Many lists show what is owed to a supplier as positive too.
+  const withRole = (role: string): TableRow[] =>
+    rows.filter(({ cells }) => wording.role(textOf(cells[columns.role ?? -1])) === role);
+  const suppliers = withRole("supplier");
+  const isOneSided = withRole("customer").length === rows.length;
+  return {
+    value: "out",
+    sure: suppliers.length > 0 ? negativesIn(suppliers) * 2 > suppliers.length : isOneSided || isSigned,
+  };
 }
 
 export function guessSigns(rows: TableRow[], columns: Columns, kind: ImportKind, wording: Wording): Signs {
