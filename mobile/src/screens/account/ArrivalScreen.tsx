@@ -1,6 +1,6 @@
 import { Refusal } from "@daybook/core";
 import { useQuery } from "@tanstack/react-query";
-import { useEffect, useState, type ReactNode } from "react";
+import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { countUnsent, leaveAccount } from "../../api/account";
 import { booksToUpload, settleIn } from "../../api/arrival";
@@ -14,7 +14,6 @@ import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
 import { useStore } from "../../hooks/useStore";
 import { useTask } from "../../hooks/useTask";
-import { showError } from "../../state/overlays";
 import { useSettings } from "../../state/settings";
 import { useTranslator } from "../../state/translator";
 import { SyncProgress } from "./SyncState";
@@ -49,11 +48,10 @@ function UploadChoice({ names }: { names: string[] }): ReactNode {
   const upload = useTask(() => settleIn(store, { uploading: true }));
   const keep = useTask(() => settleIn(store, { uploading: false }));
   const hasChoice = names.length > 0;
-  useEffect(() => {
-    if (!hasChoice) settleIn(store, { uploading: false }).catch(showError);
-  }, [hasChoice, store]);
+  const goOn = useEffectEvent(keep.onPress);
+  useEffect(() => void (hasChoice || goOn()), [hasChoice]);
 
-  if (!hasChoice) return <Button label={t("common.next")} {...keep} />;
+  if (!hasChoice) return <Button label={t("common.next")} variant="quiet" {...keep} />;
   return (
     <>
       <RowGroup title={t("account.onThisDevice")}>

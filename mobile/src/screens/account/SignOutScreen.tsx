@@ -27,17 +27,24 @@ export async function removeCopy(userId: string, { alwaysAsk = false } = {}): Pr
   await leaveAccount({ erase: true }).catch(showError);
 }
 
+/** The choice of keeping a copy, with what would be lost without one. It tries to send that first. */
 function KeepCopyField({ hint }: { hint?: string }): ReactNode {
   const { t } = useTranslator();
-  return <ToggleField name="keepsCopy" label={t("account.keepCopy")} hint={hint} />;
+  const status = useSyncStatus();
+  const count = status ? status.pending + status.notSaved : 0;
+  useEffect(syncSoon, []);
+  return (
+    <>
+      {count > 0 && <Notice tone="negative" text={t("account.unsent", { count })} />}
+      <ToggleField name="keepsCopy" label={t("account.keepCopy")} hint={hint} />
+    </>
+  );
 }
 
 export function SignOutScreen(): ReactNode {
   const { t } = useTranslator();
-  const [{ userId }, status] = [useStore(), useSyncStatus()];
+  const { userId } = useStore();
   const form = useForm({ defaultValues: { keepsCopy: false } });
-  const count = status ? status.pending + status.notSaved : 0;
-  useEffect(syncSoon, []);
 
   async function save({ keepsCopy }: { keepsCopy: boolean }): Promise<AfterSave> {
     if (keepsCopy) return signOut();
@@ -48,11 +55,7 @@ export function SignOutScreen(): ReactNode {
   const title = t("account.signOut");
   return (
     <FormScreen title={title} saveLabel={title} bookless form={form} onSave={save}>
-      {count > 0 ? (
-        <Notice tone="negative" text={t("account.unsent", { count })} />
-      ) : (
-        <Notice text={t("account.signOutHint")} />
-      )}
+      <Notice text={t("account.signOutHint")} />
       <KeepCopyField hint={t("account.keepCopyHint")} />
     </FormScreen>
   );

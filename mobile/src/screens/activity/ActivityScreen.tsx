@@ -17,7 +17,7 @@ function ActivityItem({ line }: { line: NamedActivity }): ReactNode {
   const { t, moment } = translator;
   const [{ currency, category }, { userId }] = [useBook(), useStore()];
   const nameOf = (id: string): string | undefined => category(id)?.name ?? line.names[id];
-  const description = describe(line, { translator, currency, nameOf });
+  const description = describe(line, { translator, currency: line.formerCurrency ?? currency, nameOf });
   const who = line.userId === userId ? t("activity.you") : (line.email ?? t("activity.deletedAccount"));
   return (
     <ChangeItem action={line.action} description={description} source={dotted(who, moment(line.at))}>

@@ -32,3 +32,17 @@ test("a page that is read again runs through its last line, however many have co
   expect(again.at(-1).id).toBe(first[2].id);
   expect((await read({ after: first[2] })).map(({ id }) => id)).toEqual(first.slice(3).map(({ id }) => id));
 });
+
+test("an amount from before the book's currency changed keeps its own currency", async () => {
+  const shop = await testShop();
+  const { id: bookId } = shop.book;
+  const inDollars = await shop.record("sale", 1250);
+  await shop.store.write(async (writer) => {
+    await writer.remove("transaction", bookId, [inDollars.id]);
+    await writer.update("book", bookId, bookId, { currency: "JPY" });
+  });
+  await shop.record("sale", 500);
+  const lines = await shop.store.read((db) => listNamedActivity(db, bookId));
+  const sales = lines.filter(({ entity }) => entity === "transaction");
+  expect(sales.map(({ formerCurrency }) => formerCurrency)).toEqual([undefined, "USD", "USD"]);
+});

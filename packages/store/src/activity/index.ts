@@ -1,4 +1,5 @@
 import { fieldOf, inEntryOrder, type Activity, type Dated } from "@daybook/core";
+import { sql } from "drizzle-orm";
 import type { Db } from "../database/driver";
 import { storedRecords } from "../database/records";
 import { listActivity, listMembers } from "../sync/team";
@@ -11,6 +12,8 @@ export interface NamedActivity extends Activity {
   email: string | undefined;
   /** The parties, loans and bills that its page mentions, deleted ones too, by their ids. */
   names: Record<string, string>;
+  /** The currency of its amounts, if the book has had another since. */
+  formerCurrency: string | undefined;
 }
 
 const placeOf = ({ at, id }: Activity): Dated => ({ date: at, id });
@@ -35,15 +38,24 @@ async function namesIn(db: Db, lines: Activity[]): Promise<Record<string, string
   return names;
 }
 
+/** Each later change of the book's currency: the line's id, which rises with time, and the currency before it. */
+const currencyChangesSince = (db: Db, bookId: string, at: string): Promise<[string, string][]> =>
+  db.values(sql`
+    select id, details ->> '$.before.currency' as former from activity
+    where bookId = ${bookId} and at >= ${at} and entity = 'book' and former is not null order by +id`);
+
 /** A page of a book's Activity, newest first, with the names that it takes to read it. */
 export async function listNamedActivity(db: Db, bookId: string, page: Page = {}): Promise<NamedActivity[]> {
   const lines = await linesOf(db, bookId, page);
+  if (lines.length === 0) return [];
   const names = await namesIn(db, lines);
+  const currencyChanges = await currencyChangesSince(db, bookId, lines.at(-1)!.at);
   const emails = new Map((await listMembers(db, bookId)).map(({ userId, email }) => [userId, email]));
   return lines.map((line) => ({
     ...line,
     date: line.at,
     email: line.userId ? emails.get(line.userId) : undefined,
     names,
+    formerCurrency: currencyChanges.find(([id]) => id > line.id)?.[1],
   }));
 }
