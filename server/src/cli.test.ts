@@ -1,7 +1,8 @@
 import { example } from "@daybook/core/testing";
 import { readdirSync, statSync, writeFileSync } from "node:fs";
+import { createServer } from "node:net";
 import { join } from "node:path";
-import { afterAll, describe, expect, test } from "vitest";
+import { afterAll, describe, expect, test, vi } from "vitest";
 import {
   buildCommand,
   client,
@@ -36,8 +37,8 @@ describe("on the embedded database", async () => {
   let server = await daybook.serve(on);
   let owner = await registered(overHttp(server.url));
   const book = await owner.add("book");
-  const restart = async () => {
-    server = await daybook.serve(on);
+  const restart = async (environment = {}) => {
+    server = await daybook.serve(on, environment);
     owner = client(overHttp(server.url), owner.tokens);
   };
 
@@ -82,6 +83,43 @@ describe("on the embedded database", async () => {
     expect((await daybook.run(["reset-password", "nobody@example.com", ...on])).output).toContain(
       "No account",
     );
+  });
+
+  test("a reset code goes out through the operator's mail server", async () => {
+    let received = "";
+    const smtp = createServer((socket) => {
+      socket.on("error", () => {}).write("220 ready\r\n");
+      socket.on("data", (text) => {
+        received += text;
+        socket.write(/^DATA/.test(text) ? "354 go\r\n" : "250 ok\r\n");
+      });
+    }).listen(0, "127.0.0.1");
+    await server.stop();
+    await restart({ SMTP_URL: `smtp://127.0.0.1:${smtp.address().port}`, SMTP_FROM: "daybook@example.com" });
+    await owner.call("POST", "/auth/forgot", { email: owner.email });
+    await vi.waitFor(() => expect(received).toMatch(/\n\w{4}-\w{4}-\w{4}\r\n/), 30_000);
+    expect(received).toContain(`RCPT TO:<${owner.email}>`);
+    smtp.close();
+  });
+
+  test("a full disk stops the server with the cause, and what was saved is intact", async () => {
+    const [preload, isFull] = [`${newPath()}.cjs`, newPath()];
+    writeFileSync(
+      preload,
+      `const fs = require("fs"), { writeSync } = fs;
+      fs.writeSync = (file, ...rest) => {
+        if (file > 2 && fs.existsSync(${JSON.stringify(isFull)})) throw Object.assign(new Error(), { code: "ENOSPC" });
+        return writeSync(file, ...rest);
+      };`,
+    );
+    await server.stop();
+    await restart({ NODE_OPTIONS: `--require ${JSON.stringify(preload)}` });
+    const before = await pullAll(owner);
+    writeFileSync(isFull, "");
+    await expect(owner.add("transaction", { bookId: book.id })).rejects.toThrow();
+    expect((await server.stop()).output).toContain("No space left on device");
+    await restart();
+    expect(await pullAll(owner)).toEqual(before);
   });
 
   test("a folder from a newer release is refused, and not a byte of it changes", async () => {

@@ -69,12 +69,13 @@ async function main(): Promise<void> {
   const web = resolve(values.web ?? fileURLToPath(new URL("../web", import.meta.url)));
   const hasApp = existsSync(web);
   if (values.web && !hasApp) throw new SetupError(`There is no browser build in ${web}.`);
+  console.log("\nStarting the server.");
   const { url, stop } = await serve(settings, hasApp ? web : undefined);
   let stopping: Promise<void> | undefined;
   // Ctrl-C under npm arrives twice: from the terminal, and passed on by npm.
   for (const signal of ["SIGINT", "SIGTERM"])
     process.on(signal, () => (stopping ??= stop().then(() => process.exit(0))));
-  console.log(`\nDaybook${hasApp ? "" : "'s API"} is at ${url}`);
+  console.log(`Daybook${hasApp ? "" : "'s API"} is at ${url}`);
   console.log(
     `Accounts and synced books are in ${settings.DATABASE_URL ? "PostgreSQL" : settings.DAYBOOK_DATA}.`,
   );

@@ -1,10 +1,19 @@
-import { derivedId, newId } from "@daybook/core";
+import { newId, personalBookId } from "@daybook/core";
 import { example } from "@daybook/core/testing";
 import { startStandIn } from "@daybook/server/testing";
-import { findParty, findTransaction, saveEntry, updateBook } from "@daybook/store";
+import {
+  createBook,
+  findBill,
+  payBill,
+  findParty,
+  findTransaction,
+  saveEntry,
+  updateBook,
+} from "@daybook/store";
+import { copyBooks } from "@daybook/store/backup";
 import { retryNotSaved } from "@daybook/store/sync";
 import { afterAll, afterEach, describe, expect, test } from "vitest";
-import { testShop, TODAY } from "../../packages/store/src/testing";
+import { testShop, testStore, TODAY } from "../../packages/store/src/testing";
 import { device } from "./testing/device";
 
 const server = await startStandIn();
@@ -89,15 +98,49 @@ describe("two phones of one account", () => {
     }
   });
 
-  test("a record that both phones create under one derived id becomes one, with no loser", async () => {
+  test("a bill marked paid on two offline phones has one payment, one expense and one step forward", async () => {
     const { a, b, book, meet } = await twoPhones();
-    const bill = await a.write((w) => w.save("bill", example("bill", { bookId: book.id })));
+    const bill = await a.write((w) =>
+      w.save("bill", example("bill", { bookId: book.id, dueDate: "2026-03-10" })),
+    );
     await meet();
-    const payment = example("billPayment", { id: derivedId(bill.id), bookId: book.id, billId: bill.id });
-    for (const phone of [a, b]) await phone.write((w) => w.save("billPayment", payment));
+    const payment = {
+      bookId: book.id,
+      billId: bill.id,
+      amountMinor: 50,
+      paidOn: TODAY,
+      forDueDate: bill.dueDate,
+    };
+    for (const phone of [a, b]) await phone.write((w) => payBill(w, payment, true));
     await meet();
-    expect(await b.records()).toEqual(await a.records());
-    expect((await b.activity(book)).filter(({ entityId }) => entityId === payment.id)).toHaveLength(1);
+    const records = await b.records();
+    expect(records).toEqual(await a.records());
+    expect([idsOf(records, "billPayment").length, idsOf(records, "transaction").length]).toEqual([1, 1]);
+    expect((await b.store.read((db) => findBill(db, book.id, bill.id))).nextDue).toBe("2026-04-10");
+    expect((await b.activity(book)).filter(({ details }) => details.loser)).toEqual([]);
+  });
+
+  test("two guests' uploads merge into one personal book, and a closed business arrives whole", async () => {
+    const { a, b, meet } = await twoPhones();
+    const personal = { kind: "personal", name: "Personal", currency: "USD" };
+    await a.write((w) => createBook(w, { ...personal, id: personalBookId(a.user.id) }));
+    for (const [i, phone] of [a, b].entries()) {
+      await meet();
+      const guest = await testStore();
+      await (await testShop(personal, guest)).record("expense", 10 + i);
+      const stall = await testShop({ name: `Stall ${i}` }, guest);
+      await stall.entry(await stall.party("Amina"), "gave", 70);
+      await guest.write((w) => updateBook(w, stall.book.id, { closedThrough: TODAY }));
+      await guest.read((db) => phone.write((w) => copyBooks(db, w)));
+    }
+    await meet();
+    const records = await a.records();
+    expect([await b.records(), await a.notSaved(), await b.notSaved()]).toEqual([records, [], []]);
+    expect(records.filter(({ kind }) => kind === "personal")).toHaveLength(1);
+    expect(idsOf(await a.records(personalBookId(a.user.id)), "transaction")).toHaveLength(2);
+    expect([idsOf(records, "ledgerEntry").length, records.filter((r) => r.closedThrough).length]).toEqual([
+      2, 2,
+    ]);
   });
 
   test.each(["earlier", "later"])(

@@ -62,6 +62,18 @@ describe.each(releases)("data written by release %s", (release) => {
   });
 });
 
+test("the embedded database is vacuumed and checkpointed a minute after a write", async () => {
+  vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
+  const { db, close } = await openEmbedded(unpacked(releases[0]));
+  const checkpoint = async () =>
+    (await rowsOf(db, sql`select checkpoint_lsn from pg_control_checkpoint()`))[0];
+  const before = await checkpoint();
+  vi.advanceTimersByTime(60_000);
+  await vi.waitFor(async () => expect(await checkpoint()).not.toEqual(before), 30_000);
+  await close();
+  vi.useRealTimers();
+});
+
 test("a backup has every table but those that are made again", () => {
   const tables = Object.values(schema).map(getTableName);
   expect(tables.filter((table) => !BACKED_UP.includes(table)).sort()).toEqual(["attempts", "permissions"]);
