@@ -24,6 +24,7 @@ const QUERIES = {
   holdsAmounts: (db, book) => api.holdsAmounts(db, book.id),
   idsInUse: (db, book, ids) => api.idsInUse(db, "party", book.id, [ids.party]),
   lastNotice: (db, book, ids) => api.lastNotice(db, book.id, ids.party, "statement"),
+  lastNotices: (db, book, ids) => api.lastNotices(db, book.id, [ids.party], "statement"),
   lastStatement: (db, book, ids) => api.lastStatement(db, book.id, ids.party),
   likelyDuplicates: (db, book) => api.likelyDuplicates(db, book.id, { id: "", name: "Amina", contact: null }),
   lineDetail: (db, book, ids) => api.lineDetail(db, book.id, ids.entry),

@@ -158,3 +158,41 @@ test("a ledger with hundreds of open lines is settled whole", async () => {
   expect(await store.read((db) => listOpen(db, book.id, amina.id, TODAY))).toHaveLength(699);
   await store.read((db) => expectCachesToEqualDerivation(db, book));
 });
+
+test("a long run of open lines stays right through payments, edits and named settlements", async () => {
+  const steady = (direction) =>
+    Array.from({ length: 60 }, (_, i) => ({
+      slot: i,
+      party: 0,
+      amountMinor: 10,
+      paidShare: 0,
+      date: addDays(TODAY, i - 80),
+      dueDate: null,
+      names: null,
+      flag: null,
+      direction,
+      type: direction === "gave" ? "sale" : "expense",
+    }));
+  const change = fc
+    .record({ line, amountMinor: fc.constantFrom(10, 10, 20, 155, 160, 170, 430, 600, 900) })
+    .map(({ line, amountMinor }) => ({ ...line, amountMinor, party: 0 }));
+  await fc.assert(
+    fc.asyncProperty(
+      fc.constantFrom("gave", "got"),
+      fc.array(change, { minLength: 4, maxLength: 8 }),
+      async (direction, changes) => {
+        const { store, book } = await testShop();
+        for (const step of [
+          { party: 0, role: "customer" },
+          { put: steady(direction) },
+          ...changes.map((one) => ({ put: [one] })),
+        ]) {
+          await store.write((w) => play(w.db, book.id, step));
+          await store.read((db) => expectCachesToEqualDerivation(db, book));
+        }
+        await store.close();
+      },
+    ),
+    { numRuns: Number(process.env.RUNS ?? 40) },
+  );
+});

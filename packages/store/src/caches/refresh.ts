@@ -1,4 +1,5 @@
 import {
+  byId,
   fold,
   groupBy,
   lineOf,
@@ -61,6 +62,19 @@ async function replaceLines(db: Db, before: LineRecord[], after: LineRecord[]): 
   await insertRows(db, ledgerLines, rows);
 }
 
+/** A party's lines may have arrived before it, and its role decides which of them age. */
+async function refreshParties(db: Db, before: Party[], after: Party[]): Promise<void> {
+  const earlier = byId(before);
+  const recast = after.filter(({ id, role }) => earlier.get(id)?.role !== role);
+  for (const [bookId, group] of groupBy(recast, (party) => party.bookId))
+    await resettle(
+      db,
+      bookId,
+      group.map(({ id }) => id),
+      true,
+    );
+}
+
 /** Brings every cache up to date after the rows `before` gave way to the rows `after`. */
 export async function refreshCaches(
   db: Db,
@@ -68,15 +82,14 @@ export async function refreshCaches(
   before: AnyRecord[],
   after: AnyRecord[],
 ): Promise<void> {
-  if (entity !== "party" && entity !== "transaction" && entity !== "ledgerEntry") return;
-  if (entity !== "party") await replaceLines(db, before as LineRecord[], after as LineRecord[]);
+  if (entity === "party") return refreshParties(db, before as Party[], after as Party[]);
+  if (entity !== "transaction" && entity !== "ledgerEntry") return;
+  await replaceLines(db, before as LineRecord[], after as LineRecord[]);
 
   for (const [bookId, records] of groupBy([...before, ...after] as LineRecord[], (record) => record.bookId)) {
     if (entity === "transaction")
       await refreshDayTotals(db, bookId, new Set(records.map(({ date }) => date)));
-    const partyIds = new Set(
-      records.flatMap(({ id, partyId }) => (entity === "party" ? id : (partyId ?? []))),
-    );
-    if (partyIds.size > 0) await resettle(db, bookId, partyIds);
+    const partyIds = new Set(records.flatMap(({ partyId }) => partyId ?? []));
+    if (partyIds.size > 0) await resettle(db, bookId, partyIds, false);
   }
 }

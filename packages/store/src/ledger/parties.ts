@@ -12,7 +12,7 @@ import {
 import { sql, type SQL } from "drizzle-orm";
 import type { Db } from "../database/driver";
 import { selectRecords } from "../database/records";
-import { allOf, exact, select, shapeOf } from "../database/rows";
+import { allOf, exact, listOf, select, shapeOf } from "../database/rows";
 import { anyOf } from "../database/search";
 import { parties } from "../schema/records";
 import { PAGE_SIZE } from "../transactions/list";
@@ -141,15 +141,25 @@ export async function likelyDuplicates(
   );
 }
 
+/** The latest notice of this kind for each of these parties that has one. */
+export async function lastNotices(
+  db: Db,
+  bookId: string,
+  partyIds: string[],
+  kind: PartyNotice["kind"],
+): Promise<Map<string, PartyNotice>> {
+  const latest = sql`select (
+    select id from partyNotices where bookId = ${bookId} and partyId = value and kind = ${kind} and deletedAt is null
+    order by madeAt desc, id desc limit 1) from ${listOf(partyIds)}`;
+  const notices = await selectRecords(db, "partyNotice", sql`where id in (${latest})`);
+  return new Map(notices.map((notice) => [notice.partyId, notice]));
+}
+
 export async function lastNotice(
   db: Db,
   bookId: string,
   partyId: string,
   kind: PartyNotice["kind"],
 ): Promise<PartyNotice | null> {
-  const own = sql`bookId = ${bookId} and partyId = ${partyId} and kind = ${kind} and deletedAt is null`;
-  return (
-    (await selectRecords(db, "partyNotice", sql`where ${own} order by madeAt desc, id desc limit 1`))[0] ??
-    null
-  );
+  return (await lastNotices(db, bookId, [partyId], kind)).get(partyId) ?? null;
 }

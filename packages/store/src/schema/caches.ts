@@ -26,7 +26,7 @@ export const ledgerLines = sqliteTable(
     agesFrom: text(),
   },
   (t) => [
-    index("ledgerLines_party").on(t.bookId, t.partyId, t.date, t.id, t.gave, t.got),
+    index("ledgerLines_party").on(t.bookId, t.partyId, t.date, t.id, t.gave, t.got, t.open),
     index("ledgerLines_naming")
       .on(t.partyId, t.settlesId)
       .where(sql`"settlesId" is not null`),
