@@ -42,7 +42,8 @@ test.describe("after one visit", () => {
     await page.goto("/parties");
     await app.row("Hotel Miramar").click();
     await app.tap("Share statement PDF");
-    const { path } = await app.download(() => app.tap("Share PDF"));
+    await app.text("Statement of account").waitFor();
+    const { path } = await app.download(() => app.tap("Share statement PDF"));
     expect(readFileSync(path, "latin1")).toMatch(/^%PDF[^]*%%EOF\s*$/);
   });
 });

@@ -5,6 +5,7 @@ import { reloadAppAsync } from "expo";
 import { useEffect, useState, type ReactNode } from "react";
 import { EmptyState } from "../components/EmptyState";
 import { Spinner } from "../components/Loaded";
+import { followWrites } from "../hooks/useRead";
 import { StoreContext } from "../hooks/useStore";
 import { claimStorage, type StorageObstacle } from "../platform/storage";
 import { useSettings } from "../state/settings";
@@ -16,11 +17,7 @@ const QUERIES = { staleTime: Infinity, gcTime: 0, retry: false, networkMode: "al
 
 function OpenStore({ store, children }: { store: Store; children: ReactNode }): ReactNode {
   const [client] = useState(() => new QueryClient({ defaultOptions: { queries: QUERIES } }));
-  useEffect(
-    // A first read that is under way may already be out of date, and invalidating alone would let it stand.
-    () => store.subscribe(() => void client.cancelQueries().then(() => client.invalidateQueries())),
-    [store, client],
-  );
+  useEffect(() => followWrites(store, client), [store, client]);
   return (
     <StoreContext value={store}>
       <QueryClientProvider client={client}>{children}</QueryClientProvider>

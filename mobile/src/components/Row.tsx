@@ -7,7 +7,8 @@ import { Text } from "./Text";
 export interface RowProps {
   title: string;
   subtitle?: string;
-  /** A `Badge` before the subtitle. */
+  /** A `Badge` after the title, or before the subtitle. */
+  tag?: ReactNode;
   badge?: ReactNode;
   tone?: Tone;
   /** A plain icon, for menus. Lists of records give an `IconDisc` as `leading`. */
@@ -30,8 +31,13 @@ export interface RowProps {
 export function Row(props: RowProps): ReactNode {
   const { title, subtitle, tone, icon, leading, value, caption, trailing, checked, onPress } = props;
   const isChoice = checked !== undefined;
+  const heading = (
+    <Text tone={tone} numberOfLines={2} className="max-w-full">
+      {title}
+    </Text>
+  );
   const details = subtitle ? (
-    <Text look="small" tone="muted" numberOfLines={leading ? 1 : 3} className="shrink">
+    <Text look="small" tone="muted" numberOfLines={leading ? 2 : 3} className="shrink">
       {subtitle}
     </Text>
   ) : null;
@@ -40,11 +46,16 @@ export function Row(props: RowProps): ReactNode {
       {leading ?? (icon && <Icon name={icon} tone={tone ?? "plain"} />)}
       <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
         <View className="shrink grow basis-[5.5rem]">
-          <Text tone={tone} numberOfLines={2}>
-            {title}
-          </Text>
+          {props.tag ? (
+            <View className="flex-row flex-wrap items-center gap-x-1.5">
+              {heading}
+              {props.tag}
+            </View>
+          ) : (
+            heading
+          )}
           {props.badge ? (
-            <View className="flex-row items-center gap-x-1.5">
+            <View className="flex-row flex-wrap items-center gap-x-1.5">
               {props.badge}
               {details}
             </View>

@@ -1,6 +1,12 @@
-import { PAGE_SIZE, type Db, type Page } from "@daybook/store";
+import { PAGE_SIZE, type Db, type Page, type Store } from "@daybook/store";
 import { useIsFocused } from "@react-navigation/native";
-import { keepPreviousData, useInfiniteQuery, useQuery } from "@tanstack/react-query";
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  useQuery,
+  type InfiniteData,
+  type QueryClient,
+} from "@tanstack/react-query";
 import { useId, useMemo } from "react";
 import { useBook } from "./useBook";
 import { useStore } from "./useStore";
@@ -58,6 +64,7 @@ export function useRead<T>(
 }
 
 const PAGES_KEPT = 20;
+const REREAD_DELAY_MS = 10;
 
 type PagePlace = Page & { offset: number; previous?: PagePlace };
 
@@ -96,4 +103,20 @@ export function usePages<Row extends { id: string; date?: string }>(
     loadNext: () => void (hasNextPage && !isFetching && query.fetchNextPage()),
     loadPrevious: () => void (hasPreviousPage && !isFetching && query.fetchPreviousPage()),
   };
+}
+
+/** Has every read answered again after a write. Returns the way to stop. */
+export function followWrites(store: Store, client: QueryClient): () => void {
+  return store.subscribe(() => {
+    // A read under way is waiting behind the write, and will see it. But earlier pages of a list have not.
+    void client.cancelQueries({
+      predicate: ({ state }) => Boolean((state.data as InfiniteData<unknown> | undefined)?.pageParams),
+    });
+    void client.invalidateQueries({ refetchType: "none" });
+    // A form that has saved closes first, so that only the screen under it reads.
+    setTimeout(
+      () => void client.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false }),
+      REREAD_DELAY_MS,
+    );
+  });
 }

@@ -24,7 +24,7 @@ export function useField<Value>(
   name: string,
   validate?: (value: Value) => string | undefined,
 ): FieldState<Value> {
-  const { shown } = use(FormFrameContext);
+  const { shown, readOnly } = use(FormFrameContext);
   // The form keeps the rules of a field that has left the screen, where its message could not be seen.
   const { field, fieldState } = useController({
     name,
@@ -34,7 +34,12 @@ export function useField<Value>(
     shown.add(name);
     return () => void shown.delete(name);
   }, [shown, name]);
-  return { value: field.value, onChange: field.onChange, ref: field.ref, error: fieldState.error?.message };
+  return {
+    value: field.value,
+    onChange: readOnly ? () => {} : field.onChange,
+    ref: field.ref,
+    error: fieldState.error?.message,
+  };
 }
 
 interface FrameProps extends Omit<FieldProps, "name"> {

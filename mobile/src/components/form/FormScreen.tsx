@@ -37,7 +37,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   const { t } = useTranslator();
   const navigation = useNavigation();
   const { run, isBusy, failure, shown } = useSubmit(form);
-  const { isDirty } = useFormState({ control: form.control });
+  const isDirty = useFormState({ control: form.control }).isDirty && Boolean(onSave);
   const isLeaving = useRef(false);
 
   useUnloadGuard(isDirty);
@@ -71,7 +71,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
 
   return (
     <FormProvider {...form}>
-      <FormFrameContext value={{ submit: save, shown }}>
+      <FormFrameContext value={{ submit: save, shown, readOnly: !onSave }}>
         <Screen
           title={title}
           bookless={bookless}

@@ -20,7 +20,7 @@ interface TextFieldProps extends FieldProps, Omit<TextInputProps, "value" | "onC
 
 export function TextField({ name, label, hint, check, suffix, large, ...input }: TextFieldProps): ReactNode {
   const { explain } = useTranslator();
-  const { submit } = use(FormFrameContext);
+  const { submit, readOnly } = use(FormFrameContext);
   const { value, onChange, ref, error } = useField<string>(name, (text) => {
     try {
       check?.(text);
@@ -37,6 +37,7 @@ export function TextField({ name, label, hint, check, suffix, large, ...input }:
         ref={ref}
         aria-label={label}
         aria-invalid={Boolean(error)}
+        readOnly={readOnly}
         value={value}
         onChangeText={onChange}
         onSubmitEditing={input.multiline ? undefined : submit}

@@ -8,6 +8,8 @@ export interface FormFrame {
   submit: () => void;
   /** The fields on screen, which can show a refusal beside themselves. */
   shown: Set<string>;
+  /** For one who may only look. */
+  readOnly?: boolean;
 }
 
 export const FormFrameContext = createContext<FormFrame>({ submit: () => {}, shown: new Set() });

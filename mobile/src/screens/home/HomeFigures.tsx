@@ -1,6 +1,7 @@
 import { magnitude, may, monthOf, SECTION_TYPES, shareOf, type Day, type ProfitAndLoss } from "@daybook/core";
 import { owedNow, profitFor, salesOn, type Db, type Owed } from "@daybook/store";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { Card, Columns } from "../../components/Card";
 import { Figure, ProgressBar } from "../../components/Figure";
@@ -77,21 +78,23 @@ export function BusinessFigures({ figures: { month, todaysSales } }: { figures: 
   return (
     <>
       <Card>
-        <Figure
-          size="hero"
-          label={t("home.todaysSales")}
-          value={money(todaysSales)}
-          onPress={() => open({ types: ["sale"], from: today, to: today })}
-        />
-        {may(access, "create", "transaction") && (
-          <Button
-            label={t("kinds.dailyTotal")}
-            icon="add"
-            variant="link"
-            className="-m-3 self-start"
-            onPress={() => navigate("Transaction", { type: "sale", flag: "dailyTotal" })}
+        <View className="flex-row flex-wrap items-end justify-between gap-x-3">
+          <Figure
+            size="hero"
+            label={t("home.todaysSales")}
+            value={money(todaysSales)}
+            onPress={() => open({ types: ["sale"], from: today, to: today })}
           />
-        )}
+          {may(access, "create", "transaction") && (
+            <Button
+              label={t("kinds.dailyTotal")}
+              icon="add"
+              variant="link"
+              className="-mx-3 -mb-1 shrink"
+              onPress={() => navigate("Transaction", { type: "sale", flag: "dailyTotal" })}
+            />
+          )}
+        </View>
       </Card>
       <Card title={day(today, "month")}>
         <Figure

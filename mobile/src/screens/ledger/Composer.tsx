@@ -58,7 +58,7 @@ function Draft({
     (await send(form.getValues("text"))) && onSent?.();
   return (
     <FormProvider {...form}>
-      <TextField name="text" label={t("reminders.text")} multiline style={{ minHeight: 220 }} />
+      <TextField name="text" label={t("reminders.text")} multiline style={{ minHeight: 280 }} />
       <Columns>
         <Button
           label={t("reminders.whatsApp")}

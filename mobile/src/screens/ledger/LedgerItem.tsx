@@ -31,7 +31,7 @@ export function LedgerItem({ row }: { row: LedgerRow }): ReactNode {
     <Row
       leading={<IconDisc name={gives ? "moneyOut" : "moneyIn"} tone={gives ? "negative" : "positive"} />}
       title={lineTitle(translator, row)}
-      badge={
+      tag={
         status !== "paid" && (
           <Badge label={label} tone={daysLate(row.agesFrom, today) > 0 ? "negative" : "accent"} />
         )

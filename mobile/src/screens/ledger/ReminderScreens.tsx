@@ -1,6 +1,13 @@
 import { may } from "@daybook/core";
 import { reminderText } from "@daybook/documents";
-import { findParty, lastNotice, listParties, noteNotices, type PartyFilter } from "@daybook/store";
+import {
+  findParty,
+  lastNotice,
+  lastNotices,
+  listParties,
+  noteNotices,
+  type PartyFilter,
+} from "@daybook/store";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../components/Button";
 import { RowGroup } from "../../components/Card";
@@ -75,11 +82,14 @@ export function ChaseScreen(): ReactNode {
   const [book, store, today, { push }] = [useBook(), useStore(), useToday(), useNavigator()];
   const [round, setRound] = useState<{ ids: string[]; at: number } | null>(null);
   const rows = usePages([today], async (db, { offset }) => {
-    const found = [];
-    for (const party of await listParties(db, book.id, WORST_FIRST, today, { offset })) {
-      found.push({ ...party, last: await lastNotice(db, book.id, party.id, "reminder") });
-    }
-    return found;
+    const found = await listParties(db, book.id, WORST_FIRST, today, { offset });
+    const reminders = await lastNotices(
+      db,
+      book.id,
+      found.map(({ id }) => id),
+      "reminder",
+    );
+    return found.map((party) => ({ ...party, last: reminders.get(party.id) ?? null }));
   });
   const start = (): void =>
     void store

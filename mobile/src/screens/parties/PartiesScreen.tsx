@@ -9,7 +9,7 @@ import {
 } from "@daybook/store";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
-import { IconButton, type Action } from "../../components/Button";
+import type { Action } from "../../components/Button";
 import { Chip, ChipRow } from "../../components/Chip";
 import { EmptyState } from "../../components/EmptyState";
 import { FilterChip } from "../../components/FilterChip";
@@ -26,6 +26,7 @@ import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
 import { useIsWide } from "../../theme";
 import { PartyPane } from "../ledger/PartyScreen";
+import { PartiesMenu } from "./PartiesMenu";
 import { PartiesSummary, UnnamedRows } from "./PartiesSummary";
 import { PartyItem } from "./PartyItem";
 
@@ -152,13 +153,7 @@ export function PartiesTab(): ReactNode {
   return (
     <View className="flex-1 flex-row">
       <View className={isWide ? "w-96 border-e border-line" : "flex-1"}>
-        <TabScreen
-          scrolls={false}
-          add={add}
-          actions={
-            <IconButton label={t("reminders.chase")} icon="reminder" onPress={() => navigate("Chase")} />
-          }
-        >
+        <TabScreen scrolls={false} add={add} actions={<PartiesMenu />}>
           <PartyList
             filter={filter}
             onChange={setFilter}

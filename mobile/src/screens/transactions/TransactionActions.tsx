@@ -6,6 +6,7 @@ import { PickerSheet } from "../../components/PickerSheet";
 import { Row } from "../../components/Row";
 import { useActiveBooks, useBook } from "../../hooks/useBook";
 import { useWrite } from "../../hooks/useWrite";
+import { ownsBook } from "../../navigation/route";
 import { useNavigator } from "../../navigation/useNavigator";
 import { useTranslator } from "../../state/translator";
 import { bookChoice } from "../books/BookSwitcher";
@@ -49,7 +50,7 @@ export function TransactionActions({
             onPress={() => replace("Transaction", { copyOf: id })}
           />
         )}
-        {mayDelete && targets.length > 0 && (
+        {ownsBook(book) && targets.length > 0 && (
           <Row icon="move" title={t("transactions.move")} onPress={() => setMoving(true)} />
         )}
         {mayDelete && <Row icon="delete" tone="negative" title={t("common.delete")} onPress={remove} />}

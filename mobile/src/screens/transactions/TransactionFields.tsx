@@ -13,7 +13,7 @@ import {
   type TransactionType,
 } from "@daybook/core";
 import { salesOn } from "@daybook/store";
-import { useEffect, type ReactNode } from "react";
+import { use, useEffect, type ReactNode } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Chip, ChipRow } from "../../components/Chip";
@@ -21,6 +21,7 @@ import { CategoryField } from "../../components/form/CategoryField";
 import { DateField } from "../../components/form/DateField";
 import { PartyField, useParty } from "../../components/form/PartyField";
 import { AmountField, TextField } from "../../components/form/TextField";
+import { FormFrameContext } from "../../components/form/useSubmit";
 import { Notice } from "../../components/Notice";
 import { optionsOf, Segmented } from "../../components/Segmented";
 import { useAmounts } from "../../hooks/useAmounts";
@@ -47,11 +48,12 @@ function TypeControls(): ReactNode {
   const book = useBook();
   const { setValue, clearErrors, formState } = useFormContext<TransactionValues>();
   const [type, flag] = useWatch<TransactionValues, ["type", "flag"]>({ name: ["type", "flag"] });
+  const { readOnly } = use(FormFrameContext);
   const types = [...new Set<TransactionType>([...TYPES[book.kind], formState.defaultValues!.type!])];
   const flags = [...new Set<TransactionFlag>([...flagsFor(type, book), ...(flag ? [flag] : [])])];
 
   function changeType(next: TransactionType): void {
-    if (next === type) return;
+    if (next === type || readOnly) return;
     setValue("type", next, DIRTY);
     setValue("flag", flag && flagsFor(next, book).includes(flag) ? flag : null, DIRTY);
     setValue("categoryId", usualCategoryId(next, book), DIRTY);
@@ -77,7 +79,7 @@ function TypeControls(): ReactNode {
                   : t(`kinds.${transactionKind({ type, flag: name })}`)
               }
               selected={name === flag}
-              onPress={() => setValue("flag", name === flag ? null : name, DIRTY)}
+              onPress={() => readOnly || setValue("flag", name === flag ? null : name, DIRTY)}
             />
           ))}
         </ChipRow>
@@ -103,7 +105,9 @@ function CreditFields({ isNew }: { isNew: boolean }): ReactNode {
   }, [followsTerms, isOnCredit, dueByTerms, getValues, setValue]);
 
   const inFull = t(isRefund ? "transactions.refundedInFull" : "transactions.paidInFull");
-  const setPaid = (text: string): void => setValue("paidMinor", text, { ...DIRTY, shouldValidate: true });
+  const { readOnly } = use(FormFrameContext);
+  const setPaid = (text: string): unknown =>
+    readOnly || setValue("paidMinor", text, { ...DIRTY, shouldValidate: true });
   return (
     <>
       <PartyField label={t(isTrade(type) ? `roles.${role}` : "fields.party")} role={role} />

@@ -43,7 +43,7 @@ export const TransactionItem = memo(function TransactionItem({ transaction, date
         />
       }
       title={title}
-      badge={status !== "paid" && <Badge label={t(`statuses.${status}`)} tone="accent" />}
+      tag={status !== "paid" && <Badge label={t(`statuses.${status}`)} tone="accent" />}
       subtitle={dotted(dated && nearDay(translator, date, today), ...details)}
       value={book.money(signedAmount(transaction), { signed: true })}
       valueTone={isIn ? "positive" : "plain"}

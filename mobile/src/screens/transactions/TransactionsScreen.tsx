@@ -1,4 +1,4 @@
-import { flowsOf, sumOf } from "@daybook/core";
+import { flowsOf, may, sumOf } from "@daybook/core";
 import { listSubtotals, listTransactions, type TransactionFilter, type TransactionRow } from "@daybook/store";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
@@ -108,6 +108,7 @@ function TransactionList({ filter, onChange }: ListProps): ReactNode {
 function ExportButton({ filter }: Pick<ListProps, "filter">): ReactNode {
   const { t } = useTranslator();
   const { navigate } = useNavigator();
+  if (!may(useBook().access, "read", "transaction")) return null;
   return (
     <IconButton
       label={t("transactions.export")}
