@@ -1,5 +1,5 @@
 import { may } from "@daybook/core";
-import type { TransactionFilter } from "@daybook/store";
+import { seesWhatIsOwed, type TransactionFilter } from "@daybook/store";
 
 import { BalancesScreen } from "../../screens/statements/BalancesScreen";
 import { ExportScreen } from "../../screens/statements/ExportScreen";
