@@ -64,6 +64,9 @@ test("acceptance 6: a bill due tomorrow is reminded of at 09:00 today", async ({
   await addBill(app, { "Due date": "2027-03-10", "Days before to remind": "1" });
   await app.tap("Back");
   await app.newBusiness("Kiosk");
+  await app.tab("Home");
+  await app.tap("Add transaction");
+  await app.fill({ Amount: "77" });
   const reminder = app.text("Bill: Electricity · Due Mar 10, 2027 · Personal");
   await page.clock.setSystemTime(at("2027-03-09T08:59"));
   await page.clock.runFor(3_000);
@@ -71,8 +74,6 @@ test("acceptance 6: a bill due tomorrow is reminded of at 09:00 today", async ({
 
   await page.clock.setSystemTime(at("2027-03-09T09:00"));
   await expect(reminder).toBeVisible();
-  await app.tap("Add transaction");
-  await app.fill({ Amount: "77" });
   await app.tap("Open");
   await app.tap("Discard");
   await expect(app.role("heading", "Electricity")).toBeVisible();

@@ -5,20 +5,25 @@ import {
   type DueReminder,
   type LoanStanding,
 } from "@daybook/core";
-import { listBooks } from "../books/books";
+import { sql } from "drizzle-orm";
 import type { Db } from "../database/driver";
 import { listBills } from "./bills";
 import { listLoans } from "./loans";
 
 /** The reminders of every real book in use, soonest first. A device holds only what its user may read. */
 export async function listReminders(db: Db, today: Day): Promise<(DueReminder & { bookName: string })[]> {
-  const books = (await listBooks(db)).filter((book) => !book.sample && !book.archived && !book.deletedAt);
+  // This runs after every write, so books with nothing to remind of cost no query.
+  const names = new Map(
+    await db.values<[id: string, name: string]>(sql`
+      select id, name from books where not sample and not archived and deletedAt is null
+        and id in (select bookId from bills where deletedAt is null union select bookId from loans where deletedAt is null)
+      order by id`),
+  );
   const bills: BillStanding[] = [];
   const loans: LoanStanding[] = [];
-  for (const { id } of books) {
+  for (const id of names.keys()) {
     bills.push(...(await listBills(db, id)));
     loans.push(...(await listLoans(db, id)));
   }
-  const names = new Map(books.map(({ id, name }) => [id, name]));
   return dueReminders(bills, loans, today).map((due) => ({ ...due, bookName: names.get(due.bookId)! }));
 }
