@@ -2,7 +2,7 @@ import type { Fact, Report } from "../content/model";
 import { logoSize } from "./logo";
 import { AMBER, AMBER_TINT, HAIRLINE, lineHeightOf, PANEL, TYPE } from "./look";
 import type { TextStyle } from "./marks";
-import { widthOf } from "./measure";
+import { fitted, widthOf } from "./measure";
 import type { Block, Lane, Pen } from "./pen";
 import { oneLine } from "./wrap";
 
@@ -59,7 +59,10 @@ function drawSummary(pen: Pen, summary: readonly Fact[], body: Lane, y: number):
     const lane: Lane = isResult
       ? { x: body.x + body.width - resultWidth + PADDING, width: resultWidth - 2 * PADDING, align: "end" }
       : { x: body.x + PADDING + i * step, width: step - PADDING / 2 };
-    const label: Block = (pen, top) => pen.text(fact.label, isResult ? TYPE.strong : TYPE.small, lane, top);
+    // A business's name reads better a little smaller than cut in two.
+    const onOneLine = fitted(fact.label, TYPE.strong, lane.width);
+    const labelStyle = !isResult ? TYPE.small : onOneLine.size >= TYPE.small.size ? onOneLine : TYPE.strong;
+    const label: Block = (pen, top) => pen.text(fact.label, labelStyle, lane, top);
     return { fact, lane, label, style: isResult ? TYPE.result : TYPE.figure };
   });
   const figureBlock =

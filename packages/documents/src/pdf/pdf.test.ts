@@ -8,6 +8,7 @@ import { installedFonts } from "../node";
 import { layOut } from "../pages";
 import { widthOf } from "../pages/measure";
 import { drawn, entry, LOGO, pageTexts, PRINTED_CASES, reportOf, shelf } from "../testing";
+import { shaped } from "./shaping";
 import { wordsOf } from "./words";
 
 for (const [rule, { report, check }] of Object.entries(PRINTED_CASES))
@@ -145,4 +146,12 @@ test("any jumble of letters, marks and controls is drawn, unless a letter is rep
     }),
     { numRuns: 60 },
   );
+});
+
+test("a Bengali vowel takes its initial form only at the start of a word", async () => {
+  await shelf.prepare(layOut(reportOf([], { name: "পেপে" }), "a4"));
+  const font = shelf.font("NotoSansBengali_400Regular");
+  const [initial, , inner] = shaped(font, "পেপে", false).glyphs.map(({ id }) => id);
+  expect(inner).toBe(font.glyphForCodePoint(0x9c7).id);
+  expect(initial).not.toBe(inner);
 });

@@ -1,4 +1,4 @@
-import type { Font } from "fontkit";
+import type { Font, GlyphRun } from "fontkit";
 
 /** In thousandths of an em. */
 export interface PlacedGlyph {
@@ -23,6 +23,17 @@ const REORDERS = /[\u0900-\u0e7f]/;
 const CACHE_LIMIT = 50_000;
 const shapedByFont = new WeakMap<Font, Map<string, ShapedWord>>();
 
+const BENGALI_LEFT_VOWELS = [0x9c7, 0x9c8];
+
+/** fontkit gives these vowels their word-initial form everywhere, which breaks the headline inside a word. */
+function mendBengali(run: GlyphRun, font: Font): void {
+  run.glyphs.forEach(({ codePoints, advanceWidth }, i) => {
+    if (i === 0 || codePoints.length !== 1 || !BENGALI_LEFT_VOWELS.includes(codePoints[0]!)) return;
+    run.glyphs[i] = font.glyphForCodePoint(codePoints[0]!);
+    run.positions[i]!.xAdvance += run.glyphs[i].advanceWidth - advanceWidth;
+  });
+}
+
 /** Shaping is by far the slowest step, and statements repeat their words, so each is shaped once. */
 export function shaped(font: Font, text: string, isRightToLeft: boolean): ShapedWord {
   let cache = shapedByFont.get(font);
@@ -32,6 +43,7 @@ export function shaped(font: Font, text: string, isRightToLeft: boolean): Shaped
   if (!word) {
     const scale = 1000 / font.unitsPerEm;
     const run = font.layout(text, [], null, null, isRightToLeft ? "rtl" : "ltr");
+    mendBengali(run, font);
     // A reordered word's letters are dealt out in spelling order, so that it copies as it was typed.
     const isReordered = REORDERS.test(text);
     const spelling = Array.from(text, (letter) => letter.codePointAt(0)!);
