@@ -1,12 +1,12 @@
 import { newId } from "@daybook/core";
 import { makeBackup } from "@daybook/store/backup";
 import { testShop, testStore, TODAY } from "@daybook/store/testing";
-import Database from "better-sqlite3";
 import { spawnSync } from "node:child_process";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, expect, it } from "vitest";
+import { contentsOf } from "../packages/store/src/testing/files";
 
 const ROWS = 2_000;
 const folder = mkdtempSync(join(tmpdir(), "daybook-killed-"));
@@ -33,17 +33,6 @@ async function databaseWithOneSale(name) {
   await shop.record("sale", 100);
   await shop.store.close();
   return join(folder, name);
-}
-
-function contentsOf(file) {
-  const database = new Database(file);
-  expect(database.pragma("integrity_check", { simple: true })).toBe("ok");
-  const tables = database.prepare("select name from sqlite_master where type = 'table'").pluck().all();
-  const contents = Object.fromEntries(
-    tables.map((table) => [table, database.prepare(`select * from "${table}"`).all()]),
-  );
-  database.close();
-  return contents;
 }
 
 const attempt = (database, file, fatal = 0) =>

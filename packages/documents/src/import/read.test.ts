@@ -33,6 +33,9 @@ describe("files as they are really written", () => {
       "only credits marked": "Date,Amount\n2026-03-14,12.50\n2026-03-15,2000 CR",
       "types with signed amounts": "Date,Type,Amount\n2026-03-14,Expense,-12.50\n2026-03-15,Income,2000",
       "a card's own types": "Date,Type,Amount\n2026-03-14,Sale,-12.50\n2026-03-15,Payment,2000",
+      "NULs as padding": "Date,Note,Amount\n2026-03-14,Tea\0\0,-12.50\n2026-03-15,Pay,2000\n\0\0",
+      "no heads, under a dated title":
+        "Exported: 2026-03-20\n2026-03-14,Tea,12.50,,87.50\n2026-03-15,Pay,,2000.00,2087.50",
       "no heads": "2026-03-14,Tea,-12.50,87.50\n2026-03-15,Pay,2000.00,2087.50",
       "heads in words that we do not know":
         "Päivä;Selite;Määrä\n14.3.2026;Tee;-12,50\n15.3.2026;Palkka;2000,00",

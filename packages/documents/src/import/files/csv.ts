@@ -13,7 +13,8 @@ const SAMPLE_LENGTH = 8_000;
 const LINES_PER_ROW = 4;
 
 function cellOf(field: string): string {
-  const text = field.trim();
+  // Fixed-width systems pad text with NULs.
+  const text = (field.includes("\0") ? field.replaceAll("\0", "") : field).trim();
   // Banks write ="00123" so that a spreadsheet keeps the zeros.
   return text.startsWith('="') && text.endsWith('"') ? text.slice(2, -1).trim() : unguardFormula(text);
 }

@@ -36,8 +36,8 @@ export interface OpenOptions {
   limits?: ImportLimits;
 }
 
-/** PDF, RTF, web pages, JSON, OFX and QIF by how they start, and anything binary by its NULs. */
-const OTHER_KIND = /^\s*(%PDF|\{\s*["\\]|\[\s*\{|<[?!a-z]|OFXHEADER|!Type:)|\0/i;
+/** PDF, RTF, web pages, JSON, OFX and QIF by how they start, and anything binary by a NUL among its first bytes. */
+const OTHER_KIND = /^\s*(%PDF|\{\s*["\\]|\[\s*\{|<[?!a-z]|OFXHEADER|!Type:)|^[^]{0,15}\0/i;
 
 export function checkFileSize(size: number, limit: number = IMPORT_LIMITS.bytes): void {
   if (size > limit) throw new Refusal("fileTooLarge", { limit: limit / MEGABYTE });

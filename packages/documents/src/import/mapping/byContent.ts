@@ -6,6 +6,7 @@ import { looksLikeDate } from "../values/dates";
 import type { Guess } from "../values/guess";
 import type { Sample } from "./byHeads";
 import { hasAmount, type Columns } from "./fields";
+import { isRecord } from "./header";
 
 /** A cell's rough value, which is enough to see how columns relate. */
 function valueOf(cell: Cell | undefined): number {
@@ -63,7 +64,7 @@ function amountColumns({ rows }: Sample, numeric: number[], all: number[]): Gues
 export function columnsByContent(sample: Sample, kind: ImportKind, named: Columns): Guess<Columns> {
   const { heads, wording } = sample;
   const columns = { ...named };
-  const dated = sample.rows.filter(({ cells }) => cells.some(looksLikeDate));
+  const dated = sample.rows.filter(isRecord);
   const rows = kind === "parties" || dated.length === 0 ? sample.rows : dated;
   const unknown = (): number[] =>
     [...heads.keys()].filter(

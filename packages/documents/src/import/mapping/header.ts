@@ -8,7 +8,8 @@ export const HEAD_SEARCH_ROWS = 50;
 
 const isFigure = (row: TableRow): boolean =>
   row.cells.some((cell) => looksLikeDate(cell) || looksLikeAmount(cell));
-const isRecord = (row: TableRow): boolean => row.cells.some(looksLikeDate) && row.cells.some(looksLikeAmount);
+export const isRecord = (row: TableRow): boolean =>
+  row.cells.some(looksLikeDate) && row.cells.some(looksLikeAmount);
 const filledCount = (row: TableRow): number => countOf(row.cells, isFilled);
 
 /** The index of the row that names the columns, or null if there is none. */

@@ -86,6 +86,8 @@ export function recordRows(tableRows: TableRow[], layout: Layout): TableRow[] {
     const cells = rows[i]!;
     if (readDate(cells.cell("date"), dateOrder)) {
       if (kind === "transactions" && !hasFigure(cells) && statesBalance(cells)) continue;
+      // A title such as "Exported: 2026-03-20", in a file with no heads.
+      if (records.length === 0 && /^\D+: /.test(cells.raw("date")) && !hasFigure(cells)) continue;
       records.push(cells.row);
       nextLine = cells.row.line + 1;
       i += splitLines(rows, i + 1);
