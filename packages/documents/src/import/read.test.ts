@@ -1,5 +1,5 @@
-import { importTotals, Refusal, toDecimal } from "@daybook/core";
-import { english } from "@daybook/i18n";
+import { IMPORT_KINDS, importTotals, LANGUAGES, Refusal, toDecimal } from "@daybook/core";
+import { english, loadTranslator } from "@daybook/i18n";
 import fc from "fast-check";
 import { strToU8, zipSync } from "fflate";
 import { existsSync, readFileSync } from "node:fs";
@@ -98,11 +98,24 @@ describe("files as they are really written", () => {
     ]);
   });
 
-  it.each(["transactions", "parties", "ledger"])("reads the template for %s", async (kind) => {
-    const reading = await read(templateCsv(kind, "KWD", TODAY, english), { currency: "KWD" });
-    expect(reading).toMatchObject({ mapping: { kind }, questions: [], reasons: [] });
-    expect(reading.amounts.map(Math.abs)).toEqual([100_000, 25_000]);
-    expect(reading.amounts[0] * reading.amounts[1]).toBeLessThan(0);
+  it.each(LANGUAGES)("reads each template in %s", async (language) => {
+    const amounts = {
+      transactions: [100_000, -25_000],
+      parties: [-100_000, 25_000],
+      ledger: [-100_000, 25_000],
+    };
+    for (const kind of IMPORT_KINDS) {
+      const reading = await read(templateCsv(kind, "KWD", TODAY, await loadTranslator(language)), {
+        currency: "KWD",
+      });
+      expect(reading).toMatchObject({
+        mapping: { kind },
+        questions: [],
+        reasons: [],
+        amounts: amounts[kind],
+      });
+      expect(Object.keys(reading.mapping.columns).length).toBeGreaterThanOrEqual(reading.heads.length - 1);
+    }
   });
 });
 
