@@ -23,15 +23,15 @@ const REORDERS = /[\u0900-\u0e7f]/;
 const CACHE_LIMIT = 50_000;
 const shapedByFont = new WeakMap<Font, Map<string, ShapedWord>>();
 
-const BENGALI_LEFT_VOWELS = [0x9c7, 0x9c8];
+const BENGALI = /[\u0980-\u09ff]/;
 
-/** fontkit gives these vowels their word-initial form everywhere, which breaks the headline inside a word. */
-function mendBengali(run: GlyphRun, font: Font): void {
-  run.glyphs.forEach(({ codePoints, advanceWidth }, i) => {
-    if (i === 0 || codePoints.length !== 1 || !BENGALI_LEFT_VOWELS.includes(codePoints[0]!)) return;
-    run.glyphs[i] = font.glyphForCodePoint(codePoints[0]!);
-    run.positions[i]!.xAdvance += run.glyphs[i].advanceWidth - advanceWidth;
-  });
+function runOf(font: Font, text: string, isRightToLeft: boolean): GlyphRun {
+  if (!BENGALI.test(text)) return font.layout(text, [], null, null, isRightToLeft ? "rtl" : "ltr");
+  // fontkit gives every left-hand vowel its word-initial form, which breaks the headline inside a word.
+  const run = font.layout(text, { init: false });
+  if (run.glyphs[0]?.codePoints.some((code) => code === 0x9c7 || code === 0x9c8))
+    run.glyphs[0] = font.layout(text).glyphs[0]!;
+  return run;
 }
 
 /** Shaping is by far the slowest step, and statements repeat their words, so each is shaped once. */
@@ -42,8 +42,7 @@ export function shaped(font: Font, text: string, isRightToLeft: boolean): Shaped
   let word = cache.get(key);
   if (!word) {
     const scale = 1000 / font.unitsPerEm;
-    const run = font.layout(text, [], null, null, isRightToLeft ? "rtl" : "ltr");
-    mendBengali(run, font);
+    const run = runOf(font, text, isRightToLeft);
     // A reordered word's letters are dealt out in spelling order, so that it copies as it was typed.
     const isReordered = REORDERS.test(text);
     const spelling = Array.from(text, (letter) => letter.codePointAt(0)!);
