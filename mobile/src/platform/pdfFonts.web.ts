@@ -5,8 +5,8 @@ import NotoSansArabic_400Regular from "@expo-google-fonts/noto-sans-arabic/400Re
 import NotoSansArabic_600SemiBold from "@expo-google-fonts/noto-sans-arabic/600SemiBold/NotoSansArabic_600SemiBold.ttf";
 import NotoSansDevanagari_400Regular from "@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf";
 import NotoSansDevanagari_600SemiBold from "@expo-google-fonts/noto-sans-devanagari/600SemiBold/NotoSansDevanagari_600SemiBold.ttf";
-import NotoSansBengali_400Regular from "@expo-google-fonts/noto-sans-bengali/400Regular/NotoSansBengali_400Regular.ttf";
-import NotoSansBengali_600SemiBold from "@expo-google-fonts/noto-sans-bengali/600SemiBold/NotoSansBengali_600SemiBold.ttf";
+import NotoSansBengali_400Regular from "@expo-google-fonts/noto-sans-bengali/NotoSansBengali_400Regular.ttf";
+import NotoSansBengali_600SemiBold from "@expo-google-fonts/noto-sans-bengali/NotoSansBengali_600SemiBold.ttf";
 import NotoSansThai_400Regular from "@expo-google-fonts/noto-sans-thai/400Regular/NotoSansThai_400Regular.ttf";
 import NotoSansHebrew_400Regular from "@expo-google-fonts/noto-sans-hebrew/400Regular/NotoSansHebrew_400Regular.ttf";
 import NotoEmoji_400Regular from "@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf";

@@ -6,5 +6,7 @@ import type { FontSource } from "../pdf/faces";
 export const installedFonts: FontSource = (face) => {
   const [family, weight] = face.split("_");
   const name = family!.replace(/(?<=[a-z])[A-Z]/g, "-$&").toLowerCase();
-  return readFile(createRequire(import.meta.url).resolve(`@expo-google-fonts/${name}/${weight}/${face}.ttf`));
+  // The Bengali package is an older one, with no folders: fontkit puts the newer font's reph on the wrong letter.
+  const folder = family === "NotoSansBengali" ? "" : `${weight}/`;
+  return readFile(createRequire(import.meta.url).resolve(`@expo-google-fonts/${name}/${folder}${face}.ttf`));
 };

@@ -155,3 +155,10 @@ test("a Bengali vowel takes its initial form only at the start of a word", async
   expect(inner).toBe(font.glyphForCodePoint(0x9c7).id);
   expect(initial).not.toBe(inner);
 });
+
+test("a Bengali reph stays over its own letter, not over an earlier ra", async () => {
+  await shelf.prepare(layOut(reportOf([], { name: "পরিবর্তন" }), "a4"));
+  const ids = (text) =>
+    shaped(shelf.font("NotoSansBengali_400Regular"), text, false).glyphs.map(({ id }) => id);
+  expect(ids("পরিবর্তন")).toEqual([...ids("পরি"), ...ids("বর্তন")]);
+});
