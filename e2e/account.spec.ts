@@ -166,3 +166,17 @@ test("the sign-in form names what is wrong, and keeps what was typed", async ({ 
   await expect(app.text(/^This server sends no email/)).toBeVisible();
   await expect(app.field("Email")).toHaveValue("amina@example.com");
 });
+
+test("a sign-in whose first sync fails says so, and calling it off returns to the guest's books", async ({
+  device,
+}) => {
+  const app = await device();
+  await app.start();
+  await spend(app, "12.50", "Lunch");
+  await app.page.route(/\/sync\//, (route) => route.abort());
+  await app.more("Account and sync");
+  await app.sendCredentials(newEmail("guest"), { isNew: true });
+  await expect(app.text(/^The server can't be reached/)).toBeVisible();
+  await app.tap("Cancel");
+  await expect(app.row("Lunch")).toBeVisible();
+});

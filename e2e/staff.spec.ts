@@ -91,3 +91,23 @@ test("a lapse makes staff read-only and stops invites, and removal takes the boo
   await expect(staff.button("Personal, switch book")).toBeVisible();
   await expect(staff.text("Wholesale")).toHaveCount(0);
 });
+
+test("what a removed member had not sent stays in Not saved until they discard it", async ({ device }) => {
+  const { owner, staff, email } = await openShop(device, ["Add transactions"]);
+  await staff.setOffline(true);
+  for (const Note of ["Loaves", "Buns"]) await staff.record("Sale", "25", { Note });
+  await owner.row(email).click();
+  await owner.tap("Remove from the team");
+  await owner.tap("Remove");
+  await owner.text("No staff yet").waitFor();
+  await staff.setOffline(false);
+
+  await staff.button("Personal, switch book").waitFor();
+  await staff.tap("Not saved");
+  await expect(staff.changes(SHOP)).toHaveText([/\$25\.00.*Loaves/, /\$25\.00.*Buns/]);
+  await staff.tap("Try all again");
+  await expect(staff.changes(SHOP)).toHaveCount(2);
+  await staff.tap("Discard all");
+  await staff.page.getByRole("dialog").getByRole("button", { name: "Discard all" }).click();
+  await expect(staff.text("No refused changes")).toBeVisible();
+});

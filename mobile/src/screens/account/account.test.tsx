@@ -16,6 +16,8 @@ const news = { records: [], removed: [], activity: [], cursor: "c" };
 
 const ROUTES = {
   "/auth/login": () => ({ accessToken, refreshToken: "secret-refresh", user: server.user }),
+  "/auth/forgot": () => ({}),
+  "/auth/reset": (body) => ((server.reset = body), ROUTES["/auth/login"]()),
   "/auth/logout": () => ({}),
   "/account/premium": ({ active }) => ((server.user = { ...server.user, premium: active }), { active }),
   "/sync/pull": () => ({ ...news, books: [], hasMore: false, user: server.user }),
@@ -31,13 +33,17 @@ axios.defaults.adapter = async ({ url, data }) => {
   return { status: 200, headers: {}, data: ROUTES[url](JSON.parse(data ?? "{}")) };
 };
 
-async function signIn() {
+async function fillInSignIn() {
   Object.assign(server, { isDown: false, user: { id: "amina", email: "amina@example.com", premium: false } });
   await install();
   await tap("Sign in with email");
   await type("Email", "amina@example.com");
   await type("Password", "correct horse");
   await type("Server address", "localhost");
+}
+
+async function signIn() {
+  await fillInSignIn();
   await tap("Sign in");
   await find("button", "Synced");
 }
@@ -102,4 +108,19 @@ test("a new account under the same address does not stand in for a forgotten PIN
     expect(checkAccountPassword("another one")).rejects.toMatchObject({ code: "passwordWrong" }),
   );
   expect(await getItemAsync("daybook.session")).toBeNull();
+});
+
+test("a mailed code sets a new password and signs in", async () => {
+  await fillInSignIn();
+  await tap("Forgot your password?");
+  await tap("Send code");
+  await type("Code", "ABCD-EFGH-JKMN");
+  await type("New password", "a new password");
+  await tap("Save");
+  await find("button", "Synced");
+  expect(server.reset).toEqual({
+    email: "amina@example.com",
+    password: "a new password",
+    code: "ABCD-EFGH-JKMN",
+  });
 });

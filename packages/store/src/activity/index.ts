@@ -39,17 +39,17 @@ async function namesIn(db: Db, lines: Activity[]): Promise<Record<string, string
 }
 
 /** Each later change of the book's currency: the line's id, which rises with time, and the currency before it. */
-const currencyChangesSince = (db: Db, bookId: string, at: string): Promise<[string, string][]> =>
+const currencyChangesSince = (db: Db, bookId: string, { at, id }: Activity): Promise<[string, string][]> =>
   db.values(sql`
     select id, details ->> '$.before.currency' as former from activity
-    where bookId = ${bookId} and at >= ${at} and entity = 'book' and former is not null order by +id`);
+    where bookId = ${bookId} and (at, id) > (${at}, ${id}) and entity = 'book' and former is not null order by +id`);
 
 /** A page of a book's Activity, newest first, with the names that it takes to read it. */
 export async function listNamedActivity(db: Db, bookId: string, page: Page = {}): Promise<NamedActivity[]> {
   const lines = await linesOf(db, bookId, page);
   if (lines.length === 0) return [];
   const names = await namesIn(db, lines);
-  const currencyChanges = await currencyChangesSince(db, bookId, lines.at(-1)!.at);
+  const currencyChanges = await currencyChangesSince(db, bookId, lines.at(-1)!);
   const emails = new Map((await listMembers(db, bookId)).map(({ userId, email }) => [userId, email]));
   return lines.map((line) => ({
     ...line,
