@@ -1,6 +1,7 @@
 // Plain JavaScript on Node's own modules, since it runs before anything is installed.
 import { spawnSync } from "node:child_process";
 import { existsSync, readFileSync } from "node:fs";
+import { createRequire } from "node:module";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";
 
@@ -31,12 +32,37 @@ function isInstalled() {
   );
 }
 
-export function installIfNeeded() {
-  if (isInstalled()) return;
-  const flags = ["--include=dev", "--global=false", "--dry-run=false", "--loglevel=error", "--no-audit"];
-  step("Installing packages. The first time takes a few minutes.", "npm", ["ci", ...flags], {
-    shell: process.platform === "win32",
-  });
+function npm(title, args) {
+  // An outer `npm install --global`, `npm pack --dry-run` or `npm run -s` would otherwise pass its flag on.
+  const flags = ["--global=false", "--dry-run=false", "--loglevel=error"];
+  step(title, "npm", [...args, ...flags], { shell: process.platform === "win32" });
 }
 
-if (process.argv[1] === fileURLToPath(import.meta.url)) installIfNeeded();
+/** Runs no install script: only SQLite for Node needs one, it can take minutes, and the app runs without it. */
+export function installIfNeeded() {
+  if (isInstalled()) return;
+  npm("Installing packages. This takes a minute or so.", [
+    "ci",
+    "--include=dev",
+    "--ignore-scripts",
+    "--no-audit",
+  ]);
+}
+
+/** The tests, the scripts and the benchmark run the app's store on it. */
+function buildSqliteIfNeeded() {
+  try {
+    const Database = createRequire(join(ROOT, "packages/store/"))("better-sqlite3");
+    new Database(":memory:").close();
+  } catch {
+    npm("Setting up SQLite for Node. If it has to be compiled, this takes a few minutes.", [
+      "rebuild",
+      "better-sqlite3",
+    ]);
+  }
+}
+
+if (process.argv[1] === fileURLToPath(import.meta.url)) {
+  installIfNeeded();
+  if (!process.argv.includes("--app-only")) buildSqliteIfNeeded();
+}
