@@ -3,6 +3,12 @@ import { join } from "node:path";
 import { buildIfNeeded } from "./build.js";
 import { ROOT } from "./install.js";
 
+// npm passes a signal on to its shell only, and some shells die without passing it further.
+const shell = process.ppid;
+if (process.env.npm_lifecycle_event) {
+  setInterval(() => process.ppid === shell || process.kill(process.pid, "SIGTERM"), 200).unref();
+}
+
 await buildIfNeeded();
 
 // A checkout keeps its settings and data in itself. Paths in the arguments start where the user stood.
