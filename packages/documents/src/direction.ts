@@ -23,5 +23,6 @@ export const dotted = (texts: readonly string[], around: Direction): string =>
 export function directionOfText(text: string, page: Direction): Direction {
   if (!hasRightToLeft(text)) return "ltr";
   const first = FIRST_LETTER.exec(text.replace(ISOLATED, ""))?.[0];
-  return page === "rtl" || (first && hasRightToLeft(first)) ? "rtl" : "ltr";
+  if (!first) return page;
+  return hasRightToLeft(first) ? "rtl" : "ltr";
 }
