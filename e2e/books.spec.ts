@@ -47,6 +47,7 @@ test("journey: two businesses", async ({ app, page }) => {
     expect(
       await app
         .button("Corner Shop, switch book")
+        .locator("..")
         .locator("img")
         .evaluate((logo) => logo.naturalWidth),
     ).toBe(320);
@@ -223,7 +224,7 @@ test("journey: two businesses", async ({ app, page }) => {
 
   await test.step("samples come and go in one step", async () => {
     await app.more("Try with sample data");
-    await expect(app.button("Corner Bakery, switch book")).toContainText("Sample");
+    await expect(app.button("Corner Bakery, switch book").locator("..")).toContainText("Sample");
     await app.more("Remove sample data");
     await app.tap("Delete");
     await app.tap("Personal, switch book");

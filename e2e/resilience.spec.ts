@@ -113,7 +113,7 @@ test("scrolling a long list far down and back keeps few rows in the page, and lo
     [1, 1],
     [-1, 1500],
   ]) {
-    const { seen, most } = await page.evaluate(
+    const { missed, most } = await page.evaluate(
       async ([step, last]) => {
         const shown = () =>
           [...document.querySelectorAll("[role=button]")].filter(
@@ -130,11 +130,16 @@ test("scrolling a long list far down and back keeps few rows in the page, and lo
           list.scrollBy(0, step * 400);
           await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
         }
-        return { seen: seen.size, most };
+        return {
+          missed: Array.from({ length: 1500 }, (_, i) => i + 1)
+            .filter((n) => !seen.has(n))
+            .join(),
+          most,
+        };
       },
       [step, last],
     );
-    expect(seen).toBe(1500);
+    expect(missed).toBe("");
     expect(most).toBeLessThan(60);
   }
 });

@@ -27,6 +27,7 @@ export function PagedList<Row extends { id: string }>({
   return (
     <FlashList
       ref={list}
+      tabIndex={0}
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={({ item, index }) => renderRow(item, rows[index - 1])}

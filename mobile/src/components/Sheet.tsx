@@ -48,6 +48,9 @@ export function Overlay({
   );
 }
 
+/** By which the control that opened a sheet names it to a screen reader. */
+export const SHEET_ID = "sheet";
+
 const RISE = 48;
 const DRAG_TO_CLOSE = 80;
 
@@ -83,6 +86,7 @@ export function Sheet({ title, onClose, tall, children }: OverlayProps & { tall?
         ]}
       >
         <View
+          id={SHEET_ID}
           className={`shrink grow overflow-hidden border border-line bg-sheet ${isWide ? "rounded-2xl" : "rounded-t-2xl"}`}
           style={{ paddingBottom: bottom + 8 }}
         >

@@ -3,6 +3,7 @@ import { Pressable } from "react-native";
 import { useTranslator } from "../../state/translator";
 import { Icon } from "../Icon";
 import { PickerSheet, type PickerProps } from "../PickerSheet";
+import { SHEET_ID } from "../Sheet";
 import { Text } from "../Text";
 import { Field } from "./Field";
 
@@ -27,6 +28,7 @@ export function SelectBox({ shown, placeholder, leading, sheet, ...field }: Sele
         role="combobox"
         aria-label={field.label}
         aria-expanded={isOpen}
+        aria-controls={isOpen ? SHEET_ID : undefined}
         accessibilityHint={shown}
         onPress={() => setOpen(true)}
         className="min-h-11 flex-1 flex-row items-center gap-2 rounded-lg px-3 py-2 active:bg-well web:outline-none"

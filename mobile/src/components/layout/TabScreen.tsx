@@ -19,20 +19,22 @@ export function TabScreen({ actions, ...body }: BodyProps & { actions?: ReactNod
   return (
     <Page aboveTabs>
       <View className="min-h-14 w-full max-w-[760px] flex-row items-center justify-between gap-1 self-center pe-2 ps-4 pt-1">
-        <Pressable
-          role="button"
-          aria-label={t("books.switchFrom", { name: book.name })}
-          onPress={() => setSwitching(true)}
-          className="min-h-11 shrink flex-row items-center gap-2 active:opacity-60"
-        >
+        <View className="shrink flex-row items-center gap-2">
           <BookMark book={book} size={30} />
-          <Text look="figure" numberOfLines={1} className="shrink font-extrabold">
-            {book.name}
-          </Text>
-          <Icon name="open" />
+          <Pressable
+            role="button"
+            aria-label={t("books.switchFrom", { name: book.name })}
+            onPress={() => setSwitching(true)}
+            className="min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
+          >
+            <Text look="figure" numberOfLines={1} className="shrink font-extrabold">
+              {book.name}
+            </Text>
+            <Icon name="open" />
+          </Pressable>
           {book.sample && <Badge label={t("books.sample")} tone="accent" />}
           {book.archived && <Badge label={t("common.archived")} />}
-        </Pressable>
+        </View>
         <View className="flex-row items-center">
           <SyncBadge />
           {actions}

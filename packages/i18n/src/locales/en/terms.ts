@@ -10,7 +10,7 @@ export const terms = {
     done: "Done",
     next: "Next",
     add: "Add",
-    edit: "Edit",
+
     delete: "Delete",
     deleted: "Deleted",
     undo: "Undo",
