@@ -1,6 +1,7 @@
-import { toDecimal, decimalsOf, type Day, type ImportKind, type RejectedRow } from "@daybook/core";
+import { decimalsOf, type Day, type ImportKind, type RejectedRow } from "@daybook/core";
 import type { TextKey, Translator } from "@daybook/i18n";
-import { textRowsCsv } from "../sheets/csv";
+import { sheetCsv, textRowsCsv } from "../sheets/csv";
+import type { SheetCell } from "../sheets/sheet";
 import { textOf } from "./files/table";
 import type { Field } from "./mapping/fields";
 import type { Reading } from "./read";
@@ -73,9 +74,9 @@ export function rejectedCsv(
 
 /** A file to fill in, with one example of each side. */
 export function templateCsv(kind: ImportKind, currency: string, today: Day, { t }: Translator): string {
-  const money = (units: number): string => toDecimal(units * 10 ** decimalsOf(currency), currency);
+  const money = (units: number): number => units * 10 ** decimalsOf(currency);
   const [customer, supplier] = [t("imports.examples.customer"), t("imports.examples.supplier")];
-  const examples: Record<ImportKind, Partial<Record<Field, [string, string]>>> = {
+  const examples: Record<ImportKind, Partial<Record<Field, [SheetCell, SheetCell]>>> = {
     transactions: {
       date: [today, today],
       type: [t("types.income"), t("types.expense")],
@@ -93,8 +94,8 @@ export function templateCsv(kind: ImportKind, currency: string, today: Day, { t 
       phone: ["", ""],
       email: ["", ""],
       address: ["", ""],
-      debit: [money(100), ""],
-      credit: ["", money(25)],
+      // One signed column, since the Turkish for "to collect" also heads a credit column.
+      amount: [money(100), money(-25)],
       date: [today, today],
     },
     ledger: {
@@ -107,9 +108,12 @@ export function templateCsv(kind: ImportKind, currency: string, today: Day, { t 
       note: ["", ""],
     },
   };
-  const columns = Object.entries(examples[kind]).map(([field, cells]) => [
-    t(fieldName(kind, field as Field)),
-    ...cells,
-  ]);
-  return textRowsCsv([0, 1, 2].map((row) => columns.map((column) => column[row]!)));
+  const fields = Object.entries(examples[kind]);
+  return sheetCsv({
+    name: kind,
+    currency,
+    // A text cell is written as it is, whatever its column's type.
+    columns: fields.map(([field]) => ({ title: t(fieldName(kind, field as Field)), type: "money" })),
+    rows: [0, 1].map((row) => fields.map(([, cells]) => cells[row]!)),
+  });
 }
