@@ -4,7 +4,9 @@ import { spawnSync } from "node:child_process";
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { brotliDecompressSync } from "node:zlib";
 import { afterAll, expect, test } from "vitest";
+import { heldBy } from "../testing/fixtures/held";
 import { listTransactions, openStore } from "..";
 import MIGRATIONS from "../migrations/scripts.json";
 import { nodeDriver } from "../node";
@@ -64,6 +66,15 @@ test("a file that is no database is named as unavailable, and left as it is", as
   writeFileSync(file, "not a database".repeat(100));
   await expect(testStore({}, file)).rejects.toMatchObject({ code: "storageUnavailable" });
   expect(readFileSync(file, "utf8")).toBe("not a database".repeat(100));
+});
+
+test.each(["0.1.0"])("a database written by release %s opens whole", async (release) => {
+  const fixture = join(import.meta.dirname, "../testing/fixtures", release);
+  const file = join(folder, `${release}.db`);
+  writeFileSync(file, brotliDecompressSync(readFileSync(`${fixture}.db.br`)));
+  const held = await heldBy(await testStore({ userId: "owner" }, file));
+  expect(held).toMatchObject(JSON.parse(readFileSync(`${fixture}.json`, "utf8")));
+  expect(held).toMatchObject({ owed: { total: "2500" }, netProfit: "20000", found: [{ open: 2500 }] });
 });
 
 test("a database from a newer release is refused untouched", async () => {
