@@ -20,7 +20,7 @@ export const statementRoutes: Routes<StatementParams> = {
   Balances: {
     screen: BalancesScreen,
     path: "balances",
-    allowed: seesLedgers,
+    allowed: seesWhatIsOwed,
     hub: { group: "book", label: "documents.titles.balances", icon: "document" },
   },
   MonthEnd: {
