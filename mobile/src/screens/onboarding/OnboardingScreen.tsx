@@ -2,8 +2,6 @@ import { createBook, listBooks, type Writer } from "@daybook/store";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
-import { currencyChoices, LANGUAGE_CHOICES } from "../../components/form/locale-choices";
-import { Select } from "../../components/form/Select";
 import { Body, Page } from "../../components/layout/Screen";
 import { Logo } from "../../components/Logo";
 import { Text } from "../../components/Text";
@@ -12,12 +10,11 @@ import { useNavigator } from "../../navigation/useNavigator";
 import { useSettings } from "../../state/settings";
 import { useTranslator } from "../../state/translator";
 import { openSamples } from "../books/samples";
+import { LocaleSelects } from "../settings/LocaleSelects";
 
 export function OnboardingScreen(): ReactNode {
-  const translator = useTranslator();
-  const { t } = translator;
+  const { t } = useTranslator();
   const [write, { navigate }] = [useWrite(), useNavigator()];
-  const language = useSettings((settings) => settings.language);
   const currency = useSettings((settings) => settings.currency);
   const [started, setStarted] = useState<"guest" | "samples" | null>(null);
 
@@ -44,18 +41,7 @@ export function OnboardingScreen(): ReactNode {
               {t("onboarding.tagline")}
             </Text>
           </View>
-          <Select
-            label={t("fields.language")}
-            choices={LANGUAGE_CHOICES}
-            value={language}
-            onChange={(next) => useSettings.setState({ language: next })}
-          />
-          <Select
-            label={t("fields.currency")}
-            choices={currencyChoices(translator, currency)}
-            value={currency}
-            onChange={(next) => useSettings.setState({ currency: next })}
-          />
+          <LocaleSelects currencyLabel={t("fields.currency")} />
           <View className="gap-2 pt-2">
             <Button label={t("onboarding.guest")} busy={started === "guest"} onPress={() => start("guest")} />
             <Button

@@ -4,8 +4,6 @@ import { View } from "react-native";
 import { Card, Heading, RowGroup } from "../../components/Card";
 import { Toggle } from "../../components/form/ChoiceFields";
 import { Field } from "../../components/form/Field";
-import { currencyChoices, LANGUAGE_CHOICES } from "../../components/form/locale-choices";
-import { Select } from "../../components/form/Select";
 import { Screen } from "../../components/layout/Screen";
 import { Row } from "../../components/Row";
 import { optionsOf, Segmented } from "../../components/Segmented";
@@ -17,6 +15,7 @@ import { THEMES, useSettings } from "../../state/settings";
 import { useTranslator } from "../../state/translator";
 import { AccountRows } from "../account/AccountRows";
 import { LastBackupRow } from "../backup/LastBackupRow";
+import { LocaleSelects } from "./LocaleSelects";
 
 function LockRows(): ReactNode {
   const { t } = useTranslator();
@@ -50,9 +49,8 @@ function LockRows(): ReactNode {
 }
 
 export function SettingsScreen(): ReactNode {
-  const translator = useTranslator();
-  const { t } = translator;
-  const { theme, language, currency } = useSettings();
+  const { t } = useTranslator();
+  const { theme } = useSettings();
   return (
     <Screen title={t("settings.title")} bookless>
       <AccountRows />
@@ -70,19 +68,7 @@ export function SettingsScreen(): ReactNode {
             onChange={(next) => useSettings.setState({ theme: next })}
           />
         </Field>
-        <Select
-          label={t("fields.language")}
-          choices={LANGUAGE_CHOICES}
-          value={language}
-          onChange={(next) => useSettings.setState({ language: next })}
-        />
-        <Select
-          label={t("settings.currency")}
-          hint={t("settings.currencyHint")}
-          choices={currencyChoices(translator, currency)}
-          value={currency}
-          onChange={(next) => useSettings.setState({ currency: next })}
-        />
+        <LocaleSelects currencyLabel={t("settings.currency")} currencyHint={t("settings.currencyHint")} />
       </Card>
     </Screen>
   );
