@@ -1,3 +1,4 @@
+import { useFonts } from "expo-font";
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { View } from "react-native";
@@ -9,6 +10,7 @@ import { ReminderOpener, Reminders } from "./src/app/Reminders";
 import { StoreGate } from "./src/app/StoreGate";
 import { useStartUp } from "./src/app/useStartUp";
 import { DialogHost } from "./src/components/Dialog";
+import { ICON_FONT } from "./src/components/Icon";
 import { ToastHost } from "./src/components/Toast";
 import { RootNavigator } from "./src/navigation/RootNavigator";
 import { AccountGate } from "./src/screens/account/AccountGate";
@@ -17,12 +19,13 @@ import { useScheme } from "./src/theme";
 export function App(): ReactNode {
   const isReady = useStartUp();
   const scheme = useScheme();
+  const [hasIcons, iconFailure] = useFonts(ICON_FONT);
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>
       <SafeAreaProvider>
         <StatusBar style={scheme === "dark" ? "light" : "dark"} />
         <View className="flex-1 bg-page">
-          {isReady && (
+          {isReady && (hasIcons || iconFailure) && (
             <CrashBoundary>
               <LockGate>
                 <StoreGate>

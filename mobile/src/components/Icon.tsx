@@ -1,9 +1,9 @@
 import Feather from "@expo/vector-icons/Feather";
 import type { ComponentProps, ReactNode } from "react";
-import { View } from "react-native";
+import { Text, View } from "react-native";
 import { useTranslator } from "../state/translator";
-import { useColors, type Colors, type Tone } from "../theme";
-import type { TextTone } from "./Text";
+import type { Tone } from "../theme";
+import { TEXT_TONES, type TextTone } from "./Text";
 
 const GLYPHS = {
   home: "home",
@@ -90,18 +90,6 @@ const MIRRORED: Partial<Record<IconName, ComponentProps<typeof Feather>["name"]>
   next: "chevron-left",
 };
 
-const COLORS: Record<TextTone, keyof Colors> = {
-  plain: "ink",
-  muted: "muted",
-  accent: "accent-ink",
-  positive: "positive-ink",
-  negative: "negative-ink",
-  onAccent: "on-accent",
-  onBar: "bar-ink",
-  onBarMuted: "bar-muted",
-  barAccent: "accent",
-};
-
 /** The pale ground that goes with each tone. */
 export const WASHES: Record<Tone, string> = {
   plain: "bg-well",
@@ -111,6 +99,12 @@ export const WASHES: Record<Tone, string> = {
   negative: "bg-negative-wash",
 };
 
+/** The app loads this before it draws anything. */
+export const ICON_FONT = Feather.font;
+
+const FAMILY = Feather.getFontFamily();
+
+/** One character of the icon font. Feather's own component asks after its font each time, which slows a list. */
 export function Icon({
   name,
   tone = "muted",
@@ -121,13 +115,17 @@ export function Icon({
   size?: number;
 }): ReactNode {
   const isRtl = useTranslator(({ direction }) => direction === "rtl");
+  const glyph = Feather.glyphMap[(isRtl && MIRRORED[name]) || GLYPHS[name]];
   return (
-    <Feather
+    <Text
       aria-hidden
-      name={(isRtl && MIRRORED[name]) || GLYPHS[name]}
-      size={size}
-      color={useColors()[COLORS[tone]]}
-    />
+      selectable={false}
+      allowFontScaling={false}
+      className={TEXT_TONES[tone]}
+      style={{ fontFamily: FAMILY, fontSize: size }}
+    >
+      {String.fromCodePoint(Number(glyph))}
+    </Text>
   );
 }
 

@@ -10,10 +10,11 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useEffect, useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import { useBook } from "../hooks/useBook";
+import { STACKED_SCREEN } from "../platform/screens";
 import { useTranslator } from "../state/translator";
 import { useColors, useIsWide, useScheme } from "../theme";
 import { ROUTES, type StackParams } from "./routes";
-import { ScreenFrame } from "./ScreenFrame";
+import { ScreenFrame, WhileInSight } from "./ScreenFrame";
 import { TabBar } from "./TabBar";
 import { TabNavigator } from "./TabNavigator";
 import { TABS } from "./tabs";
@@ -78,7 +79,8 @@ export function RootNavigator(): ReactNode {
       documentTitle={{ formatter: () => t("app.name") }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={STACKED_SCREEN}
+        screenLayout={({ children }) => <WhileInSight>{children}</WhileInSight>}
         layout={({ state, children }) => <WithSidebar state={state}>{children}</WithSidebar>}
       >
         <Stack.Screen name="Tabs" component={TabNavigator} />

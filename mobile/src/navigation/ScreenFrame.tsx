@@ -1,5 +1,6 @@
-import { useNavigation } from "@react-navigation/native";
+import { useIsFocused, useNavigation } from "@react-navigation/native";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { CrashBoundary } from "../app/CrashBoundary";
 import { EmptyState } from "../components/EmptyState";
 import { Screen } from "../components/layout/Screen";
@@ -26,5 +27,14 @@ export function ScreenFrame({
     <CrashBoundary key={book.id} onBack={canGoBack() ? goBack : undefined}>
       {children}
     </CrashBoundary>
+  );
+}
+
+/** A browser only stacks screens, so the Tab key would reach those behind. Hidden this way they keep their layout. */
+export function WhileInSight({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <View className={`flex-1 bg-page ${useIsFocused() ? "" : "web:[content-visibility:hidden]"}`}>
+      {children}
+    </View>
   );
 }

@@ -1,7 +1,5 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
-import { useIsFocused } from "@react-navigation/native";
 import type { ComponentType, ReactNode } from "react";
-import { View } from "react-native";
 import { useBook } from "../hooks/useBook";
 import { HomeScreen } from "../screens/home/HomeScreen";
 import { MoreScreen } from "../screens/more/MoreScreen";
@@ -10,7 +8,7 @@ import { ReportsScreen } from "../screens/reports/ReportsScreen";
 import { TransactionsTab } from "../screens/transactions/TransactionsScreen";
 import { useIsWide } from "../theme";
 import type { TabName } from "./routes";
-import { ScreenFrame } from "./ScreenFrame";
+import { ScreenFrame, WhileInSight } from "./ScreenFrame";
 import { TabBar } from "./TabBar";
 import { tabsOf } from "./tabs";
 
@@ -24,20 +22,17 @@ const SCREENS: Record<TabName, ComponentType> = {
   More: MoreScreen,
 };
 
-/** A browser only stacks the other tabs behind the open one, where the Tab key would still reach them. */
-const TabFrame = ({ children }: { children: ReactNode }): ReactNode => (
-  <View className={`flex-1 ${useIsFocused() ? "" : "web:invisible"}`}>
-    <ScreenFrame>{children}</ScreenFrame>
-  </View>
-);
-
 export function TabNavigator(): ReactNode {
   const isWide = useIsWide();
   return (
     <Tabs.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <TabFrame>{children}</TabFrame>}
+      screenLayout={({ children }) => (
+        <WhileInSight>
+          <ScreenFrame>{children}</ScreenFrame>
+        </WhileInSight>
+      )}
       tabBar={({ state, navigation }) =>
         !isWide && <TabBar active={state.routes[state.index]?.name} onOpen={navigation.navigate} />
       }

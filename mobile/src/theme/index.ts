@@ -1,5 +1,6 @@
 import type { Minor } from "@daybook/core";
-import { useColorScheme, useWindowDimensions } from "react-native";
+import { Appearance, useWindowDimensions } from "react-native";
+import { create } from "zustand";
 import { useSettings } from "../state/settings";
 import palette from "./palette.json";
 
@@ -11,8 +12,12 @@ export type Tone = "plain" | "muted" | "accent" | "positive" | "negative";
 
 export const toneOf = (amount: Minor): Tone => (amount > 0 ? "positive" : amount < 0 ? "negative" : "plain");
 
+// One listener for all: in a browser, `useColorScheme` runs a media query for each component that calls it.
+const useSystemScheme = create(() => ({ system: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemScheme.setState({ system: colorScheme }));
+
 export function useScheme(): Scheme {
-  const system = useColorScheme();
+  const { system } = useSystemScheme();
   const theme = useSettings((settings) => settings.theme);
   if (theme !== "system") return theme;
   return system === "dark" ? "dark" : "light";

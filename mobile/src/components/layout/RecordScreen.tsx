@@ -2,8 +2,8 @@ import { useRef, type ReactNode } from "react";
 import type { Query } from "../../hooks/useRead";
 import { useTranslator } from "../../state/translator";
 import { EmptyState } from "../EmptyState";
-import { Loaded } from "../Loaded";
-import { Screen } from "./Screen";
+import { Loaded, Spinner } from "../Loaded";
+import { Page, Screen } from "./Screen";
 
 interface RecordScreenProps<T> {
   /** Null data means that the record is gone. */
@@ -19,6 +19,13 @@ export function RecordScreen<T>({ query, holds, children }: RecordScreenProps<T>
   const last = useRef<T | null>(null);
   last.current = query.data ?? (holds ? last.current : null);
   if (last.current !== null && (holds || !query.error)) return children(last.current);
+  // A header that is about to be replaced would only flash.
+  if (query.data === undefined && !query.error)
+    return (
+      <Page>
+        <Spinner />
+      </Page>
+    );
   return (
     <Screen title="">
       <Loaded query={query}>{() => <EmptyState icon="search" title={t("errors.recordMissing")} />}</Loaded>

@@ -1,6 +1,5 @@
 import { may } from "@daybook/core";
 import { seesWhatIsOwed, type TransactionFilter } from "@daybook/store";
-
 import { BalancesScreen } from "../../screens/statements/BalancesScreen";
 import { ExportScreen } from "../../screens/statements/ExportScreen";
 import { MonthEndScreen } from "../../screens/statements/MonthEndScreen";

@@ -101,6 +101,7 @@ function PartyList({ filter, onChange, chosenId, onOpen, add }: ListProps): Reac
           <PagedList
             query={rows}
             resetKey={filter.search}
+            drawsWith={chosenId}
             header={
               <>
                 <View className="gap-3 px-4 pt-1">
