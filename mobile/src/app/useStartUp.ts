@@ -6,11 +6,11 @@ import { followTheClock } from "../state/today";
 import { translatorFor, useTranslator } from "../state/translator";
 import { useScheme } from "../theme";
 
-async function speakChosenLanguage(wasJustChosen: boolean): Promise<void> {
+async function speakChosenLanguage(): Promise<void> {
   const translator = await translatorFor(useSettings.getState().language);
   if (translator.language !== useSettings.getState().language) return;
   useTranslator.setState(translator, true);
-  await applyLanguage(translator, wasJustChosen);
+  await applyLanguage(translator);
 }
 
 /** Restores the settings and keeps theme, language and date in step with them. True once the app can draw. */
@@ -24,13 +24,13 @@ export function useStartUp(): boolean {
   useEffect(() => {
     if (!isReady) {
       void Promise.all(restoring)
-        .then(() => speakChosenLanguage(false))
+        .then(() => speakChosenLanguage())
         .catch(showError)
         .then(() => setReady(true));
       return;
     }
     return useSettings.subscribe(({ language }, before) => {
-      if (language !== before.language) speakChosenLanguage(true).catch(showError);
+      if (language !== before.language) speakChosenLanguage().catch(showError);
     });
   }, [isReady]);
   return isReady;

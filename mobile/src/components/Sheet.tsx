@@ -1,8 +1,10 @@
 import { useEffect, type ReactNode } from "react";
-import { KeyboardAvoidingView, Modal, Pressable, View } from "react-native";
+import { Modal, Pressable, View } from "react-native";
 import { Gesture, GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AboveKeyboard } from "../platform/keyboard";
+import { useModalEntrance } from "../platform/modal";
 import { useOverlays } from "../state/overlays";
 import { useTranslator } from "../state/translator";
 import { useIsWide } from "../theme";
@@ -23,6 +25,7 @@ export function Overlay({
   children,
 }: OverlayProps & { centered: boolean }): ReactNode {
   const isCovered = useOverlays(({ covered }) => covered);
+  const mayShow = useModalEntrance();
   const { top } = useSafeAreaInsets();
   return (
     <Modal
@@ -30,19 +33,23 @@ export function Overlay({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      visible={!isCovered}
+      supportedOrientations={["portrait", "portrait-upside-down", "landscape"]}
+      visible={mayShow && !isCovered}
       onRequestClose={onClose}
     >
       <GestureHandlerRootView style={{ flex: 1 }}>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <AboveKeyboard>
+          {/* Were a phone to flatten this view, its ground would lie over the backdrop and take the taps. */}
           <View
+            collapsable={false}
+            onAccessibilityEscape={onClose}
             className={`flex-1 items-center bg-bar/60 ${centered ? "justify-center p-4" : "justify-end"}`}
             style={{ paddingTop: top + 24 }}
           >
             {children}
             <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0 -z-10" />
           </View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
       </GestureHandlerRootView>
     </Modal>
   );

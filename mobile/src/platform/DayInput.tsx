@@ -1,7 +1,7 @@
 import { localDay, localMoment, type Day } from "@daybook/core";
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useState, type ReactNode } from "react";
-import { Platform, Pressable } from "react-native";
+import { Platform, Pressable, ScrollView } from "react-native";
 import { Button } from "../components/Button";
 import { Sheet } from "../components/Sheet";
 import { Text } from "../components/Text";
@@ -20,15 +20,17 @@ export function DayInput({ label, value, onChange }: DayInputProps): ReactNode {
   const [colors, scheme] = [useColors(), useScheme()];
   const [isOpen, setOpen] = useState(false);
   const shown = value || localDay();
-  const choose = (chosen: Day): void => {
+  const done = (): void => {
     setOpen(false);
-    onChange(chosen);
+    onChange(shown);
   };
   const picker = {
     mode: "date",
     value: localMoment(shown),
-    onValueChange: (_: unknown, date: Date) => choose(localDay(date)),
+    onValueChange: (_: unknown, date: Date) => onChange(localDay(date)),
   } as const;
+  // Drawn as a component, Android's dialog would jump back to `value` at each render.
+  const open = (): void => (Platform.OS === "android" ? DateTimePickerAndroid.open(picker) : setOpen(true));
 
   return (
     <>
@@ -36,24 +38,25 @@ export function DayInput({ label, value, onChange }: DayInputProps): ReactNode {
         role="button"
         aria-label={label}
         aria-valuetext={value && day(value)}
-        onPress={() => setOpen(true)}
+        onPress={open}
         className="min-h-11 flex-1 justify-center px-3 active:opacity-60"
       >
         <Text tone={value ? "plain" : "muted"}>{value ? day(value) : t("common.none")}</Text>
       </Pressable>
-      {isOpen && Platform.OS === "android" && <DateTimePicker {...picker} onDismiss={() => setOpen(false)} />}
-      {isOpen && Platform.OS === "ios" && (
+      {isOpen && (
         <Sheet title={label} onClose={() => setOpen(false)}>
-          {/* Turning the month's wheel also changes the value, so here the sheet stays until Done. */}
-          <DateTimePicker
-            {...picker}
-            onValueChange={(_, date) => onChange(localDay(date))}
-            display="inline"
-            locale={locale}
-            themeVariant={scheme}
-            accentColor={colors.accent}
-          />
-          <Button label={t("common.done")} className="m-4" onPress={() => choose(shown)} />
+          <ScrollView>
+            {/* Turning the month's wheel also changes the value, so here the sheet stays until Done. */}
+            <DateTimePicker
+              {...picker}
+              display="inline"
+              locale={locale}
+              themeVariant={scheme}
+              accentColor={colors.accent}
+              style={{ alignSelf: "center" }}
+            />
+          </ScrollView>
+          <Button label={t("common.done")} className="m-4" onPress={done} />
         </Sheet>
       )}
     </>

@@ -13,7 +13,8 @@ export interface OutgoingFile {
 export async function shareFile({ name, mimeType, content }: OutgoingFile): Promise<void> {
   const folder = new Directory(Paths.cache, "shared");
   folder.create({ idempotent: true });
-  const file = new File(folder, name);
+  // expo-file-system leaves these three unescaped, and Android then refuses the address.
+  const file = new File(folder, name.replaceAll("[", "(").replaceAll("]", ")").replaceAll("^", "_"));
   file.create({ overwrite: true });
   file.write(content);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });

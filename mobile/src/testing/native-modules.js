@@ -18,9 +18,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 jest.mock("expo-localization", () => ({
-  getLocales: () => [{ languageCode: "en", regionCode: "US", currencyCode: "USD" }],
+  getLocales: () => [{ languageTag: "en-US", languageCode: "en", regionCode: "US", currencyCode: "USD" }],
 }));
-jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
+jest.mock("@react-native-community/datetimepicker", () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock("expo-sqlite", () => require("./expo-sqlite"));
 jest.mock("expo-file-system", () => require("./expo-file-system"));
 jest.mock("expo-sharing", () => ({ shareAsync: jest.fn(async () => {}) }));

@@ -1,8 +1,9 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
 import { use, type ReactNode } from "react";
-import { KeyboardAvoidingView, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { BooksContext } from "../../hooks/useBook";
+import { AboveKeyboard, useFollowFocus } from "../../platform/keyboard";
 import { useEscapeKey } from "../../platform/window";
 import { useTranslator } from "../../state/translator";
 import { BookMark } from "../BookMark";
@@ -23,11 +24,13 @@ const COLUMN = "w-full max-w-[760px] self-center";
 
 /** What lies under a header: a column that scrolls, and stays clear of the keyboard and the floating button. */
 export function Body({ scrolls = true, add, footer, children }: BodyProps): ReactNode {
+  const followFocus = useFollowFocus();
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <AboveKeyboard>
       <View className="flex-1">
         {scrolls ? (
           <ScrollView
+            {...followFocus}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             className="web:outline-none"
@@ -45,7 +48,7 @@ export function Body({ scrolls = true, add, footer, children }: BodyProps): Reac
           <View className={`${COLUMN} gap-2 px-4 py-3`}>{footer}</View>
         </View>
       )}
-    </KeyboardAvoidingView>
+    </AboveKeyboard>
   );
 }
 
@@ -100,8 +103,8 @@ export function Page({ aboveTabs, children }: { aboveTabs?: boolean; children: R
       style={{
         paddingTop: top,
         paddingBottom: aboveTabs ? 0 : bottom,
-        paddingLeft: left,
-        paddingRight: right,
+        // The same on both sides, since a phone swaps left and right in a right-to-left language.
+        paddingHorizontal: Math.max(left, right),
       }}
     >
       {children}
