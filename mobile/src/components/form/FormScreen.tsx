@@ -56,6 +56,8 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   });
 
   const leave: FormTools<Values>["leave"] = (go = navigation.goBack) => {
+    // A double tap on Delete must not go back two screens.
+    if (isLeaving.current) return;
     isLeaving.current = true;
     go();
   };

@@ -45,7 +45,7 @@ function Payments(): ReactNode {
 export function BillsScreen(): ReactNode {
   const { t, number } = useTranslator();
   const [book, today, { navigate }] = [useBook(), useToday(), useNavigator()];
-  const [tab, setTab] = useState<"upcoming" | "overdue" | "paid">("upcoming");
+  const [chosen, setTab] = useState<"upcoming" | "overdue" | "paid">();
   const query = useRead([today], async (db) => {
     const bills = await listBills(db, book.id);
     return { bills, reminders: dueReminders(bills, await listLoans(db, book.id), today) };
@@ -55,6 +55,7 @@ export function BillsScreen(): ReactNode {
       .filter((bill) => billState(bill, today) === state)
       .map((bill) => <BillItem key={bill.id} bill={bill} />);
   const overdue = rowsOf("overdue").length;
+  const tab = chosen ?? (overdue > 0 && rowsOf("upcoming").length === 0 ? "overdue" : "upcoming");
   const add: Action | false = may(book.access, "create", "bill") && {
     label: t("bills.add"),
     onPress: () => navigate("BillForm", {}),

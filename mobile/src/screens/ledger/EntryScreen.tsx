@@ -110,6 +110,7 @@ function EntryForm({ params, ...loaded }: Loaded & { params: EntryParams }): Rea
   const [direction, partyId] = useWatch({ control: form.control, name: ["direction", "partyId"] });
   const open = useOpenLines(partyId, loaded);
   const mayEdit = may(book.access, stored ? "update" : "create", "ledgerEntry");
+  const mayChangeParty = Boolean(stored) && mayEdit && kind !== "opening";
 
   async function save(values: typeof first): Promise<AfterSave> {
     const fields = {
@@ -169,12 +170,16 @@ function EntryForm({ params, ...loaded }: Loaded & { params: EntryParams }): Rea
     >
       {!mayEdit && <Notice icon="lock" text={t("errors.notAllowed")} />}
       {stored && <ClosedNotice date={stored.date} />}
-      {party ? (
+      {party && !mayChangeParty ? (
         <RowGroup>
           <PartyItem party={party} />
         </RowGroup>
       ) : (
-        <PartyField label={t("ledger.whoWasIt")} role={receives ? "customer" : "supplier"} required />
+        <PartyField
+          label={t(stored ? "fields.party" : "ledger.whoWasIt")}
+          role={receives ? "customer" : "supplier"}
+          required
+        />
       )}
       <SegmentedField name="direction" label={t("fields.type")} unlabelled options={directions} />
       <AmountField

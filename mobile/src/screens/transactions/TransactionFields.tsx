@@ -9,6 +9,7 @@ import {
   may,
   transactionKind,
   type Subtotal,
+  type Transaction,
   type TransactionFlag,
   type TransactionType,
 } from "@daybook/core";
@@ -24,12 +25,15 @@ import { AmountField, TextField } from "../../components/form/TextField";
 import { FormFrameContext } from "../../components/form/useSubmit";
 import { Notice } from "../../components/Notice";
 import { optionsOf, Segmented } from "../../components/Segmented";
+import { Text } from "../../components/Text";
 import { useAmounts } from "../../hooks/useAmounts";
 import { useBook } from "../../hooks/useBook";
 import { useRead } from "../../hooks/useRead";
 import { useTranslator } from "../../state/translator";
+import { BalanceAfter } from "./BalanceAfter";
 import {
   flagsFor,
+  isForgiven,
   isTrade,
   isWithSomeone,
   shortlistFor,
@@ -144,13 +148,20 @@ function DayHolds({ date }: { date: string }): ReactNode {
   return sales !== undefined && <Notice text={t("transactions.dayHolds", { amount: book.money(sales) })} />;
 }
 
-export function TransactionFields({ isNew, recent }: { isNew: boolean; recent: Subtotal[] }): ReactNode {
+interface Props {
+  stored: Transaction | null;
+  recent: Subtotal[];
+}
+
+export function TransactionFields({ stored, recent }: Props): ReactNode {
+  const isNew = !stored;
   const { t } = useTranslator();
   const book = useBook();
   const [type, flag, date] = useWatch<TransactionValues, ["type", "flag", "date"]>({
     name: ["type", "flag", "date"],
   });
-  const isOwn = isOwnersMoney({ flag });
+  const [isOwn, forgiven] = [isOwnersMoney({ flag }), isForgiven({ flag })];
+  const role = counterpartRole({ type, flag });
   const effect = isOwn ? "noProfit" : isInflow({ type, flag }) ? "raisesProfit" : "lowersProfit";
   const category = !isOwn && (
     <CategoryField
@@ -159,9 +170,19 @@ export function TransactionFields({ isNew, recent }: { isNew: boolean; recent: S
       shortlist={isTrade(type) ? undefined : shortlistFor(type, book, recent)}
     />
   );
+  const credit = (
+    <>
+      {isWithSomeone({ flag }) && !forgiven && <CreditFields isNew={isNew} />}
+      {stored && <BalanceAfter stored={stored} />}
+    </>
+  );
   return (
     <>
-      <TypeControls />
+      {forgiven ? (
+        <Text look="strong">{t(`kinds.${transactionKind({ type, flag })}`)}</Text>
+      ) : (
+        <TypeControls />
+      )}
       <AmountField
         name="amountMinor"
         label={t("fields.amount")}
@@ -169,13 +190,14 @@ export function TransactionFields({ isNew, recent }: { isNew: boolean; recent: S
         large
         autoFocus={isNew}
       />
+      {forgiven && <PartyField label={t(`roles.${role}`)} role={role} required />}
       {flag === "dailyTotal" && <DayHolds date={date} />}
       {!isTrade(type) && category}
-      {isWithSomeone({ flag }) && isTrade(type) && <CreditFields isNew={isNew} />}
+      {isTrade(type) && credit}
       {isTrade(type) && category}
       <DateField name="date" label={t("fields.date")} />
       <TextField name="note" label={t("fields.note")} />
-      {isWithSomeone({ flag }) && !isTrade(type) && <CreditFields isNew={isNew} />}
+      {!isTrade(type) && credit}
       <TextField name="reference" label={t("fields.reference")} autoCorrect={false} />
     </>
   );

@@ -116,7 +116,7 @@ function TransactionForm({ params, source, recent }: FormProps): ReactNode {
       {!mayEdit && <Notice icon="lock" text={t("errors.notAllowed")} />}
       {stored && <ClosedNotice date={stored.date} />}
       {stored && <SettlementCard lineId={stored.id} />}
-      <TransactionFields isNew={!stored} recent={recent} />
+      <TransactionFields stored={stored} recent={recent} />
     </FormScreen>
   );
 }

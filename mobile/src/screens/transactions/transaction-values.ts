@@ -5,7 +5,6 @@ import {
   presetsFor,
   type Category,
   type Day,
-  type DraftOf,
   type Subtotal,
   type Transaction,
   type TransactionFlag,
@@ -82,10 +81,13 @@ export function valuesOf(transaction: Transaction, amounts: Amounts): Transactio
 export const isWithSomeone = (values: Pick<Transaction, "flag">): boolean =>
   !isOwnersMoney(values) && values.flag !== "dailyTotal";
 
-export function draftOf(
-  values: TransactionValues,
-  amounts: Amounts,
-): Omit<DraftOf<"transaction">, "id" | "bookId"> {
+/** A discount or a write-off clears a party's debt, and no money changes hands. */
+export const isForgiven = ({ flag }: Pick<Transaction, "flag">): boolean =>
+  flag === "discount" || flag === "writeOff";
+
+type Draft = Pick<Transaction, keyof TransactionValues>;
+
+export function draftOf(values: TransactionValues, amounts: Amounts): Draft {
   const paidMinor = isWithSomeone(values) ? amounts.readOptional(values.paidMinor) : null;
   return {
     ...values,
@@ -95,4 +97,11 @@ export function draftOf(
     partyId: isWithSomeone(values) ? values.partyId : null,
     categoryId: isOwnersMoney(values) ? null : values.categoryId,
   };
+}
+
+/** The draft, or null while its amounts cannot be saved. */
+export function peekDraft(values: TransactionValues, amounts: Amounts): Draft | null {
+  const amount = amounts.peek(values.amountMinor);
+  const paid = values.paidMinor.trim() === "" ? amount : amounts.peek(values.paidMinor);
+  return amount && paid !== null && paid <= amount ? draftOf(values, amounts) : null;
 }
