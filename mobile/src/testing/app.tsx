@@ -1,4 +1,6 @@
+import DateTimePicker, { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { App } from "../../App";
 import { useOverlays } from "../state/overlays";
 import { useSettings } from "../state/settings";
@@ -15,6 +17,18 @@ export const press = async (role, name) => {
 export const tap = (name) => press("button", name);
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENCE), text);
+
+/** Opens a date field, and chooses `date` in the system's picker. */
+export async function pickDate(label, date) {
+  await tap(label);
+  const isInSheet = Platform.OS === "ios";
+  if (isInSheet) await find("button", "Done");
+  const picker = isInSheet
+    ? screen.UNSAFE_getByType(DateTimePicker).props
+    : DateTimePickerAndroid.open.mock.lastCall[0];
+  await act(async () => picker.onValueChange({}, date));
+  if (isInSheet) await tap("Done");
+}
 
 /** The whole app on a fresh install, at onboarding. */
 export async function install() {

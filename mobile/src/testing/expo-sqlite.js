@@ -16,8 +16,13 @@ async function openDatabaseAsync(name) {
         getColumnNamesAsync: async () => statement.columns().map(({ name }) => name),
         finalizeAsync: async () => {},
         async executeForRawResultAsync(params) {
-          const rows = statement.reader ? statement.raw().all(params) : (statement.run(params), []);
-          return { getAllAsync: async () => rows };
+          try {
+            const rows = statement.reader ? statement.raw().all(params) : (statement.run(params), []);
+            return { getAllAsync: async () => rows };
+          } catch (error) {
+            // The addon's errors belong to the first test file that loaded it, and are no `Error` in the next.
+            throw Object.assign(new Error(), { message: error.message });
+          }
         },
       };
     },
