@@ -19,7 +19,7 @@ test("the first load is at most 1.2 MB, with no spreadsheet or PDF code and no o
   const scripts = files
     .filter(([url]) => url.endsWith(".js"))
     .map(([url]) => readFileSync(`dist/web${new URL(url).pathname}`, "utf8"));
-  for (const sign of ["SheetJS", "FontDescriptor", "Guthaben", "Cancelar"])
+  for (const sign of ["sheet_to_json", "FontDescriptor", "Guthaben", "Cancelar"])
     expect(scripts.join().includes(sign), sign).toBe(false);
 });
 

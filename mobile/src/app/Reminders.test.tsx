@@ -4,8 +4,6 @@ import { phone } from "expo-notifications";
 import { useSettings } from "../state/settings";
 import { find, findText, press, startAsGuest, tap, type } from "../testing/app";
 
-jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
-
 const soonest = () => [...phone.scheduled.values()].sort((a, b) => a.trigger.date - b.trigger.date)[0];
 const until = (check) => waitFor(check, { timeout: 20_000 });
 

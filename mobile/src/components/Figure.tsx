@@ -25,7 +25,7 @@ export function Figure({
   captionTone = "muted",
   onPress,
 }: FigureProps): ReactNode {
-  const isLong = (value?.length ?? 0) > (size === "hero" ? 15 : 12);
+  const isLong = (value?.replace(/[\u200e\u200f]/g, "").length ?? 0) > (size === "hero" ? 15 : 12);
   const content = (
     <>
       <Text look="small" tone="muted">
@@ -69,6 +69,7 @@ export function ProgressBar({
   const percent = Math.round(Math.min(Math.max(fraction, 0), 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

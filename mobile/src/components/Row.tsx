@@ -1,5 +1,7 @@
+import { dotted as dottedIn } from "@daybook/documents";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
+import { useTranslator } from "../state/translator";
 import type { Tone } from "../theme";
 import { Icon, type IconName } from "./Icon";
 import { Text } from "./Text";
@@ -102,6 +104,11 @@ export function Row(props: RowProps): ReactNode {
   );
 }
 
-/** The parts of a subtitle that are there, with dots between them. */
+/** The parts of a subtitle that are there, with dots between them, in the app's direction. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
-  parts.filter(Boolean).join(" · ");
+  parts.some(Boolean)
+    ? dottedIn(
+        parts.map((part) => part || ""),
+        useTranslator.getState().direction,
+      )
+    : "";

@@ -31,7 +31,7 @@ export function SearchBox({ label, value, onChange, onSubmit, autoFocus }: Searc
         autoCorrect={false}
         maxLength={120}
         returnKeyType="search"
-        className="min-h-11 min-w-0 flex-1 text-base text-ink web:outline-none"
+        className="min-h-11 min-w-0 flex-1 text-base text-ink web:outline-none web:rtl:text-right"
       />
       {value !== "" && (
         <IconButton label={t("common.clearSearch")} icon="close" tone="muted" onPress={() => onChange("")} />

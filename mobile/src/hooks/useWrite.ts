@@ -14,7 +14,9 @@ export async function writeWithUndo<T>(
     changes: writer.changes,
   }));
   const takeBack = (): void => void store.write((writer) => undo(writer, changes)).catch(showError);
-  showToast({ message, action: { label: useTranslator.getState().t("common.undo"), run: takeBack } });
+  // The second tap of a double tap changes nothing, and must not replace the Undo of the first.
+  if (changes.length > 0)
+    showToast({ message, action: { label: useTranslator.getState().t("common.undo"), run: takeBack } });
   return result;
 }
 

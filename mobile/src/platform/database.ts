@@ -5,6 +5,7 @@ import {
   type SQLiteBindParams,
   type SQLiteStatement,
 } from "expo-sqlite";
+import { Platform } from "react-native";
 
 const STATEMENTS_KEPT = 300;
 
@@ -16,6 +17,8 @@ export const deleteDatabase = (userId: string | null): Promise<void> => deleteDa
 
 export async function openDatabase(userId: string | null): Promise<Driver> {
   const database = await openDatabaseAsync(fileOf(userId));
+  // A write-ahead log otherwise needs shared memory, which a browser lacks. On a phone the lock could outlast a reload.
+  if (Platform.OS === "web") await database.execAsync("pragma locking_mode = exclusive");
   const statements = new Map<string, SQLiteStatement>();
 
   /** Each value that leaves SQLite costs a call across a bridge, so a query's rows leave as one JSON text. */

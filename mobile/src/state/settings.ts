@@ -42,7 +42,7 @@ const currency = deviceCurrency() ?? "";
 export const useSettings = keptState<Settings>("daybook.settings", {
   language:
     getLocales()
-      .map(({ languageCode }) => languageCode)
+      .map(({ languageTag }) => languageTag.split("-")[0])
       .find(isLanguage) ?? "en",
   currency: isCurrency(currency) ? currency : "USD",
   theme: "system",

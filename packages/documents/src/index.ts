@@ -12,3 +12,4 @@ export * from "./sheets/recordSheets";
 export type { Sheet } from "./sheets/sheet";
 export * from "./sheets/statementSheets";
 export * from "./paper";
+export { dotted } from "./direction";

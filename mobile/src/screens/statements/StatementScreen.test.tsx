@@ -6,7 +6,6 @@ import { databases } from "expo-sqlite";
 import { find, findText, press, startAsGuest, tap, type } from "../../testing/app";
 
 jest.mock("expo-print", () => ({ printAsync: jest.fn(async () => {}), printToFileAsync: jest.fn() }));
-jest.mock("@react-native-community/datetimepicker", () => ({ __esModule: true, default: () => null }));
 
 const PRINTED = "file:///cache/Print/0a1b.pdf";
 

@@ -50,6 +50,8 @@ function template(
     parts = toAsciiDigits(format.format(Number(`${negative ? "-" : ""}2e${length - decimals - 1}`))).split(
       /\d/,
     );
+    // In right-to-left text the last character of a sign such as US$ would drift to the far side of the number.
+    if (parts[0]!.includes("\u200f")) parts.push(parts.pop()!.replace(/[A-Z][$£¥]$/, "$&\u200e"));
     templates.set(key, parts);
   }
   return parts;

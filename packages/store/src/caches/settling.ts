@@ -45,10 +45,11 @@ export async function resettle(
     transactions,
     changed.map(({ id, open }) => ({ id, open })),
   );
+  // The plus keeps SQLite from looking for the minimum in the index of the whole book.
   await db.run(sql`
     update parties set
       balance = given.value->>1,
-      oldestDue = (select min(agesFrom) ${sql.raw(OWN_LINES)} and open <> 0),
+      oldestDue = (select min(+agesFrom) ${sql.raw(OWN_LINES)} and open <> 0),
       lastDate = (select max(date) ${sql.raw(OWN_LINES)})
     from json_each(${JSON.stringify(accounts.map(({ id, balance }) => [id, String(balance)]))}) given
     where parties.id = given.value->>0`);

@@ -2,10 +2,8 @@ import { Refusal } from "@daybook/core";
 import MIGRATIONS from "../migrations/scripts.json";
 import { inTransaction, type Driver } from "./driver";
 
-// Large pages make few reads, each of which is slow in a browser. The lock is exclusive since the browser's
-// file system has no shared memory, which a write-ahead log needs otherwise.
-const BEFORE_READING =
-  "pragma locking_mode = exclusive; pragma page_size = 16384; pragma cache_size = -65536";
+// Large pages make few reads, each of which is slow in a browser.
+const BEFORE_READING = "pragma page_size = 16384; pragma cache_size = -65536";
 const BEFORE_WRITING =
   "pragma journal_mode = wal; pragma synchronous = full; pragma journal_size_limit = 16777216";
 
