@@ -1,10 +1,11 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { useWindowDimensions } from "react-native";
 import { useUnloadGuard } from "../../platform/window";
 import { confirm } from "../../state/overlays";
 import { useTranslator } from "../../state/translator";
-import { Button } from "../Button";
+import { Button, IconButton } from "../Button";
 import { Screen } from "../layout/Screen";
 import { Notice } from "../Notice";
 import { FormFrameContext, useSubmit } from "./useSubmit";
@@ -31,6 +32,9 @@ interface FormScreenProps<Values extends FieldValues> {
   more?: (tools: FormTools<Values>) => ReactNode;
 }
 
+/** Below this width the header has no room for the word Cancel beside a long title and Save. */
+const NARROW = 380;
+
 /** A form with Cancel, its title and Save. Leaving it with changes asks first. */
 export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Values>): ReactNode {
   const { title, form, onSave, saveLabel, bookless, children, more } = props;
@@ -39,6 +43,8 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   const { run, isBusy, failure, shown } = useSubmit(form);
   const isDirty = useFormState({ control: form.control }).isDirty && Boolean(onSave);
   const isLeaving = useRef(false);
+  const isNarrow = useWindowDimensions().width < NARROW;
+  const cancel = { label: t(onSave ? "common.cancel" : "common.close"), onPress: navigation.goBack };
 
   useUnloadGuard(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {
@@ -79,19 +85,18 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
           bookless={bookless}
           centered
           start={
-            <Button
-              label={t(onSave ? "common.cancel" : "common.close")}
-              variant="quiet"
-              className="max-w-[33%]"
-              onPress={navigation.goBack}
-            />
+            isNarrow ? (
+              <IconButton icon="close" {...cancel} />
+            ) : (
+              <Button variant="quiet" className="max-w-[33%]" {...cancel} />
+            )
           }
           actions={
             onSave && (
               <Button
                 label={saveLabel ?? t("common.save")}
                 busy={isBusy}
-                className="me-2 max-w-[36%] px-4"
+                className={`me-2 px-4 ${isNarrow ? "max-w-[50%]" : "max-w-[36%]"}`}
                 onPress={save}
               />
             )

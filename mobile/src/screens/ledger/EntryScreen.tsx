@@ -45,6 +45,7 @@ import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
 import { PartyItem } from "../parties/PartyItem";
 import { ClosedNotice } from "./ClosedNotice";
+import { checkDueDate } from "./due-date";
 import { SettlementCard } from "./SettlementCard";
 import { SettlingFields } from "./SettlingFields";
 import { useCreditCheck } from "./useCreditCheck";
@@ -119,6 +120,7 @@ function EntryForm({ params, ...loaded }: Loaded & { params: EntryParams }): Rea
       dueDate: values.dueDate || null,
     };
     const entry = parseRecord("ledgerEntry", { id: newId(), bookId: book.id, kind, ...stored, ...fields });
+    if (!isMoney) checkDueDate(entry, stored);
     if (kind === "plain" && !(await isWithinCredit(entry, stored))) return "stay";
     await store.write((writer) => saveEntry(writer, entry));
     if (stored || kind !== "payment") return;

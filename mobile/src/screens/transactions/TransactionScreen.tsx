@@ -1,5 +1,6 @@
 import {
   addDays,
+  isReversal,
   may,
   newId,
   parseRecord,
@@ -23,6 +24,7 @@ import { showToast } from "../../state/overlays";
 import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
 import { ClosedNotice } from "../ledger/ClosedNotice";
+import { checkDueDate } from "../ledger/due-date";
 import { useCreditCheck } from "../ledger/useCreditCheck";
 import { SettlementCard } from "../ledger/SettlementCard";
 import { draftOf, usualCategoryId, valuesOf, type TransactionValues } from "./transaction-values";
@@ -83,6 +85,7 @@ function TransactionForm({ params, source, recent }: FormProps): ReactNode {
       ...stored,
       ...draftOf(values, amounts),
     });
+    if (!isReversal(transaction)) checkDueDate(transaction, stored);
     if (!(await isWithinCredit(transaction, stored))) return "stay";
     await store.write((writer) => saveTransaction(writer, transaction));
   }

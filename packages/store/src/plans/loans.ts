@@ -37,7 +37,8 @@ export async function findLoan(db: Db, bookId: string, id: string): Promise<Loan
 
 export async function saveLoan(writer: Writer, draft: DraftOf<"loan">): Promise<Loan> {
   const stored = await findLoan(writer.db, draft.bookId, draft.id);
-  if (draft.dueDate && draft.dueDate < draft.startDate) throw new Refusal("dueBeforeStart", {}, "dueDate");
+  if (draft.dueDate && draft.dueDate < draft.startDate)
+    throw new Refusal("dueBeforeStart", { day: draft.startDate }, "dueDate");
   if (stored && draft.principalMinor < stored.principalMinor && draft.principalMinor < stored.repaid) {
     throw new Refusal("lessThanRepaid", {}, "principalMinor");
   }

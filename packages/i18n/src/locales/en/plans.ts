@@ -127,7 +127,7 @@ export const plans = {
 export const planErrors = {
   moreThanRemains: "This is more than remains of the loan.",
   lessThanRepaid: "This is less than has already been repaid.",
-  dueBeforeStart: "The due date can't be before the date of the loan.",
+  dueBeforeStart: "The due date can't be before %{day}.",
   dueDatePaid: "The bill is paid for %{day}. Choose a later due date.",
   billMovedOn: "This bill is no longer due on %{day}. It was paid or changed meanwhile.",
   undoNeedsDelete:
