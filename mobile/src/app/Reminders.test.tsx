@@ -1,8 +1,7 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, waitFor } from "@testing-library/react-native";
 import { phone } from "expo-notifications";
 import { useSettings } from "../state/settings";
-import { find, findText, press, startAsGuest, tap, type } from "../testing/app";
+import { find, findText, pickDate, press, startAsGuest, tap, type } from "../testing/app";
 
 const soonest = () => [...phone.scheduled.values()].sort((a, b) => a.trigger.date - b.trigger.date)[0];
 const until = (check) => waitFor(check, { timeout: 20_000 });
@@ -16,11 +15,7 @@ async function addBillDueTomorrow({ allows }) {
   await tap("Add bill");
   await type("Name", "Electricity");
   await type("Amount", "50");
-  await tap("Due date");
-  await act(async () =>
-    screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2027, 2, 10)),
-  );
-  if (screen.queryByRole("button", { name: "Done" })) await tap("Done");
+  await pickDate("Due date", new Date(2027, 2, 10));
   await type("Days before to remind", "1");
   await tap("Save");
 }

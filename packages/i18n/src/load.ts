@@ -25,7 +25,7 @@ import { createTranslator, type Translator } from "./translator";
 const PLURALS = { en: enPlural, es, pt, fr, de, it, ru, tr, ar, ur, hi, bn, id, vi, sw, zh, ja };
 
 /** Every language but English is machine-made, and is fetched when it is first used. */
-export const CATALOGS: Record<Language, () => Promise<{ default: object }>> = {
+export const CATALOGS: Record<Language, () => Promise<{ default: Catalog }>> = {
   en: async () => ({ default: en }),
   es: () => import("./locales/es.json"),
   pt: () => import("./locales/pt.json"),
@@ -49,10 +49,5 @@ export const english: Translator = createTranslator("en", en, PLURALS.en);
 
 export async function loadTranslator(language: Language, region?: string | null): Promise<Translator> {
   const catalog = (await CATALOGS[language]()).default;
-  return createTranslator(
-    language,
-    "errors" in catalog ? (catalog as Catalog) : en,
-    PLURALS[language],
-    region,
-  );
+  return createTranslator(language, catalog, PLURALS[language], region);
 }

@@ -1,10 +1,11 @@
-import DateTimePicker from "@react-native-community/datetimepicker";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
 import { databases } from "expo-sqlite";
-import { find, findText, press, startAsGuest, tap, type } from "../../testing/app";
+import { find, findText, pickDate, press, startAsGuest, tap, type } from "../../testing/app";
 
 const stored = () =>
   databases.get("daybook-guest.db").prepare("select amountMinor, date, deletedAt from transactions").all();
+
+const findSpent = async (amount) => within(await find("button", "Expenses")).findByText(amount);
 
 async function typeExpense(amount) {
   await startAsGuest();
@@ -16,7 +17,7 @@ async function typeExpense(amount) {
 test("an expense takes three taps and the amount", async () => {
   await typeExpense("12.50");
   await tap("Save");
-  await find("button", /^Expenses\s*\$12\.50/);
+  await findSpent("$12.50");
   expect(stored()).toMatchObject([{ amountMinor: 1250 }]);
 });
 
@@ -24,7 +25,7 @@ test("a double tap on Save makes one record", async () => {
   await typeExpense("3");
   const save = await find("button", "Save");
   await act(async () => [fireEvent.press(save), fireEvent.press(save)]);
-  await find("button", /^Expenses\s*\$3\.00/);
+  await findSpent("$3.00");
   expect(stored()).toHaveLength(1);
 });
 
@@ -41,16 +42,12 @@ test("a failed write says so and keeps the form", async () => {
 
   database.exec("drop trigger full");
   await tap("Save");
-  await find("button", /^Expenses\s*\$3\.00/);
+  await findSpent("$3.00");
 });
 
 test("the day chosen in the platform's picker is the day stored", async () => {
   await typeExpense("3");
-  await tap("Date");
-  await act(async () =>
-    screen.UNSAFE_getByType(DateTimePicker).props.onValueChange({}, new Date(2024, 1, 29, 23, 59)),
-  );
-  if (screen.queryByRole("button", { name: "Done" })) await tap("Done");
+  await pickDate("Date", new Date(2024, 1, 29, 23, 59));
   await tap("Save");
   await findText(/Feb 29, 2024 · Food|^Feb 29, 2024$/);
   await find("button", "Add transaction");
