@@ -76,7 +76,7 @@ export function PickerSheet<Value>({
         data={shown}
         keyExtractor={(choice) => String(choice.value)}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={14}
+        initialNumToRender={10}
         renderItem={({ item }) => (
           <Row title={item.label} {...item.row} checked={item.value === value} onPress={() => pick(item)} />
         )}

@@ -7,7 +7,7 @@ import {
   type InfiniteData,
   type QueryClient,
 } from "@tanstack/react-query";
-import { useId, useMemo } from "react";
+import { useId, useMemo, useRef } from "react";
 import { useBook } from "./useBook";
 import { useStore } from "./useStore";
 
@@ -92,9 +92,22 @@ export function usePages<Row extends { id: string; date?: string }>(
     structuralSharing: false,
   });
   const { data, isFetching, hasNextPage, hasPreviousPage } = query;
+  const shown = useRef<Row[]>([]);
+  const rows = useMemo(() => {
+    const all = data?.pages.flat();
+    if (!all) return undefined;
+    // FlashList holds the reader's place only if the number of rows changes, so a page swapped for a page gives
+    // up one row, at an end that has more to come.
+    const hasSlid =
+      data!.pages.length === PAGES_KEPT &&
+      all.length === shown.current.length &&
+      all[0]!.id !== shown.current[0]!.id;
+    const isAtTop = !(data!.pageParams[0] as PagePlace).previous;
+    return (shown.current = !hasSlid ? all : isAtTop ? all.slice(0, -1) : all.slice(1));
+  }, [data]);
   const isCurrent = query.isSuccess && !query.isPlaceholderData;
   return {
-    data: useMemo(() => data?.pages.flat(), [data]),
+    data: rows,
     error: query.error,
     refetch: query.refetch,
     isCurrent,

@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from "@react-navigation/native";
-import type { ReactNode } from "react";
+import { useRef, type ReactNode } from "react";
 import { View } from "react-native";
 import { CrashBoundary } from "../app/CrashBoundary";
 import { EmptyState } from "../components/EmptyState";
@@ -16,6 +16,13 @@ export function ScreenFrame({
   const { t } = useTranslator();
   const book = useBook();
   const { canGoBack, goBack } = useNavigation();
+  // After a switch, the tabs that are out of sight wait until they are opened.
+  const drawnFor = useRef<string>(null);
+  if (useIsFocused() || drawnFor.current === null) drawnFor.current = book.id;
+  if (drawnFor.current !== book.id) {
+    drawnFor.current = "";
+    return null;
+  }
   if (allowed && !allowed(book)) {
     return (
       <Screen title={t("app.name")}>

@@ -1,5 +1,5 @@
-import { holds, monthOf } from "@daybook/core";
-import { profitFor, type BookEntry } from "@daybook/store";
+import { monthOf } from "@daybook/core";
+import { profitByBook, type BookEntry } from "@daybook/store";
 import type { ReactNode } from "react";
 import { BookMark } from "../../components/BookMark";
 import { Badge } from "../../components/Chip";
@@ -22,17 +22,12 @@ export const bookChoice = (book: BookEntry): Choice<string> => ({
 export function BookSwitcher({ onClose }: { onClose: () => void }): ReactNode {
   const { t, money } = useTranslator();
   const [books, open, today, { navigate }] = [useActiveBooks(), useBook(), useToday(), useNavigator()];
-  const results = useRead([today, books.length], async (db) => {
-    const byBook: Record<string, bigint> = {};
-    for (const book of books) {
-      if (holds(book.access, "viewReports"))
-        byBook[book.id] = (await profitFor(db, book, monthOf(today))).netProfit;
-    }
-    return byBook;
-  }).data;
+  const results = useRead([today, books.length], (db) => profitByBook(db, books, monthOf(today)));
+  // The figures are a moment away, and rows that changed under a finger would be worse than the wait.
+  if (!results.data && !results.error) return null;
 
   const choices = books.map((book): Choice<string> => {
-    const result = results?.[book.id];
+    const result = results.data?.get(book.id)?.netProfit;
     const badge = book.sample ? (
       <Badge label={t("books.sample")} tone="accent" />
     ) : (

@@ -1,4 +1,4 @@
-import { addDays, ENTITIES, monthOf, newId, TRANSACTION_TYPES } from "@daybook/core";
+import { addDays, ENTITIES, monthOf, newId, OWNER_ACCESS, TRANSACTION_TYPES } from "@daybook/core";
 import { example } from "@daybook/core/testing";
 import fc from "fast-check";
 import { expect, test } from "vitest";
@@ -44,8 +44,9 @@ const QUERIES = {
   listTransactions: (db, book) => api.listTransactions(db, book, { search: "amina" }),
   monthlyTrend: (db, book) => api.monthlyTrend(db, book, TODAY),
   owedNow: (db, book) => api.owedNow(db, book.id, TODAY),
-  owedOn: (db, book) => api.owedOn(db, book.id, TODAY),
+  owedByBook: (db, book) => api.owedByBook(db, [book.id], TODAY),
   partyLedgers: (db, book, ids) => api.partyLedgers(db, book.id, [ids.party]),
+  profitByBook: (db, book) => api.profitByBook(db, [{ ...book, access: OWNER_ACCESS }], JUNE),
   profitFor: (db, book) => api.profitFor(db, book, JUNE),
   recordsToExport: (db, book, ids) => api.recordsToExport(db, book, { partyId: ids.party }, true),
   salesOn: (db, book) => api.salesOn(db, book, TODAY),

@@ -20,8 +20,8 @@ import {
   listOpen,
   listRecords,
   listTransactions,
+  owedByBook,
   owedNow,
-  owedOn,
   profitFor,
 } from "..";
 import { testShop, TODAY } from "../testing";
@@ -123,7 +123,7 @@ async function expectCachesToEqualDerivation(db, book) {
     toPay: { total: -now.toPay.total },
   });
   const earlier = balancesStatement(ledgers, unnamed, "2026-05-01", TODAY);
-  expect(await owedOn(db, book.id, "2026-05-01")).toEqual({
+  expect((await owedByBook(db, [book.id], "2026-05-01")).get(book.id)).toEqual({
     toCollect: earlier.toCollect.total,
     toPay: -earlier.toPay.total,
   });

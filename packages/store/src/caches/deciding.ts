@@ -79,8 +79,8 @@ async function steadyRuns(
     STEADY,
     sql`from (
       select edge.partyId, edge.date, edge.id, (
-        select sum(open) from ledgerLines indexed by ledgerLines_party
-        where ${own} and (date, id) > (edge.date, edge.id)
+        select sum(open) from ledgerLines indexed by ledgerLines_open
+        where ${own} and open <> 0 and (date, id) > (edge.date, edge.id)
           and open = gave - got and open * (account.value->>1) > 0 and id not in ${listOf(linkedIds)}) as steady
       from json_each(${JSON.stringify(accounts.map((account) => [account.id, sideOf(account)]))}) account
       cross join ledgerLines edge on edge.rowid = (

@@ -67,12 +67,7 @@ async function refreshParties(db: Db, before: Party[], after: Party[]): Promise<
   const earlier = byId(before);
   const recast = after.filter(({ id, role }) => earlier.get(id)?.role !== role);
   for (const [bookId, group] of groupBy(recast, (party) => party.bookId))
-    await resettle(
-      db,
-      bookId,
-      group.map(({ id }) => id),
-      true,
-    );
+    await resettle(db, bookId, new Map(group.map(({ id }) => [id, 0n])), true);
 }
 
 /** Brings every cache up to date after the rows `before` gave way to the rows `after`. */
@@ -86,10 +81,15 @@ export async function refreshCaches(
   if (entity !== "transaction" && entity !== "ledgerEntry") return;
   await replaceLines(db, before as LineRecord[], after as LineRecord[]);
 
+  const replaced = new Set(before);
   for (const [bookId, records] of groupBy([...before, ...after] as LineRecord[], (record) => record.bookId)) {
     if (entity === "transaction")
       await refreshDayTotals(db, bookId, new Set(records.map(({ date }) => date)));
-    const partyIds = new Set(records.flatMap(({ partyId }) => partyId ?? []));
-    if (partyIds.size > 0) await resettle(db, bookId, partyIds, false);
+    const moves = new Map<string, bigint>();
+    for (const record of records) {
+      const worth = record.deletedAt ? 0 : worthOf(lineOf(record)) * (replaced.has(record) ? -1 : 1);
+      if (record.partyId) moves.set(record.partyId, (moves.get(record.partyId) ?? 0n) + BigInt(worth));
+    }
+    if (moves.size > 0) await resettle(db, bookId, moves, false);
   }
 }

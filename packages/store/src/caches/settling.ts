@@ -7,25 +7,28 @@ import { parties, transactions } from "../schema/records";
 import { decidingLines } from "./deciding";
 
 const OWN_LINES = "from ledgerLines own where own.bookId = parties.bookId and own.partyId = parties.id";
-const ACCOUNT = shapeOf<{ id: string; role: PartyRole; balance: bigint }>(parties, ["id", "role"], {
+type Account = { id: string; role: PartyRole; balance: bigint };
+const CACHED = shapeOf<Account>(parties, ["id", "role"], { balance: exact("balance") });
+const SUMMED = shapeOf<Account>(parties, ["id", "role"], {
   balance: exact(`(select sum(gave - got) ${OWN_LINES})`),
 });
 
 /**
- * Brings the cached balances and open amounts of these parties up to date with their lines. `afresh` is for
- * parties that are new or have a new role, whose cached amounts say nothing.
+ * Brings the cached balances and open amounts of parties up to date, given how far each balance has moved.
+ * `afresh` is for parties that are new or have a new role, whose cached figures say nothing.
  */
 export async function resettle(
   db: Db,
   bookId: string,
-  partyIds: Iterable<string>,
+  moves: Map<string, bigint>,
   afresh: boolean,
 ): Promise<void> {
   const accounts = await select(
     db,
-    ACCOUNT,
-    sql`from parties where id in ${listOf(partyIds)} and +bookId = ${bookId}`,
+    afresh ? SUMMED : CACHED,
+    sql`from parties where id in ${listOf(moves.keys())} and +bookId = ${bookId}`,
   );
+  for (const account of accounts) account.balance += moves.get(account.id)!;
   if (accounts.length === 0) return;
   const deciding = await decidingLines(db, bookId, accounts, afresh);
 

@@ -1,7 +1,7 @@
 import { ageingOf, ageingTotal, daysLate, overdueOf, type Ageing, type Day } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import type { Db } from "../database/driver";
-import { allOf, exact, select, shapeOf } from "../database/rows";
+import { allOf, exact, listOf, select, shapeOf } from "../database/rows";
 import { ledgerLines } from "../schema/caches";
 import type { Side } from "./parties";
 
@@ -20,7 +20,7 @@ const BY_DUE_DATE = shapeOf<Record<Side, bigint> & { agesFrom: Day | null }>(
   ["agesFrom"],
   BOTH_SIDES,
 );
-const TOTALS = shapeOf<Record<Side, bigint>>(ledgerLines, [], BOTH_SIDES);
+const TOTALS = shapeOf<Record<Side, bigint> & { bookId: string }>(ledgerLines, ["bookId"], BOTH_SIDES);
 
 /**
  * What is open now in a book, or with one party, or with none (null). A party's open amounts all have the
@@ -46,10 +46,19 @@ export async function owedNow(db: Db, bookId: string, today: Day, partyId?: stri
   return { toCollect: sideOf("toCollect"), toPay: sideOf("toPay") };
 }
 
-/** To collect and to pay at the end of `day`. */
-export async function owedOn(db: Db, bookId: string, day: Day): Promise<Record<Side, bigint>> {
-  const upToDay = sql`from ledgerLines where bookId = ${bookId} and date <= ${day}`;
-  const balances = sql`select sum(gave - got) as open ${upToDay} and partyId is not null group by partyId
-    union all select gave - got ${upToDay} and partyId is null`;
-  return (await select(db, TOTALS, sql`from (${balances})`))[0]!;
+/** Each book's totals at the end of `day`, or with null as they stand now. */
+export async function owedByBook(
+  db: Db,
+  bookIds: string[],
+  day: Day | null,
+): Promise<Map<string, Record<Side, bigint>>> {
+  const lines = sql`from ledgerLines where bookId in ${listOf(bookIds)}`;
+  const amounts = day
+    ? sql`select bookId, sum(gave - got) as open ${lines} and date <= ${day} and partyId is not null group by bookId, partyId
+        union all select bookId, gave - got ${lines} and date <= ${day} and partyId is null`
+    : sql`select bookId, open ${lines} and open <> 0`;
+  const totals = await select(db, TOTALS, sql`from (${amounts}) ledgerLines group by bookId`);
+  const byBook = new Map(bookIds.map((id) => [id, { toCollect: 0n, toPay: 0n }]));
+  for (const { bookId, ...sides } of totals) byBook.set(bookId, sides);
+  return byBook;
 }

@@ -30,7 +30,7 @@ CREATE TABLE `ledgerLines` (
 --> statement-breakpoint
 CREATE INDEX `ledgerLines_party` ON `ledgerLines` (`bookId`,`partyId`,`date`,`id`,`gave`,`got`,`open`);--> statement-breakpoint
 CREATE INDEX `ledgerLines_naming` ON `ledgerLines` (`partyId`,`settlesId`) WHERE "settlesId" is not null;--> statement-breakpoint
-CREATE INDEX `ledgerLines_open` ON `ledgerLines` (`bookId`,`partyId`,`date`,`id`,`open`,`agesFrom`) WHERE "open" <> 0;--> statement-breakpoint
+CREATE INDEX `ledgerLines_open` ON `ledgerLines` (`bookId`,`partyId`,`date`,`id`,`open`,`agesFrom`,`gave`,`got`) WHERE "open" <> 0;--> statement-breakpoint
 CREATE INDEX `ledgerLines_ageing` ON `ledgerLines` (`bookId`,`agesFrom`,`open`) WHERE "open" <> 0;--> statement-breakpoint
 CREATE TABLE `billPayments` (
 	`id` text PRIMARY KEY NOT NULL,

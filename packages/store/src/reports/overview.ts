@@ -1,10 +1,24 @@
-import { groupBy, holds, may, sumOf, type Day, type Period } from "@daybook/core";
+import {
+  groupBy,
+  holds,
+  may,
+  profitAndLoss,
+  sumOf,
+  type Day,
+  type Period,
+  type ProfitAndLoss,
+  type Subtotal,
+} from "@daybook/core";
+import { sql } from "drizzle-orm";
 import type { BookEntry } from "../books/books";
 import type { Db } from "../database/driver";
-import { owedNow, owedOn } from "../ledger/owed";
-import { profitFor } from "./reports";
+import { exact, listOf, select, shapeOf } from "../database/rows";
+import { owedByBook } from "../ledger/owed";
+import { dayTotals } from "../schema/caches";
 
-const FIGURES = ["revenue", "costs", "netProfit", "toCollect", "toPay"] as const;
+// The only queries that cross books: for the switcher, and for All businesses.
+
+const FIGURES = ["revenue", "netProfit", "toCollect", "toPay"] as const;
 
 /** A figure is null where the user's rights do not give them the rows for it. */
 export type BookFigures = Record<(typeof FIGURES)[number], bigint | null>;
@@ -21,21 +35,28 @@ export interface CurrencyGroup {
 export const seesWhatIsOwed = ({ access }: BookEntry): boolean =>
   may(access, "read", "ledgerEntry") && may(access, "read", "transaction");
 
-async function figuresOf(db: Db, book: BookEntry, period: Period, today: Day): Promise<BookFigures> {
-  const profit = holds(book.access, "viewReports") ? await profitFor(db, book, period) : null;
-  const figures = {
-    revenue: profit?.revenue ?? null,
-    costs: profit?.costs ?? null,
-    netProfit: profit?.netProfit ?? null,
-  };
-  if (!seesWhatIsOwed(book)) return { ...figures, toCollect: null, toPay: null };
-  if (period.to < today) return { ...figures, ...(await owedOn(db, book.id, period.to)) };
-  const { toCollect, toPay } = await owedNow(db, book.id, today);
-  return { ...figures, toCollect: toCollect.total, toPay: toPay.total };
+const SUBTOTAL = shapeOf<Subtotal & { bookId: string }>(dayTotals, ["bookId", "type", "flag"], {
+  amount: exact("sum(amountMinor)"),
+});
+
+/** Each book's profit for a period, where the user may see it. */
+export async function profitByBook(
+  db: Db,
+  books: readonly BookEntry[],
+  { from, to }: Period,
+): Promise<Map<string, ProfitAndLoss>> {
+  const ids = books.filter(({ access }) => holds(access, "viewReports")).map(({ id }) => id);
+  const subtotals = await select(
+    db,
+    SUBTOTAL,
+    sql`from dayTotals where bookId in ${listOf(ids)} and date between ${from} and ${to} group by bookId, type, flag`,
+  );
+  const byBook = groupBy(subtotals, ({ bookId }) => bookId);
+  return new Map(ids.map((id) => [id, profitAndLoss(byBook.get(id) ?? [])]));
 }
 
 /**
- * The one query across books. Totals are per currency and never converted, with personal money and samples
+ * Totals are per currency and never converted, with personal money and samples
  * each apart. What is owed is as it stood when the period ended, or as it stands now.
  */
 export async function overview(
@@ -44,8 +65,17 @@ export async function overview(
   period: Period,
   today: Day,
 ): Promise<CurrencyGroup[]> {
-  const rows: CurrencyGroup["books"] = [];
-  for (const book of books) rows.push({ book, figures: await figuresOf(db, book, period, today) });
+  const profits = await profitByBook(db, books, period);
+  const owed = await owedByBook(
+    db,
+    books.filter(seesWhatIsOwed).map(({ id }) => id),
+    period.to < today ? period.to : null,
+  );
+  const rows = books.map((book) => {
+    const { revenue = null, netProfit = null } = profits.get(book.id) ?? {};
+    const { toCollect = null, toPay = null } = owed.get(book.id) ?? {};
+    return { book, figures: { revenue, netProfit, toCollect, toPay } };
+  });
   const groups = groupBy(rows, ({ book }) => `${book.sample} ${book.kind} ${book.currency}`);
   return [...groups]
     .sort(([a], [b]) => (a < b ? -1 : 1))

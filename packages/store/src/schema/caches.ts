@@ -31,7 +31,7 @@ export const ledgerLines = sqliteTable(
       .on(t.partyId, t.settlesId)
       .where(sql`"settlesId" is not null`),
     index("ledgerLines_open")
-      .on(t.bookId, t.partyId, t.date, t.id, t.open, t.agesFrom)
+      .on(t.bookId, t.partyId, t.date, t.id, t.open, t.agesFrom, t.gave, t.got)
       .where(sql`"open" <> 0`),
     index("ledgerLines_ageing")
       .on(t.bookId, t.agesFrom, t.open)
