@@ -79,7 +79,9 @@ async function runOverRows(
 ): Promise<void> {
   for (const chunk of chunks(rows as Record<string, unknown>[], ROWS_PER_STATEMENT)) {
     const values = JSON.stringify(chunk.map((row) => fields.map((field) => row[field])));
-    await db.run(sql`${sql.raw(head)} json_each(${values}) ${sql.raw(tail)}`);
+    // Each row is parsed once. Without the offset, SQLite would fold this query into the other and parse it for each column.
+    const parsed = sql`(select jsonb(value) as value from json_each(${values}) limit -1 offset 0)`;
+    await db.run(sql`${sql.raw(head)} ${parsed} ${sql.raw(tail)}`);
   }
 }
 
