@@ -55,7 +55,9 @@ export function TabBar({ active, onOpen, vertical }: TabBarProps): ReactNode {
                 tone={tone}
                 numberOfLines={1}
                 maxFontSizeMultiplier={1.3}
-                className="max-w-full"
+                className={
+                  vertical ? "shrink" : "max-w-full web:text-[length:min(0.6875rem,13px)] web:leading-[1.4]"
+                }
               >
                 {t(label)}
               </Text>

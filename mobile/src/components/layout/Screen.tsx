@@ -75,7 +75,8 @@ export function Header({ title, bookless, start, actions, centered }: HeaderProp
             look="heading"
             align={centered ? "center" : "start"}
             numberOfLines={2}
-            className="max-w-full"
+            maxFontSizeMultiplier={1.3}
+            className="max-w-full web:text-[length:min(1.0625rem,22px)] web:leading-[1.35]"
           >
             {title}
           </Text>

@@ -27,7 +27,12 @@ export function TabScreen({ actions, ...body }: BodyProps & { actions?: ReactNod
             onPress={() => setSwitching(true)}
             className="min-h-11 shrink flex-row items-center gap-1 active:opacity-60"
           >
-            <Text look="figure" numberOfLines={1} className="shrink font-extrabold">
+            <Text
+              look="figure"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
+              className="shrink font-extrabold web:text-[length:min(1.25rem,26px)]"
+            >
               {book.name}
             </Text>
             <Icon name="open" />
