@@ -32,7 +32,7 @@ export function Card({ title, action, children }: CardProps): ReactNode {
   );
 }
 
-export const Divider = (): ReactNode => <View className="ms-4 border-t border-line" />;
+const Divider = (): ReactNode => <View className="ms-4 border-t border-line" />;
 
 /** `Row`s in a card, with hairlines between them and the title above. It is left out when it has none. */
 export function RowGroup({ title, action, children }: CardProps): ReactNode {

@@ -29,7 +29,7 @@ interface PeriodSheetProps {
 }
 
 /** The usual periods, and two days for any other. */
-export function PeriodSheet({ period, onPick, onClose }: PeriodSheetProps): ReactNode {
+function PeriodSheet({ period, onPick, onClose }: PeriodSheetProps): ReactNode {
   const { t } = useTranslator();
   const [today, { yearStartMonth }] = [useToday(), useBook()];
   const [from, setFrom] = useState<Day>(period.from ?? monthOf(today).from);

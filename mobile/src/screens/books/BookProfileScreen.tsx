@@ -1,4 +1,4 @@
-import { dayOf } from "@daybook/core";
+import { dayOf, type Book } from "@daybook/core";
 import { holdsAmounts, updateBook } from "@daybook/store";
 import type { ReactNode } from "react";
 import { useWatch } from "react-hook-form";
@@ -22,6 +22,19 @@ import { pickLogo } from "../../platform/logo";
 import { showError } from "../../state/overlays";
 import { useTranslator } from "../../state/translator";
 
+const FIELDS = [
+  "name",
+  "currency",
+  "color",
+  "logo",
+  "phone",
+  "email",
+  "address",
+  "taxNumber",
+  "paymentInstructions",
+  "paymentLink",
+  "yearStartMonth",
+] as const;
 const MONTHS = Array.from({ length: 12 }, (_, i) => i + 1);
 
 function LogoField(): ReactNode {
@@ -57,36 +70,12 @@ export function BookProfileScreen(): ReactNode {
   const translator = useTranslator();
   const { t, day, currencyName } = translator;
   const [book, store] = [useBook(), useStore()];
-  const {
-    name,
-    currency,
-    color,
-    logo,
-    phone,
-    email,
-    address,
-    taxNumber,
-    paymentInstructions,
-    paymentLink,
-    yearStartMonth,
-  } = book;
-  const form = useRecordForm(
-    {
-      name,
-      currency,
-      color,
-      logo,
-      phone,
-      email,
-      address,
-      taxNumber,
-      paymentInstructions,
-      paymentLink,
-      yearStartMonth,
-      termsDays: String(book.termsDays ?? ""),
-    },
-    true,
-  );
+  const { currency } = book;
+  const stored = Object.fromEntries(FIELDS.map((field) => [field, book[field]])) as Pick<
+    Book,
+    (typeof FIELDS)[number]
+  >;
+  const form = useRecordForm({ ...stored, termsDays: String(book.termsDays ?? "") }, true);
   const isCurrencyLocked = useRead([], (db) => holdsAmounts(db, book.id)).data ?? true;
 
   return (

@@ -82,16 +82,7 @@ export function may(access: Access, action: "read" | Operation, entity: Entity):
 }
 
 /** A party as members without the ledger right see it, and as they may create it. */
-export function partyByName({
-  id,
-  bookId,
-  name,
-  role,
-  archived,
-  createdBy,
-  updatedAt,
-  deletedAt,
-}: Party): Party {
+function partyByName({ id, bookId, name, role, archived, createdBy, updatedAt, deletedAt }: Party): Party {
   return parseRecord("party", { id, bookId, name, role, archived, createdBy, updatedAt, deletedAt });
 }
 

@@ -15,7 +15,7 @@ export interface BillStanding extends Bill {
 export type BillState = "upcoming" | "overdue" | "paid" | "paused";
 
 /** Home lists the bills that are due within this many days. */
-export const DUE_SOON_DAYS = 7;
+const DUE_SOON_DAYS = 7;
 
 /** Each date is counted from the first, so that the 31st comes back after a shorter month. */
 function dueDateAt({ dueDate, repeat }: BillSchedule, step: number): Day {

@@ -47,8 +47,8 @@ export const freeText = (
     .transform((value) => value ?? "");
 
 export const NAME_LIMIT = 120;
-export const NOTE_LIMIT = 500;
-export const REFERENCE_LIMIT = 80;
+const NOTE_LIMIT = 500;
+const REFERENCE_LIMIT = 80;
 
 export const name = text(NAME_LIMIT).min(1, "nameRequired");
 export const note = freeText(NOTE_LIMIT);

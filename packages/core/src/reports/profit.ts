@@ -51,7 +51,7 @@ export function netTotal(subtotals: readonly Summed[], types: readonly Transacti
 export const largestFirst = (a: { amount: bigint }, b: { amount: bigint }): number =>
   Number(b.amount - a.amount);
 
-export function totalsByCategory(
+function totalsByCategory(
   subtotals: readonly Subtotal[],
   types: readonly TransactionType[],
 ): CategoryTotal[] {

@@ -1,8 +1,8 @@
 import { newId } from "../ids";
 import { parseRecord } from "../records/traits";
 
-export const BOOK_ID = "0190a000-0000-7000-8000-000000000001";
-export const PARTY_ID = "0190a000-0000-7000-8000-000000000002";
+const BOOK_ID = "0190a000-0000-7000-8000-000000000001";
+const PARTY_ID = "0190a000-0000-7000-8000-000000000002";
 
 const date = "2026-03-10";
 

@@ -1,6 +1,6 @@
 export { companionsOf } from "./companions";
 export { checkFileSize, ENCODINGS, openFile, type OpenOptions, type SheetFile } from "./files/open";
-export { IMPORT_LIMITS, MEGABYTE, NO_LIMITS, textOf, type ImportLimits } from "./files/table";
+export { IMPORT_LIMITS, MEGABYTE, textOf, type ImportLimits } from "./files/table";
 export * from "./handouts";
 export * from "./ledger";
 export { assignColumn, FIELDS, type Columns, type Field } from "./mapping/fields";

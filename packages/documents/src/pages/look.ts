@@ -1,7 +1,7 @@
 import type { TextStyle } from "./marks";
 
 export const INK = "#23262d";
-export const MUTED = "#5d626a";
+const MUTED = "#5d626a";
 export const HAIRLINE = "#dfe1e5";
 export const AMBER = "#f5a623";
 export const AMBER_TINT = "#fdeecf";

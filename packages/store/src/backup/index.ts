@@ -5,7 +5,6 @@ import { backupWriter, openBackup } from "./file";
 import { Merge, type MergeResult } from "./merge";
 import { eachPage, ownBooks } from "./pages";
 
-export { BACKUP_VERSION } from "./file";
 export type { MergeResult } from "./merge";
 
 /** Called with a fraction from 0 to 1. A screen can paint while it is awaited. */

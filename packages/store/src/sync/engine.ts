@@ -49,7 +49,7 @@ interface RetryState {
   lastSyncAt: string | null;
 }
 
-export const retryDelay = (failures: number): number =>
+const retryDelay = (failures: number): number =>
   Math.min(LAST_RETRY_MS, FIRST_RETRY_MS * 2 ** (failures - 1));
 
 type Facts = Omit<SyncStatus, "state"> & { hasTried: boolean };
