@@ -189,3 +189,20 @@ test("journey: a month of credit", async ({ app, page }) => {
     await expect(app.row("To collect")).toContainText("$140.00");
   });
 });
+
+test("the due date follows the terms and the date, until it is set by hand", async ({ app, page }) => {
+  await page.clock.setSystemTime(new Date(2026, 5, 10, 10));
+  await app.startWithSamples();
+  await app.tap("Add transaction");
+  for (const chip of ["Not paid", "Paid in full", "Not paid"]) await app.toggle(chip);
+  await expect(app.field("Due date")).toHaveValue("2026-06-24");
+  await app.select("Customer", "Hotel Miramar");
+  await expect(app.field("Due date")).toHaveValue("2026-07-10");
+  await app.fill({ Date: "2026-06-01" });
+  await expect(app.field("Due date")).toHaveValue("2026-07-01");
+  await app.fill({ "Due date": "2026-08-08", Date: "2026-06-02", Amount: "5" });
+  await expect(app.field("Due date")).toHaveValue("2026-08-08");
+  await app.tap("Remove Due date");
+  await app.fill({ Note: "On trust" });
+  await expect(app.field("Due date")).toHaveValue("");
+});

@@ -14,7 +14,7 @@ import {
   type TransactionType,
 } from "@daybook/core";
 import { salesOn } from "@daybook/store";
-import { use, useEffect, type ReactNode } from "react";
+import { use, useEffect, useRef, type ReactNode } from "react";
 import { useFormContext, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Chip, ChipRow } from "../../components/Chip";
@@ -103,10 +103,13 @@ function CreditFields({ isNew }: { isNew: boolean }): ReactNode {
   const dueByTerms = terms !== null && !isRefund && isDay(date) ? addDays(date, terms) : "";
   const isOnCredit = paidMinor.trim() !== "";
   // The terms fill the due date until the user sets one, and never replace one that was saved.
-  const followsTerms = !formState.dirtyFields.dueDate && (isNew || formState.defaultValues!.paidMinor === "");
+  const { defaultValues } = formState;
+  const followsTerms = isOnCredit && (isNew || defaultValues!.paidMinor === "");
+  const filledIn = useRef("");
   useEffect(() => {
-    if (followsTerms && isOnCredit && getValues("dueDate") !== dueByTerms) setValue("dueDate", dueByTerms);
-  }, [followsTerms, isOnCredit, dueByTerms, getValues, setValue]);
+    if (followsTerms && ["", filledIn.current].includes(getValues("dueDate")))
+      setValue("dueDate", (filledIn.current = dueByTerms));
+  }, [followsTerms, dueByTerms, defaultValues, getValues, setValue]);
 
   const inFull = t(isRefund ? "transactions.refundedInFull" : "transactions.paidInFull");
   const { readOnly } = use(FormFrameContext);
