@@ -1,8 +1,20 @@
-import { loadTranslator } from "@daybook/i18n";
+import { english } from "@daybook/i18n";
+import { readFileSync } from "node:fs";
+import { createTranslator } from "../../packages/i18n/src/translator";
+
+/** Playwright's loader cannot import JSON as the app does. No text that the tour looks for has a plural. */
+function translatorOf(language) {
+  if (language === "en") return english;
+  return createTranslator(
+    language,
+    JSON.parse(readFileSync(`packages/i18n/src/locales/${language}.json`, "utf8")),
+    () => "other",
+  );
+}
 
 /** Opens every screen that a guest has, on the sample data and in any language, and calls `visit` on each. */
 export async function tour(app, language, visit) {
-  const { t } = await loadTranslator(language);
+  const { t } = translatorOf(language);
   const { page } = app;
   const at = async (name) => {
     // A screen has drawn its data once its text stands still.
