@@ -26,18 +26,16 @@ export function LedgerItem({ row }: { row: LedgerRow }): ReactNode {
   const gives =
     row.gave > row.got || (row.gave === row.got && (row.kind === "sale" || row.kind === "income"));
   const status = paymentStatus(amount, row.open);
+  const late = daysLate(row.agesFrom, today);
   const label = row.agesFrom ? t(`statuses.${status}`) : t("parties.states.advance");
   return (
     <Row
       leading={<IconDisc name={gives ? "moneyOut" : "moneyIn"} tone={gives ? "negative" : "positive"} />}
       title={lineTitle(translator, row)}
-      tag={
-        status !== "paid" && (
-          <Badge label={label} tone={daysLate(row.agesFrom, today) > 0 ? "negative" : "accent"} />
-        )
-      }
+      tag={status !== "paid" && <Badge label={label} tone={late > 0 ? "negative" : "accent"} />}
       subtitle={dotted(
         nearDay(translator, row.date, today),
+        late > 0 && t("parties.daysLate", { count: late }),
         status === "partial" && t("transactions.stillOpen", { amount: book.money(Math.abs(row.open)) }),
         paidThen > 0 && t("ledger.paidThen", { amount: book.money(paidThen) }),
         row.method && t(`methods.${row.method}`),
