@@ -1,7 +1,7 @@
 import {
-  laterOf,
   localDay,
   outstandingStatement,
+  statementPeriod,
   type Day,
   type OutstandingStatement,
   type PartyNotice,
@@ -34,7 +34,7 @@ export async function currentStatement(
 ): Promise<OutstandingStatement | null> {
   const [ledger] = await partyLedgers(db, bookId, [partyId]);
   return ledger
-    ? outstandingStatement(ledger, laterOf(today, ledger.lines.at(-1)?.date ?? today), today)
+    ? outstandingStatement(ledger, statementPeriod("everything", ledger.lines, today, 1).to, today)
     : null;
 }
 

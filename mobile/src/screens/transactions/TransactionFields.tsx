@@ -3,6 +3,7 @@ import {
   categoryKindOf,
   counterpartRole,
   isDay,
+  isForgiven,
   isInflow,
   isOwnersMoney,
   isReversal,
@@ -33,7 +34,6 @@ import { useTranslator } from "../../state/translator";
 import { BalanceAfter } from "./BalanceAfter";
 import {
   flagsFor,
-  isForgiven,
   isTrade,
   isWithSomeone,
   shortlistFor,

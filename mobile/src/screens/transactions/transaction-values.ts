@@ -81,10 +81,6 @@ export function valuesOf(transaction: Transaction, amounts: Amounts): Transactio
 export const isWithSomeone = (values: Pick<Transaction, "flag">): boolean =>
   !isOwnersMoney(values) && values.flag !== "dailyTotal";
 
-/** A discount or a write-off clears a party's debt, and no money changes hands. */
-export const isForgiven = ({ flag }: Pick<Transaction, "flag">): boolean =>
-  flag === "discount" || flag === "writeOff";
-
 type Draft = Pick<Transaction, keyof TransactionValues>;
 
 export function draftOf(values: TransactionValues, amounts: Amounts): Draft {

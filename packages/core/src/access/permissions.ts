@@ -1,4 +1,5 @@
 import { z } from "zod";
+import { isForgiven } from "../ledger/lines";
 import { operationOf, type Change, type Operation } from "../records/changes";
 import type { AnyRecord, Entity, Party, Transaction } from "../records/entities";
 import { parseRecord } from "../records/traits";
@@ -95,9 +96,6 @@ export function viewOf(access: Access, userId: string, entity: Entity, record: A
   return record.createdBy === userId || isLedgerLine ? record : null;
 }
 
-const forgivesDebt = (transaction: Transaction | null): boolean =>
-  transaction?.flag === "writeOff" || transaction?.flag === "discount";
-
 const isByNameOnly = (party: Party): boolean =>
   Object.entries(partyByName(party)).every(([field, value]) => party[field as keyof Party] === value);
 
@@ -107,7 +105,10 @@ export function mayChange(access: Access, change: Change): boolean {
   if (change.entity === "party" && operation === "create" && isByNameOnly(change.after)) {
     if (may(access, "create", "transaction")) return true;
   }
-  if (change.entity === "transaction" && (forgivesDebt(change.before) || forgivesDebt(change.after))) {
+  if (
+    change.entity === "transaction" &&
+    [change.before, change.after].some((version) => version && isForgiven(version))
+  ) {
     if (!holds(access, "ledger")) return false;
   }
   // Whoever may delete may undo it.

@@ -44,6 +44,10 @@ type Typed = Pick<Transaction, "type" | "flag">;
 export const isReversal = ({ flag }: Pick<Transaction, "flag">): boolean =>
   flag === "return" || flag === "discount";
 
+/** A discount or a write-off, which clears a debt without money. */
+export const isForgiven = ({ flag }: Pick<Transaction, "flag">): boolean =>
+  flag === "discount" || flag === "writeOff";
+
 /** Whether its value comes to the book's owner. */
 export const isInflow = (transaction: Typed): boolean =>
   (categoryKindOf(transaction.type) === "income") !== isReversal(transaction);
