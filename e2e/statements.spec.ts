@@ -2,6 +2,7 @@ import { unzipSync } from "fflate";
 import { readFileSync } from "node:fs";
 import { pdfPages } from "./pdf";
 import { expect, test } from "./support/app";
+import { pickFile } from "./support/files";
 
 const SHARE = "Share statement PDF";
 
@@ -39,6 +40,35 @@ test("acceptance 10: a party with a balance of 250 gets a PDF that shows 250", a
   ]);
   expect(fetched.filter((url) => /Noto/.test(url))).toHaveLength(2);
 });
+
+/** Light and shade with grain, as a camera gives. */
+function photograph(type) {
+  const canvas = Object.assign(document.createElement("canvas"), { width: 900, height: 700 });
+  const image = new ImageData(canvas.width, canvas.height);
+  image.data.forEach((_, i) => {
+    const light = Math.sin((i % 3600) / 170 + (i % 4)) * Math.cos(i / 200_000);
+    image.data[i] = i % 4 === 3 ? 255 : 128 + 80 * light + 25 * Math.sin(i * i);
+  });
+  canvas.getContext("2d").putImageData(image, 0, 0);
+  return canvas.toDataURL(type).split(",")[1];
+}
+
+for (const mimeType of ["image/jpeg", "image/png"]) {
+  test(`a photograph in ${mimeType} as the logo leaves a statement under 100 KB`, async ({ app, page }) => {
+    await sell(app, "Ana", "250");
+    await app.more("Book settings");
+    await app.row("Profile").click();
+    const buffer = Buffer.from(await page.evaluate(photograph, mimeType), "base64");
+    await pickFile(app, "Choose a logo", { name: "photograph", mimeType, content: buffer });
+    await app.button("Remove Logo").waitFor();
+    await app.save();
+    await app.tap("Back");
+    await openStatement(app, "Ana");
+    const { bytes } = await fileFrom(app, SHARE);
+    expect(bytes.includes("/Subtype /Image")).toBe(true);
+    expect(bytes.length).toBeLessThan(100_000);
+  });
+}
 
 test("with one sale paid and one not, the screen, the PDF and the CSV all say 25", async ({ app }) => {
   await sell(app, "Ana", "80", { "Amount paid": "80" });

@@ -16,7 +16,7 @@ jest.mock("expo-crypto", () => ({ getRandomValues: (bytes) => bytes.fill(7) }));
 jest.mock("expo-image-picker", () => ({ launchImageLibraryAsync: jest.fn() }));
 jest.mock("expo-image-manipulator", () => ({
   ImageManipulator: { manipulate: jest.fn() },
-  SaveFormat: { PNG: "png" },
+  SaveFormat: { PNG: "png", JPEG: "jpeg" },
 }));
 
 beforeEach(async () => {
@@ -68,23 +68,38 @@ test("an engine without `crypto` gets the phone's random numbers", () => {
 });
 
 describe("a logo", () => {
-  /** The user picks a picture of 1600 by 800, whose PNG at each size is `pngOf(size)`. */
-  function willPick(pngOf) {
+  /** The user picks a picture of 1600 by 400. It is saved as its size, or as too much wherever `fits` says no. */
+  function willPick(mimeType, fits) {
+    const saved = (size, format) =>
+      fits(size, format) ? `${size.width}x${size.height}` : "A".repeat(LOGO_LIMIT);
     const image = (size) => ({
       resize: image,
-      renderAsync: async () => ({ ...size, saveAsync: async () => ({ base64: pngOf(size) }) }),
+      renderAsync: async () => ({
+        ...size,
+        saveAsync: async ({ format }) => ({ base64: saved(size, format) }),
+      }),
     });
-    launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri: "file:///photo.jpg" }] });
-    ImageManipulator.manipulate.mockImplementation(() => image({ width: 1600, height: 800 }));
+    launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri: "file:///picture", mimeType }] });
+    ImageManipulator.manipulate.mockImplementation(() => image({ width: 1600, height: 400 }));
   }
 
-  test("keeps its shape, and shrinks until it fits its record", async () => {
-    willPick(({ width, height }) => (width > 180 ? "A".repeat(LOGO_LIMIT) : `${width}x${height}`));
-    expect(await pickLogo()).toBe("data:image/png;base64,180x90");
+  test("keeps its shape, and loses nothing more if it fits its record", async () => {
+    willPick("image/jpeg", () => true);
+    expect(await pickLogo()).toBe("data:image/png;base64,640x160");
+  });
+
+  test("is compressed if it is a photograph", async () => {
+    willPick("image/heic", (_, format) => format === "jpeg");
+    expect(await pickLogo()).toBe("data:image/jpeg;base64,640x160");
+  });
+
+  test("shrinks until it fits if it may be transparent", async () => {
+    willPick("image/png", ({ width }, format) => format === "jpeg" || width <= 400);
+    expect(await pickLogo()).toBe("data:image/png;base64,400x100");
   });
 
   test("is refused if it fits at no size", async () => {
-    willPick(() => "A".repeat(LOGO_LIMIT));
+    willPick("image/png", () => false);
     await expect(pickLogo()).rejects.toMatchObject({ code: "logoBroken" });
   });
 

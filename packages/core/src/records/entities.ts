@@ -59,8 +59,8 @@ export const FLAG_TYPES: Record<TransactionFlag, readonly TransactionType[]> = {
   dailyTotal: ["sale"],
 };
 
-/** The longest logo, in characters of its data URI. */
-export const LOGO_LIMIT = 200_000;
+/** The longest logo, in characters of its data URI. Its 60 KB leave a one-page statement under 100 KB. */
+export const LOGO_LIMIT = 80_000;
 
 const EPOCH = "1970-01-01T00:00:00.000Z";
 
