@@ -17,6 +17,7 @@ export * from "./money/amounts";
 export * from "./money/currencies";
 export * from "./money/format";
 export * from "./money/parse";
+export * from "./money/signs";
 export * from "./plans";
 export * from "./records/activity";
 export * from "./records/changes";

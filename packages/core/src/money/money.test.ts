@@ -42,6 +42,13 @@ describe("a typed amount", () => {
     [".5", "en", "USD", 50],
     ["7.", "en", "USD", 700],
     ["0.125", "de", "KWD", 125],
+    ["$300", "en", "USD", 30_000],
+    ["300 usd", "en", "USD", 30_000],
+    ["$1,250.50 CAD", "en", "CAD", 125_050],
+    ["$.50", "en", "USD", 50],
+    ["Rs.300", "en-IN", "INR", 30_000],
+    ["12,50 €", "de", "EUR", 1250],
+    ["300円", "ja", "JPY", 300],
   ])("%s in %s is read as its writer means it", (text, locale, currency, minor) => {
     expect(parseTypedAmount(text, currency, locale)).toBe(minor);
   });
@@ -52,6 +59,14 @@ describe("a typed amount", () => {
     ["1.250", "USD", "tooManyDecimals"],
     ["", "USD", "amountRequired"],
     ["-5", "USD", "amountNotPositive"],
+    ["-$5", "USD", "amountNotPositive"],
+    ["$-5", "USD", "amountNotPositive"],
+    ["€300", "USD", "otherCurrency"],
+    ["$300", "EUR", "otherCurrency"],
+    ["$300 CAD", "USD", "otherCurrency"],
+    ["$5k", "USD", "amountUnreadable"],
+    ["($5)", "USD", "amountUnreadable"],
+    ["$", "USD", "amountUnreadable"],
     ["1e3", "USD", "amountUnreadable"],
     ["1,2,3", "USD", "amountUnreadable"],
     ["12 5", "USD", "amountUnreadable"],
@@ -72,10 +87,19 @@ describe("a typed amount", () => {
     );
   });
 
+  test("reads back an amount as the app shows it with its sign, in every currency and locale", () => {
+    for (const currency of CURRENCIES) {
+      for (const locale of LOCALES) {
+        const shown = formatMoney(1_234_567, currency, locale);
+        expect(parseTypedAmount(shown, currency, locale), shown).toBe(1_234_567);
+      }
+    }
+  });
+
   test("is an amount in range or a refusal, whatever is typed", () => {
     const typed = fc.oneof(
       fc.string({ unit: "binary" }),
-      fc.string({ unit: fc.constantFrom(..."0019.,  -٫٥'e") }),
+      fc.string({ unit: fc.constantFrom(..."0019.,  -٫٥'e$€") }),
     );
     fc.assert(
       fc.property(typed, anyCurrency, anyLocale, (text, currency, locale) => {

@@ -1,7 +1,8 @@
 import { Refusal } from "../refusal";
 import { toAsciiDigits } from "../text";
 import { minorFromDigits } from "./amounts";
-import { numeralsOf } from "./format";
+import { formatMoney, numeralsOf } from "./format";
+import { checkCurrency, currenciesOf } from "./signs";
 
 export type DecimalMark = "." | ",";
 
@@ -33,6 +34,23 @@ export function splitNumber(text: string, mark: DecimalMark): { whole: string; f
   return match ? { whole: match[1]!.replace(/\D/g, ""), fraction: match[2] ?? "" } : null;
 }
 
+/** A number and what stands on each side of it. A dot after a letter ends an abbreviation, as in `Rs.300`. */
+const SIGNED = /^(\D*?[\p{L}\p{M}]\.|\D*?)([.,]?\d[\d., ]*)(\D*)$/u;
+
+/** The number in an amount that was pasted with its currency. Anything that is no currency is left in. */
+function withoutCurrency(text: string, currency: string, locale: string): string {
+  const [, before = "", number = "", after = ""] = SIGNED.exec(text) ?? [];
+  const signs = [before.trim(), after.trim()].filter(Boolean);
+  if (signs.length === 0) return text;
+  const shown = plainNumerals(formatMoney(0, currency, locale))
+    .replace(SIGNED, "$1$3")
+    .trim();
+  const others = signs.filter((sign) => sign !== shown);
+  if (!others.every(currenciesOf)) return text;
+  for (const sign of others) checkCurrency(sign, currency);
+  return number.trim();
+}
+
 /**
  * Reads a typed amount, zero included. The locale decides where both marks would fit (`1.250`); the other
  * mark is taken only where it alone can be meant (`12.50` in German), as some keypads offer just one.
@@ -40,9 +58,9 @@ export function splitNumber(text: string, mark: DecimalMark): { whole: string; f
 export function parseTypedAmount(typed: string, currency: string, locale: string): number {
   if (typed.length > LONGEST_AMOUNT) throw new Refusal("amountTooLarge");
   const [own, other] = numeralsOf(locale).decimalMark === "," ? ([",", "."] as const) : ([".", ","] as const);
-  const text = plainNumerals(typed, own);
+  const text = withoutCurrency(plainNumerals(typed, own), currency, locale);
   if (text === "") throw new Refusal("amountRequired");
-  if (/^[-\u2212]/.test(text)) throw new Refusal("amountNotPositive");
+  if (/^\D*[-\u2212]/.test(text)) throw new Refusal("amountNotPositive");
   const number = splitNumber(text, own) ?? splitNumber(text, other);
   if (!number) throw new Refusal("amountUnreadable");
   return minorFromDigits(number.whole, number.fraction, currency);

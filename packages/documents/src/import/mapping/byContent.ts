@@ -1,7 +1,6 @@
-import { splitNumber, type ImportKind } from "@daybook/core";
+import { currenciesOf, splitNumber, type ImportKind } from "@daybook/core";
 import { bestOf, countOf, filledIn, textOf, type Cell } from "../files/table";
 import { isBlankAmount, looksLikeAmount, splitAmount } from "../values/amounts";
-import { currenciesOf } from "../values/currencySigns";
 import { looksLikeDate } from "../values/dates";
 import type { Guess } from "../values/guess";
 import type { Sample } from "./byHeads";

@@ -1,7 +1,7 @@
+import { currenciesOf } from "@daybook/core";
 import type { ImportKind } from "@daybook/core";
 import { countOf, filledIn, textOf, type Cell, type TableRow } from "../files/table";
 import { isBlankAmount, looksLikeAmount } from "../values/amounts";
-import { currenciesOf } from "../values/currencySigns";
 import { looksLikeDate } from "../values/dates";
 import type { HeadMeaning } from "../words/commonHeads";
 import type { Wording } from "../words/vocabulary";

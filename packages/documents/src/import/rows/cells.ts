@@ -1,4 +1,5 @@
 import {
+  checkCurrency,
   checkHappenedOn,
   fields,
   parseOrRefuse,
@@ -12,8 +13,7 @@ import { UNDECODED } from "../files/open";
 import { textOf, type Cell, type TableRow } from "../files/table";
 import type { Columns, Field } from "../mapping/fields";
 import { opposite, wordedSide, type Positive, type Signs } from "../mapping/signs";
-import { checkCurrency, isBlankAmount, readAmount, type Amount, type Side } from "../values/amounts";
-import { currencyInHead } from "../values/currencySigns";
+import { currencyInHead, isBlankAmount, readAmount, type Amount, type Side } from "../values/amounts";
 import { readDate, type DateOrder } from "../values/dates";
 import type { Wording } from "../words/vocabulary";
 

@@ -1,4 +1,6 @@
 import {
+  checkCurrency,
+  currenciesOf,
   decimalsOf,
   minorFromDigits,
   plainNumerals,
@@ -7,7 +9,6 @@ import {
   type DecimalMark,
 } from "@daybook/core";
 import { countOf, textOf, type Cell } from "../files/table";
-import { currenciesOf } from "./currencySigns";
 import { outweighs, type Guess } from "./guess";
 import { remembered } from "./remembered";
 
@@ -90,10 +91,11 @@ export function looksLikeAmount(cell: Cell): boolean {
   return amount !== null && Boolean(splitNumber(amount.number, ".") ?? splitNumber(amount.number, ","));
 }
 
-export function checkCurrency(sign: string, currency: string): void {
-  if (sign && sign !== currency && !currenciesOf(sign)?.includes(currency)) {
-    throw new Refusal("otherCurrency", { value: sign.slice(0, 20), currency });
-  }
+/** The currency that a head such as "Withdrawals (SGD)" or "Amount EUR" names. */
+export function currencyInHead(head: string): string | undefined {
+  const named = /[(（[]([^()（）[\]]{1,6})[)）\]]$|[ _]([A-Z]{3}|[€£$₹¥])$/.exec(head);
+  const sign = named?.[1] ?? named?.[2];
+  return sign && !/^[a-z]$/i.test(sign) && currenciesOf(sign) ? sign : undefined;
 }
 
 export interface Amount {

@@ -1,4 +1,6 @@
-import { CURRENCIES, fold, isCurrency } from "@daybook/core";
+import { Refusal } from "../refusal";
+import { fold } from "../text";
+import { CURRENCIES, isCurrency } from "./currencies";
 
 const DOLLARS = `${CURRENCIES.filter((code) => code.endsWith("D")).join(" ")} ARS BRL CLP COP CUP CVE DOP MOP MXN NIO TOP UYU WST ZWG`;
 
@@ -65,9 +67,9 @@ export function currenciesOf(sign: string): string | undefined {
   return isCurrency(key.toUpperCase()) ? key.toUpperCase() : BY_SIGN.get(key);
 }
 
-/** The currency that a head such as "Withdrawals (SGD)" or "Amount EUR" names. */
-export function currencyInHead(head: string): string | undefined {
-  const named = /[(（[]([^()（）[\]]{1,6})[)）\]]$|[ _]([A-Z]{3}|[€£$₹¥])$/.exec(head);
-  const sign = named?.[1] ?? named?.[2];
-  return sign && !/^[a-z]$/i.test(sign) && currenciesOf(sign) ? sign : undefined;
+/** Refuses a code or sign that cannot mean this currency. */
+export function checkCurrency(sign: string, currency: string): void {
+  if (sign && sign !== currency && !currenciesOf(sign)?.includes(currency)) {
+    throw new Refusal("otherCurrency", { value: sign.slice(0, 20), currency });
+  }
 }
