@@ -28,7 +28,11 @@ test("acceptance 5: a loan of 1,000 with 400 repaid has 600 remaining, and refus
   await app.fill({ Amount: "700" });
   await app.tap("Save");
   await expect(app.text("This is more than remains of the loan.")).toBeVisible();
-  await app.fill({ Amount: "600" });
+  const today = await app.field("Date").inputValue();
+  await app.fill({ Amount: "600", Date: "2020-01-01" });
+  await app.tap("Save");
+  await expect(app.top.getByRole("alert")).toContainText("The loan began on");
+  await app.fill({ Date: today });
   await app.save();
   await expect(app.text("Lent · Closed")).toBeVisible();
 
@@ -122,6 +126,33 @@ test("acceptance 7: marking an overdue bill paid adds to its history and moves i
   await app.tab("Home");
   await expect(app.row("Expenses")).toContainText("$0.00");
   await expect(app.row("Electricity")).toContainText("Overdue");
+});
+
+test("a bill's history follows an edit to its expense, and says when that is deleted", async ({
+  app,
+  page,
+}) => {
+  await page.clock.install({ time: at("2027-02-03T12:00") });
+  await app.start();
+  await addBill(app, {});
+  await app.row("Electricity").click();
+  await app.tap("Mark paid");
+  await app.save();
+  const openExpense = async () => (await page.goto("/transactions"), app.row("Electricity").click());
+  const openPayments = async () => (await app.more("Bills"), app.choose("Paid"));
+
+  await openExpense();
+  await app.fill({ Amount: "$42", Date: "2027-02-01" });
+  await app.save();
+  await openPayments();
+  await expect(app.row("Electricity")).toHaveAccessibleName("Electricity Paid Feb 1 $42.00");
+
+  await openExpense();
+  await app.save("Delete");
+  await openPayments();
+  await expect(app.row("Electricity")).toContainText("No expense in this book");
+  await app.row("Electricity").click();
+  await expect(app.text("Due Feb 3, 2027 · No expense in this book")).toBeVisible();
 });
 
 test("acceptance 8: a monthly Food budget of 100 with 85 spent is amber", async ({ app }) => {

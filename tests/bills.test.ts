@@ -1,12 +1,15 @@
 import { example } from "@daybook/core/testing";
 import { startStandIn } from "@daybook/server/testing";
 import {
+  billHistory,
+  editTransaction,
   findBill,
   findLoan,
   listBillPayments,
   listBooks,
   listTransactions,
   payBill,
+  saveLoan,
   saveRepayment,
   undoBillPayment,
 } from "@daybook/store";
@@ -83,6 +86,19 @@ test("staff with only the bills right pay and undo without an expense, and canno
   expect(await seenBy(owner)).toEqual({ nextDue: "2026-07-31", payments: [5000, 5000], expenses: [5000] });
 });
 
+test("staff without the bills right can edit a bill's expense, and the history then has both figures", async () => {
+  const { owner, book, pay } = await ownerWithBill();
+  const { billId } = await pay(owner, true);
+  const staff = await device(server);
+  await hire(owner, staff, book, { editTx: true });
+  const [expense] = await staff.store.read((db) => listTransactions(db, book));
+  await staff.write((w) => editTransaction(w, { ...expense, amountMinor: 4200 }));
+  await meet(staff, owner);
+  expect(await owner.store.read((db) => billHistory(db, book.id, billId))).toMatchObject([
+    { amountMinor: 5000, expenseMinor: 4200 },
+  ]);
+});
+
 test("a payment that was restored into another account is still undone with its expense", async () => {
   const { owner, pay } = await ownerWithBill();
   await pay(owner, true);
@@ -107,5 +123,24 @@ test("repayments from two offline phones that pass the principal are kept, as ov
     remaining: 0n,
     overpaid: 20_000n,
     status: "closed",
+  });
+});
+
+test("a repayment is kept, and can be corrected, when an offline phone has moved the loan past it", async () => {
+  const { owner: a, book } = await ownerWithBill();
+  const b = await device(server, { email: a.email });
+  const loan = await a.write((w) =>
+    saveLoan(w, example("loan", { bookId: book.id, startDate: "2026-03-01" })),
+  );
+  await meet(a, b);
+  const repayment = example("repayment", { bookId: book.id, loanId: loan.id, date: "2026-03-05" });
+  await a.write((w) => saveLoan(w, { ...loan, startDate: "2026-03-10" }));
+  await b.write((w) => saveRepayment(w, repayment));
+  await meet(a, b);
+  await a.write((w) => saveRepayment(w, { ...repayment, amountMinor: 700 }));
+  await meet(a, b);
+  expect(await b.store.read((db) => findLoan(db, book.id, loan.id))).toMatchObject({
+    startDate: "2026-03-10",
+    repayments: [{ date: "2026-03-05", amountMinor: 700 }],
   });
 });

@@ -1,12 +1,12 @@
 import { billState, may, type BillPayment, type BillStanding } from "@daybook/core";
-import { billHistory, findBill, PAGE_SIZE, undoBillPayment } from "@daybook/store";
+import { billHistory, findBill, PAGE_SIZE, undoBillPayment, type Expensed } from "@daybook/store";
 import { useState, type ReactNode } from "react";
 import { Button, IconButton } from "../../components/Button";
 import { Card, Columns, RowGroup } from "../../components/Card";
 import { Figure } from "../../components/Figure";
 import { RecordScreen } from "../../components/layout/RecordScreen";
 import { Screen } from "../../components/layout/Screen";
-import { Row } from "../../components/Row";
+import { dotted, Row } from "../../components/Row";
 import { useBook } from "../../hooks/useBook";
 import { useRead } from "../../hooks/useRead";
 import { useWrite } from "../../hooks/useWrite";
@@ -14,6 +14,9 @@ import { useNavigator } from "../../navigation/useNavigator";
 import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
 import { ShareReminder } from "./ReminderParts";
+import { useExpenseRemark } from "./useExpenseRemark";
+
+type Payment = BillPayment & Expensed;
 
 const STATE_WORDS = {
   upcoming: ["bills.upcoming", "muted"],
@@ -22,19 +25,19 @@ const STATE_WORDS = {
   paused: ["bills.paused", "muted"],
 } as const;
 
-function History({ payments }: { payments: BillPayment[] }): ReactNode {
+function History({ payments }: { payments: Payment[] }): ReactNode {
   const { t, day } = useTranslator();
-  const [book, write] = [useBook(), useWrite()];
+  const [book, write, remarkOn] = [useBook(), useWrite(), useExpenseRemark()];
   const [isWhole, setWhole] = useState(false);
   const shown = isWhole ? payments : payments.slice(0, PAGE_SIZE);
   const seeAll = { label: t("common.seeAll"), onPress: () => setWhole(true) };
   return (
     <RowGroup title={t("bills.history")} action={shown.length < payments.length ? seeAll : undefined}>
-      {shown.map(({ id, paidOn, forDueDate, amountMinor }) => (
+      {shown.map(({ id, paidOn, forDueDate, amountMinor }, i) => (
         <Row
           key={id}
           title={t("bills.paidOn", { day: day(paidOn) })}
-          subtitle={t("parties.dueOn", { day: day(forDueDate) })}
+          subtitle={dotted(t("parties.dueOn", { day: day(forDueDate) }), remarkOn(shown[i]!))}
           value={book.money(amountMinor)}
           trailing={
             may(book.access, "delete", "billPayment") && (
@@ -54,7 +57,7 @@ function History({ payments }: { payments: BillPayment[] }): ReactNode {
   );
 }
 
-function BillDetails({ bill, payments }: { bill: BillStanding; payments: BillPayment[] }): ReactNode {
+function BillDetails({ bill, payments }: { bill: BillStanding; payments: Payment[] }): ReactNode {
   const { t, day } = useTranslator();
   const [book, today, { navigate }] = [useBook(), useToday(), useNavigator()];
   const { id, name, nextDue } = bill;

@@ -19,23 +19,28 @@ import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
 import { BillItem } from "./BillItem";
 import { CurrentReminders, PermissionNotice } from "./ReminderParts";
+import { useExpenseRemark } from "./useExpenseRemark";
 
 function Payments(): ReactNode {
   const translator = useTranslator();
   const { t } = translator;
   const [book, today, { navigate }] = [useBook(), useToday(), useNavigator()];
+  const remarkOn = useExpenseRemark();
   const payments = usePages([], (db, page) => listBillPayments(db, book.id, page));
   return (
     <PagedList
       query={payments}
       empty={<EmptyState icon="payment" title={t("bills.empty.paid")} />}
-      renderRow={({ billId, billName, paidOn, amountMinor }) => (
+      renderRow={(payment) => (
         <Row
           leading={<IconDisc name="payment" tone="positive" />}
-          title={billName}
-          subtitle={t("bills.paidOn", { day: nearDay(translator, paidOn, today) })}
-          value={book.money(amountMinor)}
-          onPress={() => navigate("Bill", { id: billId })}
+          title={payment.billName}
+          subtitle={dotted(
+            t("bills.paidOn", { day: nearDay(translator, payment.paidOn, today) }),
+            remarkOn(payment),
+          )}
+          value={book.money(payment.amountMinor)}
+          onPress={() => navigate("Bill", { id: payment.billId })}
         />
       )}
     />

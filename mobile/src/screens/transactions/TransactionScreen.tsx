@@ -9,7 +9,7 @@ import {
   type TransactionFlag,
   type TransactionType,
 } from "@daybook/core";
-import { findRecord, listSubtotals, saveTransaction } from "@daybook/store";
+import { editTransaction, findRecord, listSubtotals, saveTransaction } from "@daybook/store";
 import type { ReactNode } from "react";
 import { Button } from "../../components/Button";
 import { FormScreen, type AfterSave } from "../../components/form/FormScreen";
@@ -87,7 +87,7 @@ function TransactionForm({ params, source, recent }: FormProps): ReactNode {
     });
     if (!isReversal(transaction)) checkDueDate(transaction, stored);
     if (!(await isWithinCredit(transaction, stored))) return "stay";
-    await store.write((writer) => saveTransaction(writer, transaction));
+    await store.write((writer) => (stored ? editTransaction : saveTransaction)(writer, transaction));
   }
   async function saveAndAdd(values: TransactionValues): Promise<AfterSave> {
     if ((await save(values)) === "stay") return "stay";

@@ -2,6 +2,7 @@ import {
   billExpenseId,
   billPaymentId,
   billStanding,
+  byId,
   fieldsOf,
   firstDueDateAfterEdit,
   groupBy,
@@ -13,10 +14,11 @@ import {
   type BillStanding,
   type Day,
   type DraftOf,
+  type Transaction,
 } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import type { Db } from "../database/driver";
-import { findRecord, getRecord, listRecords, readAccess } from "../database/records";
+import { findRecord, getRecord, listRecords, readAccess, storedRecords } from "../database/records";
 import { allOf, select, shapeOf } from "../database/rows";
 import { billPayments } from "../schema/records";
 import { saveTransaction } from "../transactions/actions";
@@ -40,6 +42,21 @@ export async function findBill(db: Db, bookId: string, id: string): Promise<Bill
   return (await listBills(db, bookId, id))[0] ?? null;
 }
 
+export interface Expensed {
+  /** The amount of the payment's expense, or null if this device holds none. */
+  expenseMinor: number | null;
+}
+
+const expenseIdOf = ({ billId, forDueDate }: BillPayment): string => billExpenseId(billId, forDueDate);
+
+async function withExpenses<P extends BillPayment>(db: Db, payments: P[]): Promise<(P & Expensed)[]> {
+  const expenses = byId(await storedRecords(db, "transaction", payments.map(expenseIdOf)));
+  return payments.map((payment) => {
+    const expense = expenses.get(expenseIdOf(payment));
+    return { ...payment, expenseMinor: expense && !expense.deletedAt ? expense.amountMinor : null };
+  });
+}
+
 export interface BillPaymentRow extends BillPayment {
   billName: string;
   /** `paidOn`, under the name by which lists are paged. */
@@ -52,15 +69,25 @@ const PAYMENT_ROW = shapeOf<BillPaymentRow>(billPayments, fieldsOf("billPayment"
 });
 
 /** A page of the payments of all a book's bills, the last paid first. */
-export function listBillPayments(db: Db, bookId: string, page: Page = {}): Promise<BillPaymentRow[]> {
+export async function listBillPayments(
+  db: Db,
+  bookId: string,
+  page: Page = {},
+): Promise<(BillPaymentRow & Expensed)[]> {
   const live = newestFirst(sql`bookId = ${bookId} and deletedAt is null`, page);
-  return select(db, PAYMENT_ROW, sql`from (select *, paidOn as date from billPayments) billPayments ${live}`);
+  const from = sql`from (select *, paidOn as date from billPayments) billPayments ${live}`;
+  return withExpenses(db, await select(db, PAYMENT_ROW, from));
 }
 
 /** One bill's payments, the latest due date first. */
-export async function billHistory(db: Db, bookId: string, billId: string): Promise<BillPayment[]> {
+export async function billHistory(
+  db: Db,
+  bookId: string,
+  billId: string,
+): Promise<(BillPayment & Expensed)[]> {
   const payments = await listRecords(db, "billPayment", bookId, sql`billId = ${billId}`);
-  return payments.sort((a, b) => b.forDueDate.localeCompare(a.forDueDate));
+  payments.sort((a, b) => b.forDueDate.localeCompare(a.forDueDate));
+  return withExpenses(db, payments);
 }
 
 /** For a stored bill, the draft's `dueDate` is the next one. */
@@ -94,10 +121,22 @@ export async function payBill(
   const payment = await writer.save("billPayment", { ...fields, id: billPaymentId(billId, forDueDate) });
   if (asExpense) {
     const { categoryId, name: note } = bill;
-    const id = billExpenseId(billId, forDueDate);
+    const id = expenseIdOf(payment);
     await saveTransaction(writer, { id, bookId, type: "expense", amountMinor, date, categoryId, note });
   }
   return payment;
+}
+
+/** Saves an edited transaction. If it is a bill's expense the payment follows, for one who may change bills. */
+export async function editTransaction(writer: Writer, draft: DraftOf<"transaction">): Promise<Transaction> {
+  const transaction = await saveTransaction(writer, draft);
+  const { id, bookId, amountMinor, date: paidOn } = transaction;
+  const alike = await listRecords(writer.db, "billPayment", bookId, sql`substr(id, -8) = ${id.slice(-8)}`);
+  const payment = alike.find((candidate) => expenseIdOf(candidate) === id);
+  if (payment && may((await readAccess(writer.db))(bookId), "update", "billPayment")) {
+    await writer.update("billPayment", bookId, payment.id, { amountMinor, paidOn });
+  }
+  return transaction;
 }
 
 /** Staff who may not delete transactions must not leave an expense behind, also one that they cannot see. */
@@ -112,7 +151,7 @@ async function checkMayUndo(writer: Writer, payment: BillPayment, hasExpense: bo
 export async function undoBillPayment(writer: Writer, bookId: string, id: string): Promise<void> {
   const payment = await getRecord(writer.db, "billPayment", bookId, id);
   const { billId, forDueDate } = payment;
-  const expense = await findRecord(writer.db, "transaction", bookId, billExpenseId(billId, forDueDate));
+  const expense = await findRecord(writer.db, "transaction", bookId, expenseIdOf(payment));
   await checkMayUndo(writer, payment, expense !== null);
   if (expense) await writer.remove("transaction", bookId, [expense.id]);
   await writer.remove("billPayment", bookId, [id]);

@@ -42,6 +42,10 @@ export async function saveLoan(writer: Writer, draft: DraftOf<"loan">): Promise<
   if (stored && draft.principalMinor < stored.principalMinor && draft.principalMinor < stored.repaid) {
     throw new Refusal("lessThanRepaid", {}, "principalMinor");
   }
+  const firstRepaid = stored?.repayments.at(-1)?.date ?? LAST_DAY;
+  if (stored && draft.startDate > stored.startDate && draft.startDate > firstRepaid) {
+    throw new Refusal("startAfterRepayment", { day: firstRepaid }, "startDate");
+  }
   return writer.save("loan", draft);
 }
 
@@ -62,6 +66,10 @@ export async function saveRepayment(writer: Writer, draft: DraftOf<"repayment">)
   const edited = loan.repayments.find(({ id }) => id === draft.id);
   if (draft.amountMinor > largestRepayment(loan, edited)) {
     throw new Refusal("moreThanRemains", {}, "amountMinor");
+  }
+  // Sync may bring a repayment from before the start. It can then be edited without being moved.
+  if (draft.date < loan.startDate && draft.date !== edited?.date) {
+    throw new Refusal("repaidBeforeStart", { day: loan.startDate }, "date");
   }
   return writer.save("repayment", draft);
 }

@@ -16,6 +16,7 @@ async function shopWithBill(fields = {}) {
     id: draft.id,
     nextDue: async () => (await bill()).nextDue,
     expenses: () => store.read((db) => listTransactions(db, book)),
+    history: () => store.read((db) => plans.billHistory(db, book.id, draft.id)),
     async pay(asExpense = true, more = {}) {
       const payment = {
         bookId: book.id,
@@ -59,6 +60,27 @@ describe("bills", () => {
     expect(await store.read((db) => plans.listBillPayments(db, book.id))).toMatchObject([
       { billName: "Electricity", amountMinor: 5200, date: TODAY },
     ]);
+  });
+
+  test("an edit to the expense is an edit to the payment, and to no other", async () => {
+    const { store, book, pay, expenses, history } = await shopWithBill();
+    await pay();
+    const [expense] = await expenses();
+    await pay();
+    await store.write((w) => plans.editTransaction(w, { ...expense, amountMinor: 4200, date: "2026-02-02" }));
+    const edited = { amountMinor: 4200, expenseMinor: 4200, paidOn: "2026-02-02" };
+    const both = [{ amountMinor: 5000, expenseMinor: 5000, paidOn: TODAY }, edited];
+    expect(await history()).toMatchObject(both);
+    expect(await store.read((db) => plans.listBillPayments(db, book.id))).toMatchObject(both);
+  });
+
+  test("a payment whose expense is deleted stays paid, and is known to have none", async () => {
+    const { store, book, pay, expenses, history, nextDue } = await shopWithBill();
+    await pay();
+    const [{ id }] = await expenses();
+    await store.write((w) => w.remove("transaction", book.id, [id]));
+    expect(await history()).toMatchObject([{ amountMinor: 5000, expenseMinor: null }]);
+    expect(await nextDue()).toBe("2026-02-28");
   });
 
   test("a due date cannot be paid twice", async () => {
@@ -120,6 +142,24 @@ test("a loan takes no more than remains, closes at zero and opens again", async 
   expect(await standing()).toMatchObject({ remaining: 0n, status: "closed" });
   await store.write((w) => w.remove("repayment", book.id, [id]));
   expect(await standing()).toMatchObject({ remaining: 100_000n, status: "open" });
+});
+
+test("a repayment cannot be dated before its loan, nor the loan after a repayment", async () => {
+  const { store, book } = await testShop();
+  const loan = example("loan", { bookId: book.id, startDate: "2026-03-10" });
+  const repayment = example("repayment", { bookId: book.id, loanId: loan.id, amountMinor: 100 });
+  const start = (startDate) => store.write((w) => plans.saveLoan(w, { ...loan, startDate }));
+  const repay = (date) => store.write((w) => plans.saveRepayment(w, { ...repayment, date }));
+
+  await start("2026-03-10");
+  await expect(repay("2026-03-09")).rejects.toMatchObject({ code: "repaidBeforeStart", field: "date" });
+  await repay("2026-03-10");
+  await repay("2026-03-12");
+  await start("2026-03-12");
+  await expect(start("2026-03-13")).rejects.toMatchObject({
+    code: "startAfterRepayment",
+    field: "startDate",
+  });
 });
 
 test("a budget counts its own period, and a goal counts from the day it was made", async () => {

@@ -40,6 +40,8 @@ export const plans = {
     markPaid: "Mark paid",
     markedPaid: "Marked as paid",
     asExpense: "Also record as expense",
+    noExpense: "No expense in this book",
+    otherExpense: "Its expense is %{amount}",
     history: "Payment history",
     paidOn: "Paid %{day}",
     undoPayment: "Undo the payment due %{day}",
@@ -127,6 +129,8 @@ export const plans = {
 export const planErrors = {
   moreThanRemains: "This is more than remains of the loan.",
   lessThanRepaid: "This is less than has already been repaid.",
+  repaidBeforeStart: "The loan began on %{day}. Choose that day or a later one.",
+  startAfterRepayment: "A repayment was made on %{day}. Choose that day or an earlier one.",
   dueBeforeStart: "The due date can't be before %{day}.",
   dueDatePaid: "The bill is paid for %{day}. Choose a later due date.",
   billMovedOn: "This bill is no longer due on %{day}. It was paid or changed meanwhile.",
