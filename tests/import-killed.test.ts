@@ -1,11 +1,11 @@
 import { newId } from "@daybook/core";
 import { makeBackup } from "@daybook/store/backup";
 import { testShop, testStore, TODAY } from "@daybook/store/testing";
-import { spawnSync } from "node:child_process";
 import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { afterAll, expect, it } from "vitest";
+import { runUntil } from "../packages/store/src/testing/doomed";
 import { contentsOf } from "../packages/store/src/testing/files";
 
 const ROWS = 2_000;
@@ -36,11 +36,7 @@ async function databaseWithOneSale(name) {
 }
 
 const attempt = (database, file, fatal = 0) =>
-  spawnSync(
-    process.execPath,
-    ["--import", "tsx", join(import.meta.dirname, "testing/killed-import.ts"), database, file, String(fatal)],
-    { encoding: "utf8" },
-  );
+  runUntil(join(import.meta.dirname, "testing/killed-import.ts"), file, database, fatal);
 
 it.each([
   ["an import", "rows.csv", csv],

@@ -10,13 +10,16 @@ import { Text } from "../Text";
 import { Field, useField, type FieldProps } from "./Field";
 import { FormFrameContext } from "./useSubmit";
 
-interface TextFieldProps extends FieldProps, Omit<TextInputProps, "value" | "onChangeText"> {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "value" | "onChangeText"> {
   /** Throws a `Refusal` for text that will not do. The record's own rules need no repeating here. */
   check?: (text: string) => unknown;
   /** A unit at the end of the box. */
   suffix?: string;
   large?: boolean;
 }
+
+/** For text that a keyboard must not correct. */
+export const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
 
 export function TextField({ name, label, hint, check, suffix, large, ...input }: TextFieldProps): ReactNode {
   const { explain } = useTranslator();

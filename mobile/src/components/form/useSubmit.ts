@@ -1,6 +1,7 @@
 import { Refusal } from "@daybook/core";
-import { createContext, useRef, useState } from "react";
+import { createContext, useState } from "react";
 import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
+import { useOneAtATime } from "../../hooks/useOneAtATime";
 import { useTranslator } from "../../state/translator";
 
 export interface FormFrame {
@@ -28,9 +29,7 @@ export function useSubmit<Values extends FieldValues>(form: UseFormReturn<Values
   const { explain } = useTranslator();
   const [shown] = useState(() => new Set<string>());
   const [failure, setFailure] = useState<string | null>(null);
-  const [isBusy, setBusy] = useState(false);
-  // State would change too late to stop a second tap in the same frame.
-  const isRunning = useRef(false);
+  const [isBusy, start] = useOneAtATime();
 
   function report(error: unknown): void {
     const field = error instanceof Refusal && error.field;
@@ -40,17 +39,12 @@ export function useSubmit<Values extends FieldValues>(form: UseFormReturn<Values
   }
 
   function run(save: (values: Values) => Promise<unknown>): void {
-    if (isRunning.current) return;
-    isRunning.current = true;
-    setBusy(true);
-    setFailure(null);
-    void form
-      .handleSubmit((values) => save(values))()
-      .catch(report)
-      .finally(() => {
-        isRunning.current = false;
-        setBusy(false);
-      });
+    void start(() => {
+      setFailure(null);
+      return form
+        .handleSubmit((values) => save(values))()
+        .catch(report);
+    });
   }
 
   return { run, isBusy, failure, shown };

@@ -13,12 +13,13 @@ import { useForm } from "react-hook-form";
 import { enterAccount, lastServer } from "../../api/account";
 import { getApi } from "../../api/client";
 import { Button } from "../../components/Button";
+import { EmailField } from "../../components/form/ContactFields";
 import { FormScreen, type AfterSave } from "../../components/form/FormScreen";
-import { TextField } from "../../components/form/TextField";
+import { TextField, VERBATIM } from "../../components/form/TextField";
 import { Notice } from "../../components/Notice";
 import { useSettings } from "../../state/settings";
 import { useTranslator } from "../../state/translator";
-import { CodeField, EmailField, PasswordField, VERBATIM } from "./fields";
+import { CodeField, PasswordField } from "./fields";
 
 type Step = "signIn" | "register" | "forgot" | "reset";
 type Values = Record<"email" | "password" | "code" | "server", string>;

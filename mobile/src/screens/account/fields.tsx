@@ -1,16 +1,9 @@
 import { PASSWORD_MINIMUM } from "@daybook/core";
-import type { ComponentProps, ReactNode } from "react";
-import { TextField } from "../../components/form/TextField";
+import type { ReactNode } from "react";
+import { TextField, VERBATIM, type TextFieldProps } from "../../components/form/TextField";
 import { useTranslator } from "../../state/translator";
 
-type Props = Partial<ComponentProps<typeof TextField>>;
-
-export const VERBATIM = { autoCapitalize: "none", autoCorrect: false } as const;
-
-export function EmailField(props: Props): ReactNode {
-  const { t } = useTranslator();
-  return <TextField name="email" label={t("fields.email")} inputMode="email" {...VERBATIM} {...props} />;
-}
+type Props = Partial<TextFieldProps>;
 
 export function PasswordField({ isNew, ...props }: Props & { isNew?: boolean }): ReactNode {
   const { t } = useTranslator();

@@ -10,7 +10,7 @@ import { ContactFields } from "../../components/form/ContactFields";
 import { Field, useField } from "../../components/form/Field";
 import { FormScreen } from "../../components/form/FormScreen";
 import { currencyChoices } from "../../components/form/locale-choices";
-import { DaysField, readDays, TextField } from "../../components/form/TextField";
+import { DaysField, readDays, TextField, VERBATIM } from "../../components/form/TextField";
 import { useRecordForm } from "../../components/form/useRecordForm";
 import { Notice } from "../../components/Notice";
 import { optionsOf } from "../../components/Segmented";
@@ -117,8 +117,7 @@ export function BookProfileScreen(): ReactNode {
         label={t("books.paymentLink")}
         hint={t("books.paymentLinkHint")}
         inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...VERBATIM}
       />
     </FormScreen>
   );

@@ -1,5 +1,6 @@
 import { Refusal } from "@daybook/core";
 import { useEffect, useRef, useState } from "react";
+import { useOneAtATime } from "../../hooks/useOneAtATime";
 import { showError } from "../../state/overlays";
 
 /** Long work awaits this with the fraction done. It lets the screen answer, and throws once it is cancelled. */
@@ -19,15 +20,15 @@ const LONGEST_STRETCH_MS = 40;
 const nextTurn = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 0));
 
 export function useJob<Name>(): Job<Name> {
-  const [running, setRunning] = useState<Name | null>(null);
+  const [isBusy, start] = useOneAtATime();
+  const [last, setLast] = useState<Name | null>(null);
   const [fraction, setFraction] = useState(0);
-  const current = useRef<{ isCancelled: boolean } | null>(null);
-  const cancel = (): void => void (current.current && (current.current.isCancelled = true));
+  const isCancelled = useRef(false);
+  const cancel = (): void => void (isCancelled.current = true);
   useEffect(() => cancel, []);
 
-  const run: Job<Name>["run"] = async (name, work) => {
-    if (current.current) return false;
-    const job = (current.current = { isCancelled: false });
+  const perform: Job<Name>["run"] = async (name, work) => {
+    isCancelled.current = false;
     let rested = Date.now();
     const progress: Progress = async (done) => {
       if (Date.now() - rested > LONGEST_STRETCH_MS) {
@@ -35,20 +36,18 @@ export function useJob<Name>(): Job<Name> {
         await nextTurn();
         rested = Date.now();
       }
-      if (job.isCancelled) throw new Error("Cancelled");
+      if (isCancelled.current) throw new Error("Cancelled");
     };
-    setRunning(name);
+    setLast(name);
     setFraction(0);
     try {
       await work(progress);
       return true;
     } catch (error) {
-      if (!job.isCancelled) showError(error instanceof Refusal ? error : new Refusal("fileNotMade"));
+      if (!isCancelled.current) showError(error instanceof Refusal ? error : new Refusal("fileNotMade"));
       return false;
-    } finally {
-      current.current = null;
-      setRunning(null);
     }
   };
-  return { running, fraction, run, cancel };
+  const run: Job<Name>["run"] = async (name, work) => (await start(() => perform(name, work))) ?? false;
+  return { running: isBusy ? last : null, fraction, run, cancel };
 }

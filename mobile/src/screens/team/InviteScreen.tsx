@@ -6,6 +6,7 @@ import { getApi } from "../../api/client";
 import { syncNow, syncSoon } from "../../api/sync";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
+import { EmailField } from "../../components/form/ContactFields";
 import { FormScreen } from "../../components/form/FormScreen";
 import { Screen } from "../../components/layout/Screen";
 import { Text } from "../../components/Text";
@@ -13,7 +14,6 @@ import { useBook } from "../../hooks/useBook";
 import { shareMessage } from "../../lib/sharing";
 import { useNavigator } from "../../navigation/useNavigator";
 import { useTranslator } from "../../state/translator";
-import { EmailField } from "../account/fields";
 import { RightsFields } from "./RightsFields";
 
 export async function invite(bookId: string, values: object): Promise<Invitation> {
