@@ -110,29 +110,34 @@ test("scrolling a long list far down and back keeps few rows in the page, and lo
   await app.tap("See transactions");
   await app.row("Row 1500.").waitFor();
 
-  for (const last of [1, 1500]) {
-    // Like a reader, it scrolls no further than the last row that it can see, so a jump leaves rows unseen.
-    const { seen, most } = await page.evaluate(async (last) => {
-      const numberOf = (row) => Number(/Row (\d+)\./.exec(row.textContent)?.[1]);
-      const [seen, deadline] = [new Set(), Date.now() + 150_000];
-      let most = 0;
-      while (!seen.has(last) && Date.now() < deadline) {
-        const rows = [...document.querySelectorAll("[role=button]")].filter(
-          (row) => numberOf(row) && row.checkVisibility(),
-        );
-        const inSight = rows.filter(
-          (row) => row.getBoundingClientRect().bottom > 0 && row.getBoundingClientRect().top < innerHeight,
-        );
-        for (const row of rows) seen.add(numberOf(row));
-        most = Math.max(most, rows.length);
-        inSight
-          .sort((a, b) => Math.abs(numberOf(a) - last) - Math.abs(numberOf(b) - last))[0]
-          ?.scrollIntoView({ block: "center" });
-        await new Promise((resolve) => setTimeout(resolve, 30));
-      }
-      return { seen: seen.size, most };
-    }, last);
-    expect(seen).toBe(1500);
+  for (const [first, last] of [
+    [1500, 1],
+    [1, 1500],
+  ]) {
+    // Like a reader, it waits for the next row to be drawn and scrolls no further, so a jump leaves it stranded.
+    const { reached, most } = await page.evaluate(
+      async ([first, last]) => {
+        const numberOf = (row) => Number(/Row (\d+)\./.exec(row.textContent)?.[1]);
+        const step = Math.sign(last - first);
+        let [reached, most, movedAt] = [first - step, 0, Date.now()];
+        while (reached !== last && Date.now() - movedAt < 20_000) {
+          const rows = [...document.querySelectorAll("[role=button]")].filter(
+            (row) => numberOf(row) && row.checkVisibility(),
+          );
+          const drawn = new Set(rows.map(numberOf));
+          for (; drawn.has(reached + step); reached += step) movedAt = Date.now();
+          most = Math.max(most, rows.length);
+          rows
+            .filter((row) => (reached - numberOf(row)) * step >= 0)
+            .sort((a, b) => (numberOf(b) - numberOf(a)) * step)[0]
+            ?.scrollIntoView({ block: "center" });
+          await new Promise((resolve) => setTimeout(resolve, 30));
+        }
+        return { reached, most };
+      },
+      [first, last],
+    );
+    expect(reached).toBe(last);
     expect(most).toBeLessThan(60);
   }
 });

@@ -202,7 +202,7 @@ export class Merge {
       ]);
       return { ...line, details: Object.fromEntries(parts) };
     });
-    await insertRows(db, activity, rows, true);
+    await insertRows(db, activity, rows, "replace");
   }
 }
 

@@ -4,62 +4,45 @@ import {
   groupBy,
   lineOf,
   phoneDigits,
-  worthOf,
   type AnyRecord,
-  type Day,
   type Entity,
   type LedgerEntry,
   type Party,
   type Transaction,
 } from "@daybook/core";
-import { sql } from "drizzle-orm";
 import type { Db } from "../database/driver";
-import { insertRows, listOf } from "../database/rows";
 import { foldedTextOf } from "../database/search";
-import { ledgerLines } from "../schema/caches";
-import { resettle } from "./settling";
+import { replaceLines, settleAfresh } from "./settling";
+import { moveDayTotals } from "./totals";
 
 type LineRecord = Transaction | LedgerEntry;
 
-/** A line with no party never settles, so all that it is worth stays open. Others wait for `resettle`. */
-const openAtFirst = (record: LineRecord): number =>
-  record.partyId || record.deletedAt ? 0 : worthOf(lineOf(record));
+/** Stores the records themselves, each with the cache columns that its own row carries. */
+type StoreRecords = (cacheColumnsOf?: (record: never) => object) => Promise<unknown>;
 
-/** The cache columns that a record's own row carries. */
-export function cacheColumnsOf(entity: Entity, record: AnyRecord): object | undefined {
-  if (entity === "party") {
-    const { name, contact } = record as Party;
-    return { foldedName: fold(name), phoneDigits: phoneDigits(contact ?? "") };
+const liveByBook = <T extends AnyRecord>(records: T[]): Map<string, T[]> =>
+  groupBy(
+    records.filter(({ deletedAt }) => !deletedAt),
+    ({ bookId }) => bookId,
+  );
+
+/** Returns what is open of each record of `after`. */
+async function refreshLines(
+  db: Db,
+  entity: Entity,
+  before: LineRecord[],
+  after: LineRecord[],
+): Promise<Map<string, number>> {
+  const [leaving, joining] = [liveByBook(before), liveByBook(after)];
+  const openOf = new Map<string, number>();
+  for (const bookId of new Set([...leaving.keys(), ...joining.keys()])) {
+    const [gone, added] = [leaving.get(bookId) ?? [], joining.get(bookId) ?? []];
+    if (entity === "transaction")
+      await moveDayTotals(db, bookId, gone as Transaction[], added as Transaction[]);
+    for (const [id, open] of await replaceLines(db, bookId, gone.map(lineOf), added.map(lineOf)))
+      openOf.set(id, open);
   }
-  if (entity === "transaction") {
-    return { foldedText: foldedTextOf(record as Transaction), open: openAtFirst(record as Transaction) };
-  }
-}
-
-async function refreshDayTotals(db: Db, bookId: string, days: Set<Day>): Promise<void> {
-  const inDays = sql`bookId = ${bookId} and date in ${listOf(days)}`;
-  await db.run(sql`delete from dayTotals where ${inDays}`);
-  await db.run(sql`
-    insert into dayTotals (bookId, date, type, flag, categoryId, amountMinor, count)
-    select bookId, date, type, flag, categoryId, sum(amountMinor), count(*) from transactions
-    where ${inDays} and deletedAt is null group by date, type, flag, categoryId`);
-}
-
-async function replaceLines(db: Db, before: LineRecord[], after: LineRecord[]): Promise<void> {
-  if (before.length > 0)
-    await db.run(sql`delete from ledgerLines where id in ${listOf(before.map(({ id }) => id))}`);
-  const rows = after
-    .filter((record) => !record.deletedAt && (record.partyId || openAtFirst(record) !== 0))
-    .map((record) => {
-      const [line, open] = [lineOf(record), openAtFirst(record)];
-      return Object.assign(line, {
-        bookId: record.bookId,
-        foldedText: foldedTextOf(line),
-        open,
-        agesFrom: open ? line.due : null,
-      });
-    });
-  await insertRows(db, ledgerLines, rows);
+  return openOf;
 }
 
 /** A party's lines may have arrived before it, and its role decides which of them age. */
@@ -67,29 +50,33 @@ async function refreshParties(db: Db, before: Party[], after: Party[]): Promise<
   const earlier = byId(before);
   const recast = after.filter(({ id, role }) => earlier.get(id)?.role !== role);
   for (const [bookId, group] of groupBy(recast, (party) => party.bookId))
-    await resettle(db, bookId, new Map(group.map(({ id }) => [id, 0n])), true);
+    await settleAfresh(
+      db,
+      bookId,
+      group.map(({ id }) => id),
+    );
 }
 
-/** Brings every cache up to date after the rows `before` gave way to the rows `after`. */
-export async function refreshCaches(
+/** Keeps every cache right while `store` puts the rows `after` in place of the rows `before`. */
+export async function withCaches(
   db: Db,
   entity: Entity,
   before: AnyRecord[],
   after: AnyRecord[],
+  store: StoreRecords,
 ): Promise<void> {
-  if (entity === "party") return refreshParties(db, before as Party[], after as Party[]);
-  if (entity !== "transaction" && entity !== "ledgerEntry") return;
-  await replaceLines(db, before as LineRecord[], after as LineRecord[]);
-
-  const replaced = new Set(before);
-  for (const [bookId, records] of groupBy([...before, ...after] as LineRecord[], (record) => record.bookId)) {
-    if (entity === "transaction")
-      await refreshDayTotals(db, bookId, new Set(records.map(({ date }) => date)));
-    const moves = new Map<string, bigint>();
-    for (const record of records) {
-      const worth = record.deletedAt ? 0 : worthOf(lineOf(record)) * (replaced.has(record) ? -1 : 1);
-      if (record.partyId) moves.set(record.partyId, (moves.get(record.partyId) ?? 0n) + BigInt(worth));
-    }
-    if (moves.size > 0) await resettle(db, bookId, moves, false);
-  }
+  if (entity === "party") {
+    await store(({ name, contact }: Party) => ({
+      foldedName: fold(name),
+      phoneDigits: phoneDigits(contact ?? ""),
+    }));
+    await refreshParties(db, before as Party[], after as Party[]);
+  } else if (entity === "transaction" || entity === "ledgerEntry") {
+    const openOf = await refreshLines(db, entity, before as LineRecord[], after as LineRecord[]);
+    const columnsOf = (record: Transaction): object => ({
+      foldedText: foldedTextOf(record),
+      open: openOf.get(record.id) ?? 0,
+    });
+    await store(entity === "transaction" ? columnsOf : undefined);
+  } else await store();
 }

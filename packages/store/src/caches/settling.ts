@@ -1,59 +1,169 @@
-import { agesFrom, openAmounts, type Day, type PartyRole } from "@daybook/core";
+import {
+  agesFrom,
+  balanceOf,
+  earlierOf,
+  groupBy,
+  openAmounts,
+  worthOf,
+  type Day,
+  type LedgerLine,
+  type PartyRole,
+} from "@daybook/core";
 import { sql } from "drizzle-orm";
 import type { Db } from "../database/driver";
-import { exact, listOf, select, shapeOf, updateRows } from "../database/rows";
+import { exact, insertRows, listOf, select, shapeOf, updateRows } from "../database/rows";
+import { foldedTextOf } from "../database/search";
 import { ledgerLines } from "../schema/caches";
-import { parties, transactions } from "../schema/records";
-import { decidingLines } from "./deciding";
+import { NO_EDGE, parties, transactions } from "../schema/records";
+import { settleAtEdges, type Outcome } from "./edge";
+import { atPlacesOf, selectCached, type CachedLine } from "./lines";
+import { moveDueTotals } from "./totals";
 
-const OWN_LINES = "from ledgerLines own where own.bookId = parties.bookId and own.partyId = parties.id";
-type Account = { id: string; role: PartyRole; balance: bigint };
-const CACHED = shapeOf<Account>(parties, ["id", "role"], { balance: exact("balance") });
-const SUMMED = shapeOf<Account>(parties, ["id", "role"], {
-  balance: exact(`(select sum(gave - got) ${OWN_LINES})`),
+interface Account {
+  id: string;
+  role: PartyRole;
+  balance: bigint;
+  oldestDue: Day | null;
+  edgeDate: Day;
+  edgeId: string;
+}
+
+const ACCOUNT = shapeOf<Account>(parties, ["id", "role", "oldestDue", "edgeDate", "edgeId"], {
+  balance: exact("balance"),
 });
 
-/**
- * Brings the cached balances and open amounts of parties up to date, given how far each balance has moved.
- * `afresh` is for parties that are new or have a new role, whose cached figures say nothing.
- */
-export async function resettle(
-  db: Db,
-  bookId: string,
-  moves: Map<string, bigint>,
-  afresh: boolean,
-): Promise<void> {
-  const accounts = await select(
-    db,
-    afresh ? SUMMED : CACHED,
-    sql`from parties where id in ${listOf(moves.keys())} and +bookId = ${bookId}`,
-  );
-  for (const account of accounts) account.balance += moves.get(account.id)!;
-  if (accounts.length === 0) return;
-  const deciding = await decidingLines(db, bookId, accounts, afresh);
+const accountsOf = async (db: Db, bookId: string, ids: string[]): Promise<Account[]> =>
+  ids.length === 0
+    ? []
+    : select(db, ACCOUNT, sql`from parties where id in ${listOf(ids)} and +bookId = ${bookId}`);
 
-  const changed: { id: string; open: number; agesFrom: Day | null }[] = [];
+/** Gives each line of the outcomes its open amount. Returns those that it changed, with a copy of what they were. */
+function reopen(accounts: Account[], outcomes: Map<string, Outcome>): Map<CachedLine, CachedLine> {
+  const changed = new Map<CachedLine, CachedLine>();
   for (const { id, role } of accounts) {
-    const { lines, balance } = deciding.get(id)!;
-    const openOf = new Map(openAmounts(lines, balance).map(({ line, open }) => [line, open]));
-    for (const line of lines) {
+    const outcome = outcomes.get(id)!;
+    const openOf = new Map(outcome.open.map(({ line, open }) => [line, open]));
+    for (const line of outcome.lines) {
       const open = openOf.get(line) ?? 0;
       const due = open === 0 ? null : agesFrom(line.due, open, role);
-      if (line.open !== open || line.agesFrom !== due) changed.push({ id: line.id, open, agesFrom: due });
+      if (line.open === open && line.agesFrom === due) continue;
+      changed.set(line, { ...line });
+      Object.assign(line, { open, agesFrom: due });
     }
   }
-  await updateRows(db, ledgerLines, changed);
+  return changed;
+}
+
+async function storeOpenAmounts(db: Db, bookId: string, lines: CachedLine[]): Promise<void> {
+  await updateRows(
+    db,
+    ledgerLines,
+    lines.map(({ partyId, date, id, open, agesFrom }) => ({ bookId, partyId, date, id, open, agesFrom })),
+  );
   await updateRows(
     db,
     transactions,
-    changed.map(({ id, open }) => ({ id, open })),
+    lines.filter(({ source }) => source === "transaction").map(({ id, open }) => ({ id, open })),
   );
-  // The plus keeps SQLite from looking for the minimum in the index of the whole book.
+}
+
+/** `stale` is what lines were before they left or changed. The oldest due date is sought only if one of them had it. */
+async function storeAccounts(
+  db: Db,
+  accounts: Account[],
+  outcomes: Map<string, Outcome>,
+  stale: CachedLine[],
+): Promise<void> {
+  if (accounts.length === 0) return;
+  const staleOf = groupBy(stale, (line) => line.partyId);
+  const given = accounts.map(({ id, oldestDue }) => {
+    const { balance, open } = outcomes.get(id)!;
+    const edge = open[0]?.line ?? NO_EDGE;
+    const holds = oldestDue && !staleOf.get(id)?.some((line) => line.agesFrom === oldestDue);
+    const due = holds
+      ? open.reduce((day, { line }) => earlierOf(day, line.agesFrom ?? day), oldestDue)
+      : null;
+    return [id, String(balance), edge.date, edge.id, due];
+  });
+  const own = sql`from ledgerLines where ledgerLines.bookId = parties.bookId and partyId = parties.id`;
   await db.run(sql`
     update parties set
-      balance = given.value->>1,
-      oldestDue = (select min(+agesFrom) ${sql.raw(OWN_LINES)} and open <> 0),
-      lastDate = (select max(date) ${sql.raw(OWN_LINES)})
-    from json_each(${JSON.stringify(accounts.map(({ id, balance }) => [id, String(balance)]))}) given
-    where parties.id = given.value->>0`);
+      balance = given.value->>1, edgeDate = given.value->>2, edgeId = given.value->>3,
+      oldestDue = coalesce(given.value->>4, (select min(agesFrom) ${own} and date >= given.value->>2)),
+      lastDate = (select max(date) ${own})
+    from json_each(${JSON.stringify(given)}) given where parties.id = given.value->>0`);
+}
+
+/** A line with no party never settles, so all that it is worth stays open. Others wait for their party. */
+function unsettled(line: LedgerLine): LedgerLine & CachedLine {
+  const open = line.partyId ? 0 : worthOf(line);
+  return Object.assign(line, { open, agesFrom: open ? line.due : null });
+}
+
+async function takeOut(db: Db, bookId: string, lines: LedgerLine[]): Promise<CachedLine[]> {
+  if (lines.length === 0) return [];
+  const those = sql`from ledgerLines where ${atPlacesOf(bookId, lines)}`;
+  const gone = await selectCached(db, those);
+  await db.run(sql`delete ${those}`);
+  return gone;
+}
+
+/** Puts the lines `after` in place of those `before`, and settles their ledgers. Returns what is open of each new one. */
+export async function replaceLines(
+  db: Db,
+  bookId: string,
+  before: LedgerLine[],
+  after: LedgerLine[],
+): Promise<Map<string, number>> {
+  const isListed = (line: LedgerLine): boolean => line.partyId !== null || worthOf(line) !== 0;
+  const gone = await takeOut(db, bookId, before.filter(isListed));
+  const added = after.filter(isListed).map(unsettled);
+  const [goneFrom, addedTo] = [groupBy(gone, (line) => line.partyId), groupBy(added, (line) => line.partyId)];
+  const accounts = await accountsOf(
+    db,
+    bookId,
+    [...goneFrom.keys(), ...addedTo.keys()].filter((id) => id !== null),
+  );
+  const outcomes = await settleAtEdges(
+    db,
+    bookId,
+    accounts.map(({ id, balance, edgeDate, edgeId }) => ({
+      partyId: id,
+      balance,
+      edge: { date: edgeDate, id: edgeId },
+      gone: goneFrom.get(id) ?? [],
+      added: addedTo.get(id) ?? [],
+    })),
+  );
+  const changed = reopen(accounts, outcomes);
+  for (const line of added) changed.delete(line);
+  const stale = [...gone, ...changed.values()];
+
+  await insertRows(
+    db,
+    ledgerLines,
+    [...addedTo.values()]
+      .flat()
+      .map((line) => ({ ...line, bookId, partyId: line.partyId ?? "", foldedText: foldedTextOf(line) })),
+  );
+  await storeOpenAmounts(db, bookId, [...changed.keys()]);
+  await moveDueTotals(db, bookId, stale, [...added, ...changed.keys()]);
+  await storeAccounts(db, accounts, outcomes, stale);
+  return new Map(added.map(({ id, open }) => [id, open]));
+}
+
+/** Settles whole ledgers, for parties that are new or have a new role, whose cached figures say nothing. */
+export async function settleAfresh(db: Db, bookId: string, partyIds: string[]): Promise<void> {
+  const all = await selectCached(
+    db,
+    sql`from ledgerLines where bookId = ${bookId} and partyId in ${listOf(partyIds)}`,
+  );
+  const outcomes = new Map<string, Outcome>();
+  for (const [partyId, lines] of groupBy(all, (line) => line.partyId!))
+    outcomes.set(partyId, { lines, open: openAmounts(lines), balance: balanceOf(lines) });
+  const accounts = await accountsOf(db, bookId, [...outcomes.keys()]);
+  const changed = reopen(accounts, outcomes);
+  await storeOpenAmounts(db, bookId, [...changed.keys()]);
+  await moveDueTotals(db, bookId, [...changed.values()], [...changed.keys()]);
+  await storeAccounts(db, accounts, outcomes, [...changed.values()]);
 }

@@ -2,8 +2,7 @@ import { Refusal } from "@daybook/core";
 import MIGRATIONS from "../migrations/scripts.json";
 import { inTransaction, type Driver } from "./driver";
 
-// Large pages make few reads, each of which is slow in a browser.
-const BEFORE_READING = "pragma page_size = 16384; pragma cache_size = -65536";
+const BEFORE_READING = "pragma page_size = 4096; pragma cache_size = -65536; pragma temp_store = memory";
 const BEFORE_WRITING =
   "pragma journal_mode = wal; pragma synchronous = full; pragma journal_size_limit = 16777216";
 

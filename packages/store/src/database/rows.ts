@@ -1,6 +1,6 @@
 import { chunks } from "@daybook/core";
 import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+import { getTableConfig, type SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Db } from "./driver";
 
 const ROWS_PER_STATEMENT = 5_000;
@@ -85,34 +85,53 @@ async function runOverRows(
   }
 }
 
+const keys = new Map<SQLiteTable, string[]>();
+
+function keyOf(table: SQLiteTable): string[] {
+  if (!keys.has(table))
+    keys.set(table, getTableConfig(table).primaryKeys[0]?.columns.map(({ name }) => name) ?? ["id"]);
+  return keys.get(table)!;
+}
+
 /**
  * Inserts rows that all have the fields of the first, through `json_each`, which is far quicker than binding
- * each value. With `replacing`, a row whose id is taken has those fields overwritten and keeps its others.
+ * each value. A stored row with the same key has those fields replaced or added to, and keeps its others.
  */
 export async function insertRows(
   db: Db,
   table: SQLiteTable,
   rows: readonly object[],
-  replacing = false,
+  ifStored?: "replace" | "add",
 ): Promise<void> {
-  const fields = Object.keys(rows[0] ?? {});
+  if (rows.length === 0) return;
+  const fields = Object.keys(rows[0]!);
   const head = `insert into "${getTableName(table)}" (${fields.map(quoted).join()}) select ${fields.map((_, i) => `value->>${i}`).join()} from`;
   const updates = fields
-    .filter((field) => field !== "id")
-    .map((field) => `${quoted(field)} = excluded.${quoted(field)}`);
+    .filter((field) => !keyOf(table).includes(field))
+    .map(quoted)
+    .map((field) => `${field} = ${ifStored === "add" ? `${field} + ` : ""}excluded.${field}`);
   await runOverRows(
     db,
     head,
-    replacing ? `where true on conflict (id) do update set ${updates.join()}` : "",
+    ifStored ? `where true on conflict do update set ${updates.join()}` : "",
     fields,
     rows,
   );
 }
 
-/** Sets the fields that the first row has, on the rows with those ids. */
-export async function updateRows(db: Db, table: SQLiteTable, rows: readonly { id: string }[]): Promise<void> {
-  const fields = Object.keys(rows[0] ?? {}).filter((field) => field !== "id");
-  const name = quoted(getTableName(table));
-  const head = `update ${name} set ${fields.map((field, i) => `${quoted(field)} = given.value->>${i + 1}`).join()} from`;
-  await runOverRows(db, head, `as given where ${name}.id = given.value->>0`, ["id", ...fields], rows);
+/** Sets the fields that the first row has, on the stored rows with the same keys. */
+export async function updateRows(db: Db, table: SQLiteTable, rows: readonly object[]): Promise<void> {
+  if (rows.length === 0) return;
+  const [fields, name] = [Object.keys(rows[0]!), quoted(getTableName(table))];
+  const pairs = (areKeys: boolean): string[] =>
+    fields.flatMap((field, i) =>
+      keyOf(table).includes(field) === areKeys ? `${quoted(field)} = given.value->>${i}` : [],
+    );
+  await runOverRows(
+    db,
+    `update ${name} set ${pairs(false).join()} from`,
+    `as given where ${pairs(true).join(" and ")}`,
+    fields,
+    rows,
+  );
 }

@@ -75,8 +75,7 @@ async function likeLines(db: Db, book: Book, rows: readonly ImportRow[]): Promis
   const conditions = [
     wanted.length > 0 && anyOf([isOneOf(sql`gave`, wanted), isOneOf(sql`got`, wanted)]),
     references.length > 0 && sql`reference in ${listOf(references)}`,
-    rows.some((row) => row.entity === "party" && row.opening) &&
-      sql`id in (select id from ledgerEntries where bookId = ${book.id} and kind = 'opening')`,
+    rows.some((row) => row.entity === "party" && row.opening) && sql`kind = 'opening'`,
   ];
   const found = new Map<string, HeldLine>();
   for (const condition of conditions) {
@@ -106,7 +105,7 @@ async function openingDayBalances(
   const last = days.reduce((a, b) => (a > b ? a : b));
   const sums = await db.values<[partyId: string, through: Day, sum: string]>(sql`
     select partyId, max(date, ${first}) as through, cast(sum(gave - got) as text) from ledgerLines
-    where bookId = ${bookId} and partyId is not null and date <= ${last} group by partyId, through`);
+    where bookId = ${bookId} and partyId <> '' and date <= ${last} group by partyId, through`);
   const byParty = groupBy(sums, ([partyId]) => partyId);
   return (partyId, day) =>
     (byParty.get(partyId) ?? []).reduce(

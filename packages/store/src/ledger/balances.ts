@@ -7,6 +7,7 @@ import {
   type LedgerLine,
 } from "@daybook/core";
 import { sql } from "drizzle-orm";
+import { OPEN_OF_THIS_PARTY } from "../caches/lines";
 import type { Db } from "../database/driver";
 import { selectRecords } from "../database/records";
 import { select, selectValue, shapeOf } from "../database/rows";
@@ -36,7 +37,11 @@ export async function bookBalances(
   if (to < last) return balancesStatement(await partyLedgers(db, bookId), unnamed, to, today);
 
   // No line is later, so what is open now is what was open then, and the settled lines need not be read.
-  const open = await select(db, REMAINDER, sql`from ledgerLines where bookId = ${bookId} and open <> 0`);
+  const open = await select(
+    db,
+    REMAINDER,
+    sql`from parties cross join ledgerLines on ${OPEN_OF_THIS_PARTY} where parties.bookId = ${bookId}`,
+  );
   const byParty = groupBy(open, (line) => line.partyId);
   const owing = sql`where bookId = ${bookId} and deletedAt is null and balance <> 0 order by foldedName, id`;
   const parties = await selectRecords(db, "party", owing);

@@ -16,6 +16,7 @@ import {
   type PartyLedger,
 } from "@daybook/core";
 import { sql, type SQL } from "drizzle-orm";
+import { ofParty, openOfParty, withIds } from "../caches/lines";
 import type { Db } from "../database/driver";
 import { selectRecords } from "../database/records";
 import { allOf, listOf, select, selectValue, shapeOf } from "../database/rows";
@@ -60,8 +61,6 @@ const LINE = shapeOf<LedgerLine>(ledgerLines, LINE_FIELDS);
 const LINE_ROW = shapeOf<LineRow>(ledgerLines, [...LINE_FIELDS, "open", "agesFrom"]);
 const SIDES = shapeOf<Pick<LedgerLine, "id" | "gave" | "got">>(ledgerLines, ["id", "gave", "got"]);
 
-const ofParty = (bookId: string, partyId: string | null): SQL =>
-  sql`bookId = ${bookId} and partyId is ${partyId}`;
 const placeOf = ({ date, id }: Dated): SQL => sql`(${date}, ${id})`;
 
 /** One page of a party's ledger, newest first, with the running balance. */
@@ -77,10 +76,10 @@ export async function listLedger(
     anyOf(wordMatches(word, sql`max(gave, got)`, book.currency)),
   );
   const condition = allOf(
-    own,
+    filter.openOnly ? openOfParty(book.id, partyId) : own,
     filter.from && sql`date >= ${filter.from}`,
     filter.to && sql`date <= ${filter.to}`,
-    filter.openOnly && sql`open <> 0`,
+
     ...words,
   );
   const rows = await select(db, LINE_ROW, sql`from ledgerLines ${newestFirst(condition, page)}`);
@@ -111,7 +110,7 @@ export async function listOpen(db: Db, bookId: string, partyId: string, today: D
   const rows = await select(
     db,
     LINE_ROW,
-    sql`from ledgerLines where ${ofParty(bookId, partyId)} and open <> 0 order by date, id`,
+    sql`from ledgerLines where ${openOfParty(bookId, partyId)} order by date, id`,
   );
   return rows.map((line) => ({
     line,
@@ -156,7 +155,7 @@ export interface LineDetail {
 
 export async function findLine(db: Db, bookId: string, id: string): Promise<LineRow | null> {
   return (
-    (await select(db, LINE_ROW, sql`from ledgerLines where id = ${id} and bookId = ${bookId}`))[0] ?? null
+    (await select(db, LINE_ROW, sql`from ledgerLines where ${withIds(bookId, listOf([id]))}`))[0] ?? null
   );
 }
 

@@ -1,8 +1,9 @@
 import { ageingOf, ageingTotal, daysLate, overdueOf, type Ageing, type Day } from "@daybook/core";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
+import { openOfParty } from "../caches/lines";
 import type { Db } from "../database/driver";
-import { allOf, exact, listOf, select, shapeOf } from "../database/rows";
-import { ledgerLines } from "../schema/caches";
+import { exact, listOf, select, shapeOf } from "../database/rows";
+import { dueTotals } from "../schema/caches";
 import type { Side } from "./parties";
 
 export interface OwedSide {
@@ -14,29 +15,28 @@ export interface OwedSide {
 /** Both sides as positive figures, never netted. */
 export type Owed = Record<Side, OwedSide>;
 
-const BOTH_SIDES = { toCollect: exact("sum(max(open, 0))"), toPay: exact("sum(max(-open, 0))") };
+const BOTH_SIDES = { toCollect: exact("sum(toCollect)"), toPay: exact("sum(toPay)") };
 const BY_DUE_DATE = shapeOf<Record<Side, bigint> & { agesFrom: Day | null }>(
-  ledgerLines,
+  dueTotals,
   ["agesFrom"],
   BOTH_SIDES,
 );
-const TOTALS = shapeOf<Record<Side, bigint> & { bookId: string }>(ledgerLines, ["bookId"], BOTH_SIDES);
+const TOTALS = shapeOf<Record<Side, bigint> & { bookId: string }>(dueTotals, ["bookId"], BOTH_SIDES);
+
+/** Rows with an `open` amount, in the form of `dueTotals`. */
+const asDueTotals = (amounts: SQL): SQL =>
+  sql`(select *, max(open, 0) as toCollect, max(-open, 0) as toPay from (${amounts})) dueTotals`;
 
 /**
  * What is open now in a book, or with one party, or with none (null). A party's open amounts all have the
  * sign of its balance, so summing them by sign sums the positive and the negative balances.
  */
 export async function owedNow(db: Db, bookId: string, today: Day, partyId?: string | null): Promise<Owed> {
-  const condition = allOf(
-    sql`bookId = ${bookId} and open <> 0`,
-    partyId !== undefined && sql`partyId is ${partyId}`,
-  );
-  const index = sql.raw(partyId === undefined ? "ledgerLines_ageing" : "ledgerLines_open");
-  const days = await select(
-    db,
-    BY_DUE_DATE,
-    sql`from ledgerLines indexed by ${index} where ${condition} group by agesFrom`,
-  );
+  const source =
+    partyId === undefined
+      ? sql`dueTotals where bookId = ${bookId}`
+      : asDueTotals(sql`select agesFrom, open from ledgerLines where ${openOfParty(bookId, partyId)}`);
+  const days = await select(db, BY_DUE_DATE, sql`from ${source} group by agesFrom`);
   const sideOf = (side: Side): OwedSide => {
     const ageing = ageingOf(
       days.map((day) => ({ open: day[side], daysLate: daysLate(day.agesFrom, today) })),
@@ -52,12 +52,13 @@ export async function owedByBook(
   bookIds: string[],
   day: Day | null,
 ): Promise<Map<string, Record<Side, bigint>>> {
-  const lines = sql`from ledgerLines where bookId in ${listOf(bookIds)}`;
-  const amounts = day
-    ? sql`select bookId, sum(gave - got) as open ${lines} and date <= ${day} and partyId is not null group by bookId, partyId
-        union all select bookId, gave - got ${lines} and date <= ${day} and partyId is null`
-    : sql`select bookId, open ${lines} and open <> 0`;
-  const totals = await select(db, TOTALS, sql`from (${amounts}) ledgerLines group by bookId`);
+  const inBooks = sql`where bookId in ${listOf(bookIds)}`;
+  const lines = sql`from ledgerLines ${inBooks} and date <= ${day}`;
+  const source = day
+    ? asDueTotals(sql`select bookId, sum(gave - got) as open ${lines} and partyId <> '' group by bookId, partyId
+        union all select bookId, gave - got ${lines} and partyId = ''`)
+    : sql`dueTotals ${inBooks}`;
+  const totals = await select(db, TOTALS, sql`from ${source} group by bookId`);
   const byBook = new Map(bookIds.map((id) => [id, { toCollect: 0n, toPay: 0n }]));
   for (const { bookId, ...sides } of totals) byBook.set(bookId, sides);
   return byBook;

@@ -10,6 +10,7 @@ import {
   type PartyNotice,
 } from "@daybook/core";
 import { sql, type SQL } from "drizzle-orm";
+import { OPEN_OF_THIS_PARTY } from "../caches/lines";
 import type { Db } from "../database/driver";
 import { selectRecords } from "../database/records";
 import { allOf, exact, listOf, select, shapeOf } from "../database/rows";
@@ -90,8 +91,7 @@ export function listParties(
     filter.state && states(today)[filter.state],
     filter.side && (filter.side === "toCollect" ? sql`parties.balance > 0` : sql`parties.balance < 0`),
     filter.bucket &&
-      sql`exists (select 1 from ledgerLines
-        where bookId = ${bookId} and partyId = parties.id and open <> 0 and ${inBucket(filter.bucket, today)})`,
+      sql`exists (select 1 from ledgerLines where ${OPEN_OF_THIS_PARTY} and ${inBucket(filter.bucket, today)})`,
     !filter.state && !filter.side && !filter.bucket && words.length === 0 && sql`not archived`,
     ...words.map(nameOrPhoneHas),
   );

@@ -2,36 +2,42 @@ CREATE TABLE `dayTotals` (
 	`bookId` text NOT NULL,
 	`date` text NOT NULL,
 	`type` text NOT NULL,
-	`flag` text,
-	`categoryId` text,
+	`flag` text NOT NULL,
+	`categoryId` text NOT NULL,
 	`amountMinor` integer NOT NULL,
-	`count` integer NOT NULL
+	`count` integer NOT NULL,
+	PRIMARY KEY(`bookId`, `date`, `type`, `flag`, `categoryId`)
 );
 --> statement-breakpoint
-CREATE INDEX `dayTotals_day` ON `dayTotals` (`bookId`,`date`,`type`,`flag`,`categoryId`,`amountMinor`,`count`);--> statement-breakpoint
-CREATE TABLE `ledgerLines` (
-	`id` text PRIMARY KEY NOT NULL,
+CREATE TABLE `dueTotals` (
 	`bookId` text NOT NULL,
-	`source` text NOT NULL,
-	`kind` text NOT NULL,
-	`partyId` text,
+	`agesFrom` text NOT NULL,
+	`toCollect` integer NOT NULL,
+	`toPay` integer NOT NULL,
+	PRIMARY KEY(`bookId`, `agesFrom`)
+);
+--> statement-breakpoint
+CREATE TABLE `ledgerLines` (
+	`bookId` text NOT NULL,
+	`partyId` text NOT NULL,
 	`date` text NOT NULL,
-	`due` text NOT NULL,
+	`id` text NOT NULL,
 	`gave` integer NOT NULL,
 	`got` integer NOT NULL,
+	`open` integer NOT NULL,
+	`agesFrom` text,
+	`due` text NOT NULL,
 	`settlesId` text,
+	`source` text NOT NULL,
+	`kind` text NOT NULL,
+	`method` text,
 	`reference` text NOT NULL,
 	`note` text NOT NULL,
-	`method` text,
 	`foldedText` text NOT NULL,
-	`open` integer NOT NULL,
-	`agesFrom` text
+	PRIMARY KEY(`bookId`, `partyId`, `date`, `id`)
 );
 --> statement-breakpoint
-CREATE INDEX `ledgerLines_party` ON `ledgerLines` (`bookId`,`partyId`,`date`,`id`,`gave`,`got`,`open`);--> statement-breakpoint
 CREATE INDEX `ledgerLines_naming` ON `ledgerLines` (`partyId`,`settlesId`) WHERE "settlesId" is not null;--> statement-breakpoint
-CREATE INDEX `ledgerLines_open` ON `ledgerLines` (`bookId`,`partyId`,`date`,`id`,`open`,`agesFrom`,`gave`,`got`) WHERE "open" <> 0;--> statement-breakpoint
-CREATE INDEX `ledgerLines_ageing` ON `ledgerLines` (`bookId`,`agesFrom`,`open`) WHERE "open" <> 0;--> statement-breakpoint
 CREATE TABLE `billPayments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`bookId` text NOT NULL,
@@ -187,7 +193,9 @@ CREATE TABLE `parties` (
 	`phoneDigits` text NOT NULL,
 	`balance` integer DEFAULT 0 NOT NULL,
 	`oldestDue` text,
-	`lastDate` text
+	`lastDate` text,
+	`edgeDate` text DEFAULT '~' NOT NULL,
+	`edgeId` text DEFAULT '' NOT NULL
 );
 --> statement-breakpoint
 CREATE INDEX `parties_name` ON `parties` (`bookId`,`foldedName`);--> statement-breakpoint

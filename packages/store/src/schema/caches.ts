@@ -1,41 +1,42 @@
 import { sql } from "drizzle-orm";
-import { index, integer, sqliteTable, text } from "drizzle-orm/sqlite-core";
+import { customType, index, integer, primaryKey, sqliteTable, text } from "drizzle-orm/sqlite-core";
 
-// Derived from the records in the transaction that changes them, and never synced or backed up.
+// Derived from the records in the transaction that changes them, and never synced or backed up. Each table is
+// stored in the order of its key, so the rows that are read together lie together.
+
+/** A key cannot hold null, so an empty text stands for it. */
+const optionalKey = customType<{ data: string | null; driverData: string }>({
+  dataType: () => "text",
+  fromDriver: (value) => value || null,
+});
 
 /** Core's `LedgerLine` for each live entry, and for each live transaction that has a party or is not paid. */
 export const ledgerLines = sqliteTable(
   "ledgerLines",
   {
-    id: text().primaryKey(),
     bookId: text().notNull(),
-    source: text().notNull(),
-    kind: text().notNull(),
-    partyId: text(),
+    partyId: optionalKey().notNull(),
     date: text().notNull(),
-    due: text().notNull(),
+    id: text().notNull(),
     gave: integer().notNull(),
     got: integer().notNull(),
-    settlesId: text(),
-    reference: text().notNull(),
-    note: text().notNull(),
-    method: text(),
-    foldedText: text().notNull(),
     open: integer().notNull(),
     /** Null for a line that is settled or is an advance. */
     agesFrom: text(),
+    due: text().notNull(),
+    settlesId: text(),
+    source: text().notNull(),
+    kind: text().notNull(),
+    method: text(),
+    reference: text().notNull(),
+    note: text().notNull(),
+    foldedText: text().notNull(),
   },
   (t) => [
-    index("ledgerLines_party").on(t.bookId, t.partyId, t.date, t.id, t.gave, t.got, t.open),
+    primaryKey({ columns: [t.bookId, t.partyId, t.date, t.id] }),
     index("ledgerLines_naming")
       .on(t.partyId, t.settlesId)
       .where(sql`"settlesId" is not null`),
-    index("ledgerLines_open")
-      .on(t.bookId, t.partyId, t.date, t.id, t.open, t.agesFrom, t.gave, t.got)
-      .where(sql`"open" <> 0`),
-    index("ledgerLines_ageing")
-      .on(t.bookId, t.agesFrom, t.open)
-      .where(sql`"open" <> 0`),
   ],
 );
 
@@ -46,10 +47,22 @@ export const dayTotals = sqliteTable(
     bookId: text().notNull(),
     date: text().notNull(),
     type: text().notNull(),
-    flag: text(),
-    categoryId: text(),
+    flag: optionalKey().notNull(),
+    categoryId: optionalKey().notNull(),
     amountMinor: integer().notNull(),
     count: integer().notNull(),
   },
-  (t) => [index("dayTotals_day").on(t.bookId, t.date, t.type, t.flag, t.categoryId, t.amountMinor, t.count)],
+  (t) => [primaryKey({ columns: [t.bookId, t.date, t.type, t.flag, t.categoryId] })],
+);
+
+/** What is open in a book by the day from which it is late, so that ageing reads days and not lines. */
+export const dueTotals = sqliteTable(
+  "dueTotals",
+  {
+    bookId: text().notNull(),
+    agesFrom: optionalKey().notNull(),
+    toCollect: integer().notNull(),
+    toPay: integer().notNull(),
+  },
+  (t) => [primaryKey({ columns: [t.bookId, t.agesFrom] })],
 );

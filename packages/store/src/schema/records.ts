@@ -63,6 +63,9 @@ export const categories = sqliteTable(
   (t) => [index("categories_book").on(t.bookId)],
 );
 
+/** A place after every line, where the edge of a ledger with nothing open lies. */
+export const NO_EDGE = { date: "~", id: "" };
+
 export const parties = sqliteTable(
   "parties",
   {
@@ -81,6 +84,9 @@ export const parties = sqliteTable(
     balance: integer().notNull().default(0),
     oldestDue: text(),
     lastDate: text(),
+    /** The place of its oldest open line. */
+    edgeDate: text().notNull().default(NO_EDGE.date),
+    edgeId: text().notNull().default(NO_EDGE.id),
   },
   (t) => [index("parties_name").on(t.bookId, t.foldedName)],
 );

@@ -51,7 +51,7 @@ async function applyNews(db: Db, { records, removed, activity: lines, cursor }: 
   const rows = lines.map(({ id, bookId, userId, action, entity, entityId, at, details }) => {
     return { id, bookId, userId, action, entity, entityId, at, details };
   });
-  await insertRows(db, activity, rows, true);
+  await insertRows(db, activity, rows, "replace");
   await saveCursor(db, cursor);
 }
 

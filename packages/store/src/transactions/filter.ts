@@ -68,7 +68,7 @@ export async function filterCondition(db: Db, book: SearchScope, filter: Transac
     filter.to && sql`date <= ${filter.to}`,
     filter.status && STATUSES[filter.status],
     filter.types && sql`type in ${filter.types}`,
-    filter.categoryId !== undefined && sql`categoryId is ${filter.categoryId}`,
+    filter.categoryId !== undefined && sql`coalesce(categoryId, '') = ${filter.categoryId ?? ""}`,
     filter.partyId !== undefined && sql`partyId is ${filter.partyId}`,
     filter.withoutOwnersMoney && sql`(flag is null or flag not in ${OWNER_FLAGS})`,
     ...words,

@@ -1,10 +1,10 @@
 import { type AnyRecord, type Entity } from "@daybook/core";
 import { sql } from "drizzle-orm";
-import { cacheColumnsOf, refreshCaches } from "../caches/refresh";
+import { withCaches } from "../caches/refresh";
 import type { Db } from "../database/driver";
 import { storedRecords } from "../database/records";
 import { insertRows, listOf } from "../database/rows";
-import { dayTotals, ledgerLines } from "../schema/caches";
+import { dayTotals, dueTotals, ledgerLines } from "../schema/caches";
 import { TABLES } from "../schema/records";
 import { activity, bookAccess, outbox } from "../schema/sync";
 
@@ -29,22 +29,34 @@ export async function putRecords(
       entity,
       records.map(({ id }) => id),
     ));
-  const rows = records.map((record) => ({ ...record, ...cacheColumnsOf(entity, record) }));
-  await insertRows(db, TABLES[entity], rows, true);
-  await refreshCaches(db, entity, before, records);
+  await withCaches(db, entity, before, records, (cacheColumnsOf) => {
+    const rows = cacheColumnsOf
+      ? records.map((record) => ({ ...record, ...cacheColumnsOf(record as never) }))
+      : records;
+    return insertRows(db, TABLES[entity], rows, "replace");
+  });
 }
 
 /** Takes records off this device without a trace. */
 export async function dropRecords(db: Db, entity: Entity, ids: string[]): Promise<void> {
   const before = await storedRecords(db, entity, ids);
   if (before.length === 0) return;
-  await db.run(sql`delete from ${TABLES[entity]} where id in ${listOf(ids)}`);
-  await refreshCaches(db, entity, before, []);
+  await withCaches(db, entity, before, [], () =>
+    db.run(sql`delete from ${TABLES[entity]} where id in ${listOf(ids)}`),
+  );
 }
 
 /** Takes a book and all that it holds off this device, unsent changes included. */
 export async function dropBook(db: Db, bookId: string): Promise<void> {
-  for (const table of [...Object.values(TABLES), ledgerLines, dayTotals, activity, outbox, bookAccess]) {
+  for (const table of [
+    ...Object.values(TABLES),
+    ledgerLines,
+    dayTotals,
+    dueTotals,
+    activity,
+    outbox,
+    bookAccess,
+  ]) {
     await db.run(sql`delete from ${table} where bookId = ${bookId}`);
   }
 }

@@ -1,0 +1,135 @@
+import {
+  byId,
+  groupBy,
+  inEntryOrder,
+  openAmounts,
+  sumOf,
+  worthOf,
+  type Dated,
+  type OpenAmount,
+} from "@daybook/core";
+import { sql } from "drizzle-orm";
+import type { Db } from "../database/driver";
+import { listOf } from "../database/rows";
+import { selectCached, withIds, type CachedLine } from "./lines";
+
+// Settles a change by reading only a few lines of its ledger, however long that is. What is open is the newest
+// lines that add up to the balance (see `openAmounts`), so a change can only move the edge of that run: its
+// oldest line. Lines well before the edge stay settled, and those well after it stay as open as they were.
+
+/** A party's ledger as it was cached, with the lines that have just left it and those about to join it. */
+export interface LedgerChange {
+  partyId: string;
+  balance: bigint;
+  edge: Dated;
+  gone: CachedLine[];
+  added: CachedLine[];
+}
+
+/** Every line whose open amount may have changed, and those of them that are open now, oldest first. */
+export interface Outcome {
+  lines: CachedLine[];
+  open: OpenAmount<CachedLine>[];
+  balance: bigint;
+}
+
+const SIDES = ["before", "after"] as const;
+type Side = (typeof SIDES)[number];
+
+/** The lines that lie next to the edge on one side, and the furthest of them unless the ledger ends there. */
+interface Stretch {
+  lines: CachedLine[];
+  bound: Dated | undefined;
+}
+
+const FIRST_REACH = 2;
+const WIDENING = 8;
+
+const signOf = (amount: bigint): number => Math.sign(Number(amount));
+
+/** The lines that name another or are named, in these ledgers. They can change wherever they lie. */
+function linkedLines(db: Db, bookId: string, changes: LedgerChange[]): Promise<CachedLine[]> {
+  const naming = sql`from ledgerLines indexed by ledgerLines_naming
+    where partyId in ${listOf(changes.map(({ partyId }) => partyId))} and settlesId is not null`;
+  const named = changes.flatMap(({ gone, added }) =>
+    [...gone, ...added].flatMap((line) => line.settlesId ?? []),
+  );
+  const ids = sql`(select id ${naming} union all select settlesId ${naming} union all select * from ${listOf(named)})`;
+  return selectCached(db, sql`from ledgerLines where ${withIds(bookId, ids)}`);
+}
+
+async function stretchesOf(
+  db: Db,
+  bookId: string,
+  changes: LedgerChange[],
+  side: Side,
+  reach: number,
+): Promise<Stretch[]> {
+  if (changes.length === 0) return [];
+  const [comparison, order] = side === "before" ? ["<", "desc"] : [">=", "asc"];
+  const edges = JSON.stringify(changes.map(({ partyId, edge }) => [partyId, edge.date, edge.id]));
+  const own = sql`bookId = ${bookId} and partyId = edge.value->>0`;
+  const nearest = sql.raw(
+    `(date, id) ${comparison} (edge.value->>1, edge.value->>2) order by date ${order}, id ${order}`,
+  );
+  const found = await selectCached(
+    db,
+    sql`from json_each(${edges}) edge cross join ledgerLines
+      on ${own} and (ledgerLines.date, ledgerLines.id) in (select date, id from ledgerLines where ${own} and ${nearest} limit ${reach})`,
+  );
+  const byParty = groupBy(found.sort(inEntryOrder), (line) => line.partyId);
+  return changes.map(({ partyId }) => {
+    const lines = byParty.get(partyId) ?? [];
+    return { lines, bound: lines.length < reach ? undefined : lines.at(side === "before" ? 0 : -1) };
+  });
+}
+
+/** The outcome, or the side on which the new edge lies beyond what has been read. */
+function settleWithin(
+  { balance: was, gone, added }: LedgerChange,
+  linked: CachedLine[],
+  { before, after }: Record<Side, Stretch>,
+): Outcome | Side {
+  const balance = was - sumOf(gone, worthOf) + sumOf(added, worthOf);
+  const stored = [...byId([...linked, ...before.lines, ...after.lines]).values()];
+  const unread = after.bound ? was - sumOf([...stored, ...gone], (line) => line.open) : 0n;
+  const lines = [...stored, ...added];
+  const open = openAmounts(lines, balance - unread);
+  const edge = open[0]?.line;
+
+  if (after.bound) {
+    const keepsSide = signOf(balance) === signOf(was) && signOf(balance - unread) === signOf(was);
+    if (!keepsSide) return "after";
+  }
+  const isPlaced = sumOf(open, (amount) => amount.open) === balance - unread;
+  if (before.bound && (!isPlaced || (edge && inEntryOrder(edge, before.bound) < 0))) return "before";
+  if (after.bound && (!edge || inEntryOrder(edge, after.bound) > 0)) return "after";
+  return { lines, open, balance };
+}
+
+/** Settles each change, by party. The lines that are `gone` must have left the cache. */
+export async function settleAtEdges(
+  db: Db,
+  bookId: string,
+  changes: LedgerChange[],
+): Promise<Map<string, Outcome>> {
+  const outcomes = new Map<string, Outcome>();
+  if (changes.length === 0) return outcomes;
+  const linked = groupBy(await linkedLines(db, bookId, changes), (line) => line.partyId);
+  const read = new Map(changes.map((change) => [change, {} as Record<Side, Stretch>]));
+  let wanting: Record<Side, LedgerChange[]> = { before: changes, after: changes };
+
+  for (let reach = FIRST_REACH; outcomes.size < changes.length; reach *= WIDENING) {
+    for (const side of SIDES) {
+      const stretches = await stretchesOf(db, bookId, wanting[side], side, reach);
+      wanting[side].forEach((change, i) => (read.get(change)![side] = stretches[i]!));
+    }
+    wanting = { before: [], after: [] };
+    for (const change of changes.filter(({ partyId }) => !outcomes.has(partyId))) {
+      const outcome = settleWithin(change, linked.get(change.partyId) ?? [], read.get(change)!);
+      if (typeof outcome === "string") wanting[outcome].push(change);
+      else outcomes.set(change.partyId, outcome);
+    }
+  }
+  return outcomes;
+}
