@@ -53,6 +53,15 @@ describe("duplicates", () => {
     expect((await bringIn(shop, file, { keepDuplicates: true })).plan.transactions).toHaveLength(2);
   });
 
+  it("saves a preview as it stands, unless something was written after it", async () => {
+    const shop = await testShop();
+    const rows = await rowsOf(file, shop.book);
+    const previewed = await shop.store.read((db) => previewImport(db, shop.book, rows));
+    expect((await bringIn(shop, file, { previewed })).plan).toBe(previewed);
+    expect((await bringIn(shop, file, { previewed })).plan.transactions).toEqual([]);
+    expect(await held(shop, "transaction")).toHaveLength(2);
+  });
+
   it("looks in the chosen book only", async () => {
     const shop = await testShop();
     await bringIn(shop, file);

@@ -14,13 +14,14 @@ import { useStore } from "./useStore";
 export interface Query<T> {
   /** Undefined until the first answer. */
   data: T | undefined;
+  /** False while `data` is still the answer to earlier inputs. */
+  isCurrent: boolean;
+
   error: unknown;
   refetch: () => unknown;
 }
 
 export interface PagedQuery<Row> extends Query<Row[]> {
-  /** False while `data` is still the answer to earlier inputs. */
-  isCurrent: boolean;
   /** Whether `data` holds every row there is. */
   isWhole: boolean;
   /** Whether pages leave at one end as they come at the other. */
@@ -54,13 +55,13 @@ export function useRead<T>(
   options: ReadOptions = {},
 ): Query<T> {
   const store = useStore();
-  const { data, error, refetch } = useQuery<T>({
+  const { data, error, refetch, isPlaceholderData } = useQuery<T>({
     ...useQueryOptions(inputs, options.enabled),
     placeholderData: options.keepPrevious ? keepPreviousData : undefined,
     // A read that was overtaken while it waited for its turn is skipped.
     queryFn: ({ signal }) => store.read((db) => (signal.aborted ? Promise.reject(signal.reason) : read(db))),
   });
-  return { data, error, refetch };
+  return { data, error, refetch, isCurrent: data !== undefined && !isPlaceholderData };
 }
 
 const PAGES_KEPT = 20;

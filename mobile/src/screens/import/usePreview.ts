@@ -1,13 +1,12 @@
 import {
   importTotals,
-  type ImportPlan,
   type ImportTotals,
   type PlannedRow,
   type PlanOptions,
   type RejectedRow,
 } from "@daybook/core";
 import { rejectedCsv, type Reading } from "@daybook/documents/import";
-import { previewImport, saveImport } from "@daybook/store/import";
+import { previewImport, saveImport, type PreviewedPlan } from "@daybook/store/import";
 import { useState } from "react";
 import { useBook } from "../../hooks/useBook";
 import { useFileJob, type FileJob } from "../../hooks/useFileJob";
@@ -25,7 +24,7 @@ export interface PreviewOptions extends Required<PlanOptions> {
 }
 
 export interface Preview {
-  plan: ImportPlan;
+  plan: PreviewedPlan;
   saved: PlannedRow[];
   duplicates: PlannedRow[];
   /** By the reader and by the book's rules, in the order of the file. */
@@ -42,7 +41,7 @@ export interface PreviewControls {
   save: () => void;
 }
 
-function previewOf(plan: ImportPlan, readings: Reading[]): Preview {
+function previewOf(plan: PreviewedPlan, readings: Reading[]): Preview {
   const saved = plan.rows.filter((row) => row.saved);
   const rejected = [...readings.flatMap((reading) => reading.rejected), ...plan.rejected];
   return {
@@ -93,7 +92,11 @@ export function usePreview({ name, reading, companions }: Source, onSaved: () =>
       job.run(async (report) => {
         await report(0.05);
         const { plan, changes } = await store.write((writer) =>
-          saveImport(writer, book, rows, { ...options, onProgress: report }),
+          saveImport(writer, book, rows, {
+            ...options,
+            previewed: query.isCurrent ? query.data?.plan : undefined,
+            onProgress: report,
+          }),
         );
         const { saved, rejected } = previewOf(plan, readings);
         keepLastImport({

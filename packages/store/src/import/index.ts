@@ -12,8 +12,10 @@ import {
   type ImportRow,
   type PlanOptions,
 } from "@daybook/core";
+import { sql } from "drizzle-orm";
 import type { Db } from "../database/driver";
 import { getRecord } from "../database/records";
+import { selectValue } from "../database/rows";
 import { undo } from "../writing/undo";
 import { idsInUse } from "../writing/usage";
 import type { Writer } from "../writing/writer";
@@ -21,21 +23,31 @@ import { holdingsFor } from "./holdings";
 
 const RECORDS_PER_STEP = 2_500;
 
-/** Each step rebuilds the caches of the parties and days that it touches, so steps should share few of them. */
+/** Each step updates the caches of the parties and days that it touches, so steps should share few of them. */
 function byPartyAndDay<T extends { partyId: string | null; date: string }>(lines: T[]): T[] {
   return [...groupBy(lines, (line) => line.partyId ?? line.date).values()].flat();
 }
 
+/** A plan, which holds for as long as nothing else is written. */
+export interface PreviewedPlan extends ImportPlan {
+  writesBefore: number;
+}
+
 export interface SaveOptions extends PlanOptions {
+  /** The preview of the same rows and options, which spares planning them again. */
+  previewed?: PreviewedPlan;
   /** Called with a fraction from 0 to 1. */
   onProgress?: (done: number) => void | Promise<void>;
 }
 
 export interface ImportReceipt {
-  plan: ImportPlan;
+  plan: PreviewedPlan;
   /** What `undoImport` takes. */
   changes: readonly Change[];
 }
+
+const writesSoFar = async (db: Db): Promise<number> =>
+  (await selectValue<number>(db, sql`select total_changes()`))!;
 
 /** What saving `rows` would do to the book: duplicates, new categories and parties, and rows that its rules reject. */
 export async function previewImport(
@@ -44,22 +56,26 @@ export async function previewImport(
   rows: readonly ImportRow[],
   options: PlanOptions = {},
   presetName?: (preset: CategoryPreset) => string,
-): Promise<ImportPlan> {
+): Promise<PreviewedPlan> {
   const book = await getRecord(db, "book", id, id);
   // The rows hold minor units of the currency in which they were read.
   if (book.currency !== currency)
     throw new Refusal("otherCurrency", { value: currency, currency: book.currency });
-  return planImport(rows, await holdingsFor(db, book, rows), options, presetName);
+  const plan = planImport(rows, await holdingsFor(db, book, rows), options, presetName);
+  return { ...plan, writesBefore: await writesSoFar(db) };
 }
 
-/** Saves `rows`, all or nothing. It plans again, since a sync or a second tap may have come after the preview. */
+/** Saves `rows`, all or nothing. It plans again if a sync or a second tap has come after the preview. */
 export async function saveImport(
   writer: Writer,
   book: Pick<Book, "id" | "currency">,
   rows: readonly ImportRow[],
-  { onProgress, ...options }: SaveOptions = {},
+  { onProgress, previewed, ...options }: SaveOptions = {},
 ): Promise<ImportReceipt> {
-  const plan = await previewImport(writer.db, book, rows, options, writer.author.presetName);
+  const plan =
+    previewed?.writesBefore === (await writesSoFar(writer.db))
+      ? previewed
+      : await previewImport(writer.db, book, rows, options, writer.author.presetName);
   const batches: [Entity, DraftOf<Entity>[]][] = [
     ["category", plan.categories],
     ["party", [...plan.parties, ...plan.updatedParties]],
