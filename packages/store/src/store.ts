@@ -15,6 +15,8 @@ export interface Store {
   close: () => Promise<void>;
 }
 
+const REST_MS = 1_000;
+
 export async function openStore(connection: Driver, options: Partial<Author> = {}): Promise<Store> {
   const author: Author = { userId: null, presetName: (preset) => preset, now: () => new Date(), ...options };
   let statementsRun = 0;
@@ -33,16 +35,27 @@ export async function openStore(connection: Driver, options: Partial<Author> = {
     throw error;
   });
 
+  // A write is safe once it is in the log. Moving it from there into the database waits until writes rest.
+  let resting: ReturnType<typeof setTimeout> | undefined;
+  function checkpointLater(): void {
+    // If it fails, as on a full disk, the log keeps everything.
+    resting = setTimeout(
+      () => alone(() => connection.exec("pragma wal_checkpoint")).catch(() => undefined),
+      REST_MS,
+    );
+  }
+
   return {
     userId: author.userId,
     read: (work) => alone(() => work(db)),
     async write(work) {
       const result = await alone(() => {
         statementsRun = 0;
+        clearTimeout(resting);
         return inTransaction(connection, async () => ({
           value: await work(new Writer(db, author)),
           wrote: statementsRun > 0,
-        }));
+        })).finally(checkpointLater);
       });
       if (result.wrote) for (const listener of listeners) listener();
       return result.value;
@@ -51,6 +64,6 @@ export async function openStore(connection: Driver, options: Partial<Author> = {
       listeners.add(listener);
       return () => void listeners.delete(listener);
     },
-    close: () => alone(() => connection.close()),
+    close: () => alone(() => (clearTimeout(resting), connection.close())),
   };
 }

@@ -31,6 +31,8 @@ export interface Outcome {
   lines: CachedLine[];
   open: OpenAmount<CachedLine>[];
   balance: bigint;
+  /** Undefined when nothing is open. */
+  edge: Dated | undefined;
 }
 
 const SIDES = ["before", "after"] as const;
@@ -43,7 +45,7 @@ interface Stretch {
 }
 
 const FIRST_REACH = 2;
-const WIDENING = 8;
+const WIDENING = 3;
 
 const signOf = (amount: bigint): number => Math.sign(Number(amount));
 
@@ -84,6 +86,14 @@ async function stretchesOf(
   });
 }
 
+/** New lines that only add to the open run, as a sale to a customer who owes does, leave its edge where it is. */
+function extension({ balance, edge, gone, added }: LedgerChange, linked: CachedLine[]): Outcome | undefined {
+  const extendsRun = (line: CachedLine): boolean =>
+    worthOf(line) === 0 || (Math.sign(worthOf(line)) === signOf(balance) && inEntryOrder(line, edge) > 0);
+  if (gone.length > 0 || linked.length > 0 || !added.every(extendsRun)) return;
+  return { lines: added, open: openAmounts(added), balance: balance + sumOf(added, worthOf), edge };
+}
+
 /** The outcome, or the side on which the new edge lies beyond what has been read. */
 function settleWithin(
   { balance: was, gone, added }: LedgerChange,
@@ -104,7 +114,7 @@ function settleWithin(
   const isPlaced = sumOf(open, (amount) => amount.open) === balance - unread;
   if (before.bound && (!isPlaced || (edge && inEntryOrder(edge, before.bound) < 0))) return "before";
   if (after.bound && (!edge || inEntryOrder(edge, after.bound) > 0)) return "after";
-  return { lines, open, balance };
+  return { lines, open, balance, edge };
 }
 
 /** Settles each change, by party. The lines that are `gone` must have left the cache. */
@@ -116,10 +126,23 @@ export async function settleAtEdges(
   const outcomes = new Map<string, Outcome>();
   if (changes.length === 0) return outcomes;
   const linked = groupBy(await linkedLines(db, bookId, changes), (line) => line.partyId);
-  const read = new Map(changes.map((change) => [change, {} as Record<Side, Stretch>]));
-  let wanting: Record<Side, LedgerChange[]> = { before: changes, after: changes };
+  const read = new Map<LedgerChange, Record<Side, Stretch>>();
+  for (const change of changes) {
+    const outcome = extension(change, linked.get(change.partyId) ?? []);
+    if (outcome) outcomes.set(change.partyId, outcome);
+    else {
+      const unread = { lines: [], bound: change.edge };
+      read.set(change, { before: unread, after: unread });
+    }
+  }
+  let wanting: Record<Side, LedgerChange[]> = { before: [], after: [...read.keys()] };
 
-  for (let reach = FIRST_REACH; outcomes.size < changes.length; reach *= WIDENING) {
+  // A line moves the edge by about one line, so that is where the second look reaches.
+  const linesEach = Math.ceil(
+    Number(sumOf(changes, ({ gone, added }) => gone.length + added.length)) / changes.length,
+  );
+
+  for (let reach = FIRST_REACH; outcomes.size < changes.length; reach = reach * WIDENING + linesEach) {
     for (const side of SIDES) {
       const stretches = await stretchesOf(db, bookId, wanting[side], side, reach);
       wanting[side].forEach((change, i) => (read.get(change)![side] = stretches[i]!));

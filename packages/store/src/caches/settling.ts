@@ -77,8 +77,7 @@ async function storeAccounts(
   if (accounts.length === 0) return;
   const staleOf = groupBy(stale, (line) => line.partyId);
   const given = accounts.map(({ id, oldestDue }) => {
-    const { balance, open } = outcomes.get(id)!;
-    const edge = open[0]?.line ?? NO_EDGE;
+    const { balance, open, edge = NO_EDGE } = outcomes.get(id)!;
     const holds = oldestDue && !staleOf.get(id)?.some((line) => line.agesFrom === oldestDue);
     const due = holds
       ? open.reduce((day, { line }) => earlierOf(day, line.agesFrom ?? day), oldestDue)
@@ -95,9 +94,14 @@ async function storeAccounts(
 }
 
 /** A line with no party never settles, so all that it is worth stays open. Others wait for their party. */
-function unsettled(line: LedgerLine): LedgerLine & CachedLine {
+function rowOf(bookId: string, line: LedgerLine): CachedLine {
   const open = line.partyId ? 0 : worthOf(line);
-  return Object.assign(line, { open, agesFrom: open ? line.due : null });
+  return Object.assign(line, {
+    bookId,
+    open,
+    agesFrom: open ? line.due : null,
+    foldedText: foldedTextOf(line),
+  });
 }
 
 async function takeOut(db: Db, bookId: string, lines: LedgerLine[]): Promise<CachedLine[]> {
@@ -117,7 +121,7 @@ export async function replaceLines(
 ): Promise<Map<string, number>> {
   const isListed = (line: LedgerLine): boolean => line.partyId !== null || worthOf(line) !== 0;
   const gone = await takeOut(db, bookId, before.filter(isListed));
-  const added = after.filter(isListed).map(unsettled);
+  const added = after.filter(isListed).map((line) => rowOf(bookId, line));
   const [goneFrom, addedTo] = [groupBy(gone, (line) => line.partyId), groupBy(added, (line) => line.partyId)];
   const accounts = await accountsOf(
     db,
@@ -139,13 +143,7 @@ export async function replaceLines(
   for (const line of added) changed.delete(line);
   const stale = [...gone, ...changed.values()];
 
-  await insertRows(
-    db,
-    ledgerLines,
-    [...addedTo.values()]
-      .flat()
-      .map((line) => ({ ...line, bookId, partyId: line.partyId ?? "", foldedText: foldedTextOf(line) })),
-  );
+  await insertRows(db, ledgerLines, [...addedTo.values()].flat());
   await storeOpenAmounts(db, bookId, [...changed.keys()]);
   await moveDueTotals(db, bookId, stale, [...added, ...changed.keys()]);
   await storeAccounts(db, accounts, outcomes, stale);
@@ -159,8 +157,10 @@ export async function settleAfresh(db: Db, bookId: string, partyIds: string[]): 
     sql`from ledgerLines where bookId = ${bookId} and partyId in ${listOf(partyIds)}`,
   );
   const outcomes = new Map<string, Outcome>();
-  for (const [partyId, lines] of groupBy(all, (line) => line.partyId!))
-    outcomes.set(partyId, { lines, open: openAmounts(lines), balance: balanceOf(lines) });
+  for (const [partyId, lines] of groupBy(all, (line) => line.partyId!)) {
+    const open = openAmounts(lines);
+    outcomes.set(partyId, { lines, open, balance: balanceOf(lines), edge: open[0]?.line });
+  }
   const accounts = await accountsOf(db, bookId, [...outcomes.keys()]);
   const changed = reopen(accounts, outcomes);
   await storeOpenAmounts(db, bookId, [...changed.keys()]);

@@ -32,8 +32,8 @@ export async function moveDayTotals(
       bookId,
       date,
       type,
-      flag: flag ?? "",
-      categoryId: categoryId ?? "",
+      flag,
+      categoryId,
       amountMinor: move(({ amountMinor }) => amountMinor),
       count: move(() => 1),
     }),
@@ -49,7 +49,7 @@ export async function moveDueTotals(db: Db, bookId: string, gone: Open[], added:
   const rows = movesOf(gone.filter(isOpen), added.filter(isOpen), (line) => line.agesFrom ?? "").map(
     ({ item, move }) => ({
       bookId,
-      agesFrom: item.agesFrom ?? "",
+      agesFrom: item.agesFrom,
       toCollect: move(({ open }) => Math.max(open, 0)),
       toPay: move(({ open }) => Math.max(-open, 0)),
     }),

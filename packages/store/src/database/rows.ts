@@ -105,7 +105,11 @@ export async function insertRows(
 ): Promise<void> {
   if (rows.length === 0) return;
   const fields = Object.keys(rows[0]!);
-  const head = `insert into "${getTableName(table)}" (${fields.map(quoted).join()}) select ${fields.map((_, i) => `value->>${i}`).join()} from`;
+  // A key cannot hold null, so an empty text stands for it.
+  const values = fields.map((field, i) =>
+    keyOf(table).includes(field) ? `coalesce(value->>${i}, '')` : `value->>${i}`,
+  );
+  const head = `insert into "${getTableName(table)}" (${fields.map(quoted).join()}) select ${values.join()} from`;
   const updates = fields
     .filter((field) => !keyOf(table).includes(field))
     .map(quoted)

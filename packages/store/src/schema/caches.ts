@@ -4,7 +4,7 @@ import { customType, index, integer, primaryKey, sqliteTable, text } from "drizz
 // Derived from the records in the transaction that changes them, and never synced or backed up. Each table is
 // stored in the order of its key, so the rows that are read together lie together.
 
-/** A key cannot hold null, so an empty text stands for it. */
+/** Reads as null what `insertRows` stored as an empty text. */
 const optionalKey = customType<{ data: string | null; driverData: string }>({
   dataType: () => "text",
   fromDriver: (value) => value || null,

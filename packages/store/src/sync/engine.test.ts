@@ -44,6 +44,7 @@ test("it syncs at the start, soon after a change and every 15 seconds, until it 
   await vi.advanceTimersByTimeAsync(1_000);
   expect([...new Set(states)]).toEqual(["pending", "synced"]);
   await sync.stop();
+  await store.close();
   expect(vi.getTimerCount()).toBe(0);
 });
 

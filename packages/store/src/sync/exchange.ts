@@ -9,6 +9,7 @@ import {
   type PushAnswer,
 } from "@daybook/core";
 import type { AxiosResponse } from "axios";
+import type { Db } from "../database/driver";
 import type { Store } from "../store";
 import { applyPullAnswer, applyPushAnswer } from "./apply";
 import { answerOf, refusalOf, type Connection, type Request } from "./connection";
@@ -35,6 +36,8 @@ export interface Exchange {
 
 const QUICK_MS = 1_500;
 const SMALLEST_BATCH = 10;
+const ARRIVING_MS = 100;
+const SHARED_COMMIT_MS = 1_200;
 
 const call = ({ connection, store }: Exchange, request: Request): Promise<AxiosResponse> =>
   connection.call(request, store.userId!);
@@ -78,15 +81,17 @@ async function resendLost(exchange: Exchange, { bookIds, cursor }: Behind): Prom
   });
 }
 
+// The records are checked as they are stored. Checking the whole answer here would do that twice.
+const isNews = (response?: AxiosResponse): boolean =>
+  typeof response?.data?.cursor === "string" && Array.isArray(response.data.records);
+
 /** The answer to a push or a pull, or null if it has to be asked again because the server was behind. */
 async function newsOf<T>(exchange: Exchange, response: AxiosResponse): Promise<T | null> {
   if (response.status === 409 && response.data?.code === "serverBehind") {
     await resendLost(exchange, behindSchema.parse(response.data));
     return null;
   }
-  // The records are checked as they are stored. Checking the whole answer here would do that twice.
-  if (typeof response.data?.cursor !== "string" || !Array.isArray(response.data.records))
-    throw refusalOf(response);
+  if (!isNews(response)) throw refusalOf(response);
   return response.data;
 }
 
@@ -123,23 +128,37 @@ function askForPage(
   return { limit, response };
 }
 
+const pause = (ms: number): Promise<undefined> =>
+  new Promise((resolve) => setTimeout(() => resolve(undefined), ms));
+
 /** Whether it got to the last page. Each page is asked for before the last is stored, so both ends work at once. */
 async function pullPages(exchange: Exchange): Promise<boolean> {
   const { store, connection, report } = exchange;
   let asked = askForPage(exchange, (await store.write(({ db }) => readState(db))).cursor);
-  for (let done = 0; !exchange.isStopped();) {
-    const page = await newsOf<PullAnswer>(exchange, await asked.response);
-    if (!page) return false;
+  let done = 0;
+
+  /** A commit rewrites much of a large book's ledgers, so pages that are already here share one. Returns the last. */
+  async function storeFrom(db: Db, page: PullAnswer, until: number): Promise<PullAnswer> {
     done += asked.limit;
     if (page.hasMore) {
       asked = askForPage(exchange, page.cursor);
       // Lets the request leave, and the screen draw.
-      await new Promise((resolve) => setTimeout(resolve));
+      await pause(0);
     }
-    await store.write(({ db }) => applyPullAnswer(db, page));
-    await connection.learn(page.user);
-    if (!page.hasMore) return true;
+    await applyPullAnswer(db, page);
+    if (!page.hasMore) return page;
     report({ direction: "down", done, total: done + page.remaining });
+    if (Date.now() > until) return page;
+    const next = await Promise.race([asked.response.catch(() => undefined), pause(ARRIVING_MS)]);
+    return isNews(next) ? storeFrom(db, next!.data, until) : page;
+  }
+
+  while (!exchange.isStopped()) {
+    const first = await newsOf<PullAnswer>(exchange, await asked.response);
+    if (!first) return false;
+    const last = await store.write(({ db }) => storeFrom(db, first, Date.now() + SHARED_COMMIT_MS));
+    await connection.learn(last.user);
+    if (!last.hasMore) return true;
   }
   return false;
 }
