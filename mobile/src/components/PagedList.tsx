@@ -1,9 +1,11 @@
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from "@shopify/flash-list";
+import type { FlashListRef, ListRenderItemInfo } from "@shopify/flash-list";
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import type { PagedQuery } from "../hooks/useRead";
+import { memoByValue } from "../lib/memoByValue";
 import { useToday } from "../state/today";
 import { useTranslator } from "../state/translator";
+import { List } from "./List";
 import { Loaded } from "./Loaded";
 
 interface PagedListProps<Row> {
@@ -20,6 +22,16 @@ interface PagedListProps<Row> {
 
 const NO_ROWS: never[] = [];
 
+interface PlaceProps {
+  row: never;
+  previous: never;
+  draw: { current: (row: never, previous: never) => ReactElement };
+  drawsWith: string;
+}
+
+/** After a save the whole page is read again, and most of its rows are as they were. */
+const Place = memoByValue(({ row, previous, draw }: PlaceProps) => draw.current(row, previous));
+
 export function PagedList<Row extends { id: string }>({
   query,
   renderRow,
@@ -35,13 +47,14 @@ export function PagedList<Row extends { id: string }>({
   const draw = useRef(renderRow);
   draw.current = renderRow;
   const renderItem = useCallback(
-    ({ item, index }: ListRenderItemInfo<Row>) => draw.current(item, rows[index - 1]),
+    ({ item, index, extraData }: ListRenderItemInfo<Row>) => (
+      <Place row={item as never} previous={rows[index - 1] as never} draw={draw} drawsWith={extraData} />
+    ),
     [rows],
   );
   return (
-    <FlashList
+    <List
       ref={list}
-      tabIndex={0}
       data={rows}
       keyExtractor={(row) => row.id}
       renderItem={renderItem}
@@ -50,11 +63,9 @@ export function PagedList<Row extends { id: string }>({
       onEndReachedThreshold={1.5}
       onStartReached={query.loadPrevious}
       onStartReachedThreshold={1.5}
-      // Holding the reader's place is for pages that leave above. At the top it would hide a new first row.
+      // The reader's place is held only while pages leave above it.
       maintainVisibleContentPosition={{ disabled: !query.isWindowed }}
-      drawDistance={120}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+
       ListHeaderComponent={header}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       ListFooterComponent={<View className="h-24" />}

@@ -1,27 +1,31 @@
 import { PAGE_SIZE, type Db, type Page, type Store } from "@daybook/store";
-import { useIsFocused } from "@react-navigation/native";
+import { useNavigation } from "@react-navigation/native";
 import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  useQueryClient,
   type InfiniteData,
   type QueryClient,
 } from "@tanstack/react-query";
-import { useId, useMemo, useRef } from "react";
+import { useEffect, useId, useMemo, useRef } from "react";
 import { useBook } from "./useBook";
 import { useStore } from "./useStore";
 
 export interface Query<T> {
   /** Undefined until the first answer. */
   data: T | undefined;
-  /** False while `data` is still the answer to earlier inputs. */
-  isCurrent: boolean;
 
   error: unknown;
   refetch: () => unknown;
 }
 
-export interface PagedQuery<Row> extends Query<Row[]> {
+export interface Read<T> extends Query<T> {
+  /** False while `data` is still the answer to earlier inputs. */
+  isCurrent: boolean;
+}
+
+export interface PagedQuery<Row> extends Read<Row[]> {
   /** Whether `data` holds every row there is. */
   isWhole: boolean;
   /** Whether pages leave at one end as they come at the other. */
@@ -36,13 +40,19 @@ interface ReadOptions {
   keepPrevious?: boolean;
 }
 
-function useQueryOptions(inputs: unknown[], enabled = true): { queryKey: unknown[]; enabled: boolean } {
+/** Reads again whatever is in sight and has no answer since the last write. */
+const catchUp = (client: QueryClient, queryKey?: unknown[]): void =>
+  void client.refetchQueries(
+    { queryKey, type: "active", predicate: ({ state }) => state.isInvalidated || state.data === undefined },
+    { cancelRefetch: false },
+  );
+
+function useQueryOptions(inputs: unknown[], enabled = true): { queryKey: unknown[]; enabled: () => boolean } {
+  const [id, navigation, client] = [useId(), useNavigation(), useQueryClient()];
   // Screens out of sight catch up when they return, so that the one in sight never waits behind them.
-  const isFocused = useIsFocused();
-  return {
-    queryKey: [useId(), useBook().id, ...inputs],
-    enabled: enabled && isFocused,
-  };
+  // Asking for the focus, and not following it, spares drawing the whole screen each time it comes and goes.
+  useEffect(() => navigation.addListener("focus", () => catchUp(client, [id])), [id, navigation, client]);
+  return { queryKey: [id, useBook().id, ...inputs], enabled: () => enabled && navigation.isFocused() };
 }
 
 /**
@@ -53,7 +63,7 @@ export function useRead<T>(
   inputs: unknown[],
   read: (db: Db) => Promise<T>,
   options: ReadOptions = {},
-): Query<T> {
+): Read<T> {
   const store = useStore();
   const { data, error, refetch, isPlaceholderData } = useQuery<T>({
     ...useQueryOptions(inputs, options.enabled),
@@ -128,9 +138,6 @@ export function followWrites(store: Store, client: QueryClient): () => void {
     });
     void client.invalidateQueries({ refetchType: "none" });
     // A form that has saved closes first, so that only the screen under it reads.
-    setTimeout(
-      () => void client.refetchQueries({ type: "active", stale: true }, { cancelRefetch: false }),
-      REREAD_DELAY_MS,
-    );
+    setTimeout(() => catchUp(client), REREAD_DELAY_MS);
   });
 }

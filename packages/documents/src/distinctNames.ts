@@ -18,7 +18,7 @@ export function distinctNames(
 }
 
 /** Names by id. A file holds names only, so two parties that shared one would merge when it is imported. */
-export function distinctPartyNames(parties: readonly Party[]): Map<string, string> {
+export function distinctPartyNames(parties: readonly Pick<Party, "id" | "name">[]): Map<string, string> {
   const oldestFirst = [...parties].sort((a, b) => (a.id < b.id ? -1 : 1));
   const names = distinctNames(
     oldestFirst.map(({ name }) => name),

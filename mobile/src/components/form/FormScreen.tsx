@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
-import { useRef, type ReactNode } from "react";
+import { useMemo, useRef, type ReactNode } from "react";
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
 import { useWindowDimensions } from "react-native";
 import { useUnloadGuard } from "../../platform/window";
@@ -76,10 +76,15 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
     });
   };
   const save = (): void => onSave && submit(onSave);
+  // Every field follows the frame, so it must stay the same while the form turns dirty or busy.
+  const latestSave = useRef(save);
+  latestSave.current = save;
+  const readOnly = !onSave;
+  const frame = useMemo(() => ({ submit: () => latestSave.current(), shown, readOnly }), [shown, readOnly]);
 
   return (
     <FormProvider {...form}>
-      <FormFrameContext value={{ submit: save, shown, readOnly: !onSave }}>
+      <FormFrameContext value={frame}>
         <Screen
           title={title}
           bookless={bookless}

@@ -1,12 +1,12 @@
 import { safeFileName } from "@daybook/documents";
 import { discardNotSaved, listNotSaved, retryNotSaved, type NotSaved } from "@daybook/store/sync";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { Columns } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
 import { Screen } from "../../components/layout/Screen";
+import { List } from "../../components/List";
 import { Loaded } from "../../components/Loaded";
 import { Notice } from "../../components/Notice";
 import { Text } from "../../components/Text";
@@ -74,7 +74,7 @@ function NotSavedList({ items }: { items: NotSaved[] }): ReactNode {
   });
   if (items.length === 0) return <EmptyState icon="check" title={t("notSaved.empty")} />;
   return (
-    <FlashList
+    <List
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <NotSavedItem item={item} />}

@@ -5,11 +5,12 @@ import { IconDisc } from "../../components/Icon";
 import { dotted, Row } from "../../components/Row";
 import { useBook } from "../../hooks/useBook";
 import { nearDay } from "../../lib/dates";
+import { memoByValue } from "../../lib/memoByValue";
 import { useNavigator } from "../../navigation/useNavigator";
 import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
 
-export function BillItem({ bill }: { bill: BillStanding }): ReactNode {
+export const BillItem = memoByValue(function BillItem({ bill }: { bill: BillStanding }): ReactNode {
   const translator = useTranslator();
   const { t } = translator;
   const [book, today, { navigate }] = [useBook(), useToday(), useNavigator()];
@@ -27,4 +28,4 @@ export function BillItem({ bill }: { bill: BillStanding }): ReactNode {
       onPress={() => navigate("Bill", { id: bill.id })}
     />
   );
-}
+});

@@ -1,6 +1,6 @@
 import { earlierOf, monthOf } from "@daybook/core";
 import { overview, updateBook, type BookEntry, type BookFigures, type CurrencyGroup } from "@daybook/store";
-import { useState, type ReactNode } from "react";
+import { useDeferredValue, useState, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { BookMark } from "../../components/BookMark";
 import { Button } from "../../components/Button";
@@ -20,6 +20,8 @@ import { openBook } from "../../state/settings";
 import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
 import { toneOf } from "../../theme";
+
+const BOOKS_IN_SIGHT = 6;
 
 function Figures({ figures, group }: { figures: BookFigures; group: CurrencyGroup }): ReactNode {
   const { t, money } = useTranslator();
@@ -47,12 +49,14 @@ function Figures({ figures, group }: { figures: BookFigures; group: CurrencyGrou
 function Group({ group }: { group: CurrencyGroup }): ReactNode {
   const { t } = useTranslator();
   const { popTo } = useNavigator();
+  // Those below the fold are drawn straight after the first frame.
+  const drawn = useDeferredValue(Infinity, BOOKS_IN_SIGHT);
   const title = t(group.kind === "business" ? "books.businessesIn" : "books.personalIn", {
     currency: group.currency,
   });
   return (
     <RowGroup title={dotted(title, group.sample && t("books.sample"))}>
-      {group.books.map(({ book, figures }) => (
+      {group.books.slice(0, drawn).map(({ book, figures }) => (
         <Pressable
           key={book.id}
           role="button"

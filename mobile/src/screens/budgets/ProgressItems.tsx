@@ -5,6 +5,7 @@ import { ProgressBar } from "../../components/Figure";
 import { dotted } from "../../components/Row";
 import { Text } from "../../components/Text";
 import { useBook } from "../../hooks/useBook";
+import { memoByValue } from "../../lib/memoByValue";
 import { useNavigator } from "../../navigation/useNavigator";
 import { useTranslator } from "../../state/translator";
 import type { Tone } from "../../theme";
@@ -54,7 +55,7 @@ function ProgressRow({ title, figures, share, tone, detail, verdict, onPress }: 
 
 const LEVEL_TONES = { within: "positive", near: "accent", over: "negative" } as const;
 
-export function BudgetItem({ budget }: { budget: BudgetProgress }): ReactNode {
+export const BudgetItem = memoByValue(function BudgetItem({ budget }: { budget: BudgetProgress }): ReactNode {
   const { t } = useTranslator();
   const [{ access, category, money }, { navigate }] = [useBook(), useNavigator()];
   return (
@@ -68,7 +69,7 @@ export function BudgetItem({ budget }: { budget: BudgetProgress }): ReactNode {
       onPress={may(access, "update", "budget") && (() => navigate("Budget", { id: budget.id }))}
     />
   );
-}
+});
 
 export function GoalItem({ goal }: { goal: GoalProgress }): ReactNode {
   const { t, day } = useTranslator();

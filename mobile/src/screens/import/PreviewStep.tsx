@@ -1,5 +1,4 @@
 import type { PlannedRow, RejectedRow } from "@daybook/core";
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
@@ -7,6 +6,7 @@ import { Chip, ChipRow } from "../../components/Chip";
 import { EmptyState } from "../../components/EmptyState";
 import { ProgressBar } from "../../components/Figure";
 import { Screen } from "../../components/layout/Screen";
+import { List } from "../../components/List";
 import { Loaded } from "../../components/Loaded";
 import { Notice } from "../../components/Notice";
 import { useTranslator } from "../../state/translator";
@@ -68,7 +68,7 @@ export function PreviewStep({ source, onSaved }: { source: Source; onSaved: () =
     <Screen title={t("imports.preview")} scrolls={false} footer={footer}>
       <Loaded query={query}>
         {(preview) => (
-          <FlashList
+          <List
             data={rowsWith(filter, preview)}
             getItemType={(item) => ("refusal" in item ? "rejected" : "planned")}
             renderItem={({ item }) =>
@@ -78,7 +78,6 @@ export function PreviewStep({ source, onSaved }: { source: Source; onSaved: () =
                 <PlannedLine planned={item} />
               )
             }
-            maintainVisibleContentPosition={{ disabled: true }}
             ListHeaderComponent={<>{header(preview)}</>}
             ListEmptyComponent={
               <EmptyState

@@ -51,7 +51,7 @@ function Ledger({ detail }: { detail: PartyDetail }): ReactNode {
       header={
         <View className="gap-3 px-4 pt-4">
           <PartySummary {...detail} />
-          <PartyStatementActions party={detail.party} />
+          <PartyStatementActions party={{ id }} />
           <View className="gap-1">
             <ChipRow>
               <Chip

@@ -11,6 +11,7 @@ import { Text } from "../../components/Text";
 import { useBook } from "../../hooks/useBook";
 import { balanceWords } from "../../lib/balances";
 import { callLink, smsLink } from "../../lib/contact-links";
+import { memoByValue } from "../../lib/memoByValue";
 import { openLink } from "../../lib/sharing";
 import { useNavigator } from "../../navigation/useNavigator";
 import { useTranslator } from "../../state/translator";
@@ -79,7 +80,11 @@ function Shortcuts({ party: { id: partyId, contact, balance } }: Pick<PartyDetai
 }
 
 /** The balance, what is overdue and how late, and the quick things to do at the counter. */
-export function PartySummary({ party, owed, reminder }: PartyDetail): ReactNode {
+export const PartySummary = memoByValue(function PartySummary({
+  party,
+  owed,
+  reminder,
+}: PartyDetail): ReactNode {
   const translator = useTranslator();
   const { t } = translator;
   const { money } = useBook();
@@ -115,4 +120,4 @@ export function PartySummary({ party, owed, reminder }: PartyDetail): ReactNode 
       <Shortcuts party={party} />
     </Card>
   );
-}
+});

@@ -7,6 +7,7 @@ import { Figure } from "../../components/Figure";
 import { IconDisc } from "../../components/Icon";
 import { dotted, Row } from "../../components/Row";
 import { useBook } from "../../hooks/useBook";
+import { memoByValue } from "../../lib/memoByValue";
 import { useNavigator } from "../../navigation/useNavigator";
 import { useTranslator } from "../../state/translator";
 import { AgeingBar } from "./AgeingBar";
@@ -18,7 +19,11 @@ interface Props {
 }
 
 /** To collect, Overdue and To pay for the whole book. Each figure and each part of the bar filters the list. */
-export function PartiesSummary({ owed, filter, onChange }: Props): ReactNode {
+export const PartiesSummary = memoByValue(function PartiesSummary({
+  owed,
+  filter,
+  onChange,
+}: Props): ReactNode {
   const { t } = useTranslator();
   const { money } = useBook();
   const side = filter.side ?? (filter.role === "supplier" ? "toPay" : "toCollect");
@@ -53,7 +58,7 @@ export function PartiesSummary({ owed, filter, onChange }: Props): ReactNode {
       />
     </Card>
   );
-}
+});
 
 /** What is open on transactions with no party, as rows of their own wherever the filter would count them. */
 export function UnnamedRows({ owed, filter }: Omit<Props, "onChange">): ReactNode {

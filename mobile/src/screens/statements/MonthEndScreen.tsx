@@ -1,12 +1,12 @@
 import { magnitude, matchesSearch, type Day } from "@daybook/core";
 import { listParties, type PartyRow } from "@daybook/store";
-import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { Heading } from "../../components/Card";
 import { EmptyState } from "../../components/EmptyState";
 import { Screen } from "../../components/layout/Screen";
+import { List } from "../../components/List";
 import { Loaded } from "../../components/Loaded";
 import { MenuSheet } from "../../components/PickerSheet";
 import { Row } from "../../components/Row";
@@ -110,12 +110,10 @@ export function MonthEndScreen(): ReactNode {
 
   return (
     <Screen title={t("monthEnd.title")} scrolls={false} footer={footer}>
-      <FlashList
+      <List
         data={parties.filter(({ name }) => matchesSearch(name, search))}
         extraData={toggled}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <PartyChoice party={item} checked={isChosen(item)} onPress={() => toggle(item)} />
         )}

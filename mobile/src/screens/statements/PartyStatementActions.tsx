@@ -7,6 +7,7 @@ import { Notice } from "../../components/Notice";
 import { useBook } from "../../hooks/useBook";
 import { useRead } from "../../hooks/useRead";
 import { useStore } from "../../hooks/useStore";
+import { memoByValue } from "../../lib/memoByValue";
 import { useNavigator } from "../../navigation/useNavigator";
 import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
@@ -26,7 +27,11 @@ function LastStatementNotice({ last: { madeAt, closing, closingNow } }: { last: 
 }
 
 /** The way to a party's statement, the whole ledger as CSV, and what the last statement said. */
-export function PartyStatementActions({ party }: { party: Pick<Party, "id"> }): ReactNode {
+export const PartyStatementActions = memoByValue(function PartyStatementActions({
+  party,
+}: {
+  party: Pick<Party, "id">;
+}): ReactNode {
   const translator = useTranslator();
   const [book, store, today, navigator] = [useBook(), useStore(), useToday(), useNavigator()];
   const [paper] = usePaper();
@@ -69,4 +74,4 @@ export function PartyStatementActions({ party }: { party: Pick<Party, "id"> }): 
       {last && <LastStatementNotice last={last} />}
     </View>
   );
-}
+});

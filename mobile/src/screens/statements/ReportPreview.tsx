@@ -1,8 +1,8 @@
 import type { Report, ReportRow } from "@daybook/documents";
 import { directionOf } from "@daybook/i18n";
-import { FlashList } from "@shopify/flash-list";
 import type { ReactElement, ReactNode } from "react";
 import { Image, View } from "react-native";
+import { List } from "../../components/List";
 import { Text } from "../../components/Text";
 import { directionProps } from "../../platform/direction";
 import { useTranslator } from "../../state/translator";
@@ -178,12 +178,10 @@ export function ReportPreview({
 }): ReactNode {
   const { t } = useTranslator();
   return (
-    <FlashList
+    <List
       aria-label={t("statements.preview")}
-      tabIndex={0}
       data={report?.rows ?? []}
       renderItem={({ item }) => <Line report={report!} row={item} />}
-      maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
           <View className="gap-2 px-4 pb-2 pt-4">{controls}</View>

@@ -8,6 +8,7 @@ import { PartyPicker, useParty } from "../../components/form/PartyField";
 import { PeriodChip } from "../../components/PeriodPicker";
 import { optionsOf } from "../../components/Segmented";
 import { useBook } from "../../hooks/useBook";
+import { memoByValue } from "../../lib/memoByValue";
 import { seesLedgers } from "../../navigation/tabs";
 import { useTranslator } from "../../state/translator";
 
@@ -15,15 +16,16 @@ const STATUSES = ["unpaid", "partial", "paid"] as const;
 
 interface Props {
   filter: TransactionFilter;
-  onChange: (part: TransactionFilter) => void;
+  onChange: (filter: TransactionFilter) => void;
 }
 
-export function FilterChips({ filter, onChange }: Props): ReactNode {
+export const FilterChips = memoByValue(function FilterChips({ filter, onChange }: Props): ReactNode {
   const { t } = useTranslator();
   const book = useBook();
   const { types, categoryId, partyId, status } = filter;
   const party = useParty(partyId);
-  const countOwnersMoney = (): void => onChange({ withoutOwnersMoney: false });
+  const change = (part: TransactionFilter): void => onChange({ ...filter, ...part });
+  const countOwnersMoney = (): void => change({ withoutOwnersMoney: false });
   // Those that are set are never out of sight, so the row wraps once any is.
   const isAnySet =
     Boolean(types ?? status ?? filter.from) || categoryId !== undefined || partyId !== undefined;
@@ -34,25 +36,25 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
         choices={optionsOf(TRANSACTION_TYPES, (type) => t(`types.${type}`))}
         value={types?.length === 1 ? types[0] : undefined}
         otherLabel={types?.map((type) => t(`types.${type}`)).join(" + ")}
-        onChange={(type) => onChange({ types: type && [type] })}
+        onChange={(type) => change({ types: type && [type] })}
       />
       <FilterChip
         label={t("fields.category")}
         choices={book.categories.map(categoryChoice)}
         value={categoryId ?? undefined}
         otherLabel={categoryId === null ? t("unnamed.category") : undefined}
-        onChange={(id) => onChange({ categoryId: id })}
+        onChange={(id) => change({ categoryId: id })}
       />
-      <PeriodChip period={filter} onChange={onChange} />
+      <PeriodChip period={filter} onChange={change} />
       <SheetChip
         label={t("fields.party")}
         chosen={partyId === null ? t("transactions.noParty") : party?.name}
-        onRemove={() => onChange({ partyId: undefined })}
+        onRemove={() => change({ partyId: undefined })}
         sheet={(close) => (
           <PartyPicker
             title={t("fields.party")}
             value={partyId}
-            onPick={(id) => onChange({ partyId: id })}
+            onPick={(id) => change({ partyId: id })}
             onClose={close}
           />
         )}
@@ -63,7 +65,7 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
           choices={optionsOf(STATUSES, (name) => t(`statuses.${name}`))}
           value={status}
           otherLabel={status && t("transactions.statusOpen")}
-          onChange={(next) => onChange({ status: next })}
+          onChange={(next) => change({ status: next })}
         />
       )}
       {filter.withoutOwnersMoney && (
@@ -76,4 +78,4 @@ export function FilterChips({ filter, onChange }: Props): ReactNode {
       )}
     </ChipRow>
   );
-}
+});

@@ -1,11 +1,12 @@
 import { isInflow, isOwnersMoney, paymentStatus, signedAmount, transactionKind } from "@daybook/core";
 import type { TransactionRow } from "@daybook/store";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { Badge } from "../../components/Chip";
 import { IconDisc } from "../../components/Icon";
 import { dotted, Row } from "../../components/Row";
 import { useBook } from "../../hooks/useBook";
 import { nearDay } from "../../lib/dates";
+import { memoByValue } from "../../lib/memoByValue";
 import { seesLedgers } from "../../navigation/tabs";
 import { useNavigator } from "../../navigation/useNavigator";
 import { useToday } from "../../state/today";
@@ -17,7 +18,10 @@ interface Props {
   dated?: boolean;
 }
 
-export const TransactionItem = memo(function TransactionItem({ transaction, dated }: Props): ReactNode {
+export const TransactionItem = memoByValue(function TransactionItem({
+  transaction,
+  dated,
+}: Props): ReactNode {
   const translator = useTranslator();
   const { t } = translator;
   const [book, today, { navigate }] = [useBook(), useToday(), useNavigator()];

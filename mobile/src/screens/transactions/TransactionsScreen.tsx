@@ -77,7 +77,7 @@ function TransactionList({ filter, onChange }: ListProps): ReactNode {
           value={filter.search ?? ""}
           onChange={(search) => onChange({ ...filter, search })}
         />
-        <FilterChips filter={filter} onChange={(part) => onChange({ ...filter, ...part })} />
+        <FilterChips filter={filter} onChange={onChange} />
         <Totals filter={filter} rows={rows} />
       </View>
       <PagedList

@@ -53,7 +53,11 @@ export interface UnnamedBalance {
   ageing: Ageing;
 }
 
-export type BalanceRow = Pick<OutstandingStatement, "party" | "closing" | "ageing"> | UnnamedBalance;
+export interface PartyBalance extends Pick<OutstandingStatement, "closing" | "ageing"> {
+  party: Pick<Party, "id" | "name">;
+}
+
+export type BalanceRow = PartyBalance | UnnamedBalance;
 
 export interface BalancesStatement {
   kind: "balances";
@@ -124,12 +128,23 @@ export function balancesStatement(
   to: Day,
   today: Day,
 ): BalancesStatement {
+  const balances = ledgers.map((ledger): PartyBalance => {
+    const { party, closing, ageing } = outstandingStatement(ledger, to, today);
+    return { party, closing, ageing };
+  });
+  return statementOfBalances(balances, unnamedLines, to, today);
+}
+
+/** The same, for a caller who already has each party's balance on that day. */
+export function statementOfBalances(
+  balances: readonly PartyBalance[],
+  unnamedLines: readonly LedgerLine[],
+  to: Day,
+  today: Day,
+): BalancesStatement {
   const unnamed = unnamedLines.filter((line) => line.date <= to);
   const rows = [
-    ...ledgers.map((ledger): BalanceRow => {
-      const { party, closing, ageing } = outstandingStatement(ledger, to, today);
-      return { party, closing, ageing };
-    }),
+    ...balances,
     unnamedBalance(unnamed, "customer", earlierOf(to, today)),
     unnamedBalance(unnamed, "supplier", earlierOf(to, today)),
   ].filter((row) => row.closing !== 0n);

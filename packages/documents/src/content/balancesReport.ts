@@ -6,6 +6,17 @@ import type { Report, ReportRow } from "./model";
 export const balanceName = (row: BalanceRow, { t }: Translator): string =>
   row.party ? row.party.name : t(`unnamed.${row.role}`);
 
+/** A preview shows a handful of what may be thousands of lines, so each is put in words when it is first read. */
+function lineWhenRead(textsOf: () => string[]): ReportRow {
+  let cells: ReportRow["cells"] | undefined;
+  return {
+    style: "line",
+    get cells() {
+      return (cells ??= rowOf("line", textsOf()).cells);
+    },
+  };
+}
+
 /** The book's balances. What is to collect and what is to pay stand apart, so no figure needs a sign. */
 export function balancesReport(statement: BalancesStatement, issue: Issue): Report {
   const { book, translator } = issue;
@@ -21,7 +32,7 @@ export function balancesReport(statement: BalancesStatement, issue: Issue): Repo
     return [
       rowOf("heading", [t(`figures.${side}`)]),
       ...rows.map((row) =>
-        rowOf("line", [balanceName(row, translator), ...figures(row.ageing, row.closing)]),
+        lineWhenRead(() => [balanceName(row, translator), ...figures(row.ageing, row.closing)]),
       ),
       rowOf("total", [t("fields.total"), ...figures(statement[side].ageing, statement[side].total)]),
     ];

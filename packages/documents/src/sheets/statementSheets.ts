@@ -7,6 +7,7 @@ import {
   type LedgerLine,
   type OutstandingStatement,
   type Party,
+  type PartyBalance,
   type PartyStatement,
   type ProfitSection,
 } from "@daybook/core";
@@ -36,7 +37,9 @@ const lineCells = (line: LedgerLine, party: Party, { translator, notes }: Statem
 ];
 
 /** The statements, with no two of their parties under one name. */
-function toldApart<Statement extends { party: Party | null }>(statements: readonly Statement[]): Statement[] {
+function toldApart<Statement extends { party: PartyBalance["party"] | null }>(
+  statements: readonly Statement[],
+): Statement[] {
   const names = distinctPartyNames(statements.flatMap(({ party }) => party ?? []));
   return statements.map((statement) => {
     const { party } = statement;

@@ -1,24 +1,30 @@
 import {
+  ageingTotal,
   balancesStatement,
-  groupBy,
+  earlierOf,
   laterOf,
+  statementOfBalances,
   type BalancesStatement,
   type Day,
-  type LedgerLine,
+  type PartyBalance,
 } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import { OPEN_OF_THIS_PARTY } from "../caches/lines";
 import type { Db } from "../database/driver";
-import { selectRecords } from "../database/records";
-import { select, selectValue, shapeOf } from "../database/rows";
-import { ledgerLines } from "../schema/caches";
+import { selectValue } from "../database/rows";
+import { ageingSums, readAgeing } from "./ageing";
 import { allLines, partyLedgers } from "./lines";
 
-/** An open line at what is left of it, with no more than the balances statement reads. */
-const REMAINDER = shapeOf<LedgerLine>(ledgerLines, ["id", "partyId", "date", "due"], {
-  gave: ["max(open, 0)"],
-  got: ["max(-open, 0)"],
-});
+/** Each party's balance as it stands now, by name, aged on the day `on`. */
+async function balancesNow(db: Db, bookId: string, on: Day): Promise<PartyBalance[]> {
+  const rows = await db.values<[id: string, name: string, sums: string]>(sql`
+    select id, name, (select ${ageingSums("open", on)} from ledgerLines where ${OPEN_OF_THIS_PARTY})
+    from parties where bookId = ${bookId} and deletedAt is null and balance <> 0 order by foldedName, id`);
+  return rows.map(([id, name, sums]) => {
+    const ageing = readAgeing(sums);
+    return { party: { id, name }, closing: ageingTotal(ageing), ageing };
+  });
+}
 
 /** The book's balances on `day`. With null: today, or the last line's day if later, as the screens show them. */
 export async function bookBalances(
@@ -37,18 +43,5 @@ export async function bookBalances(
   if (to < last) return balancesStatement(await partyLedgers(db, bookId), unnamed, to, today);
 
   // No line is later, so what is open now is what was open then, and the settled lines need not be read.
-  const open = await select(
-    db,
-    REMAINDER,
-    sql`from parties cross join ledgerLines on ${OPEN_OF_THIS_PARTY} where parties.bookId = ${bookId}`,
-  );
-  const byParty = groupBy(open, (line) => line.partyId);
-  const owing = sql`where bookId = ${bookId} and deletedAt is null and balance <> 0 order by foldedName, id`;
-  const parties = await selectRecords(db, "party", owing);
-  return balancesStatement(
-    parties.map((party) => ({ party, lines: byParty.get(party.id) ?? [] })),
-    unnamed,
-    to,
-    today,
-  );
+  return statementOfBalances(await balancesNow(db, bookId, earlierOf(to, today)), unnamed, to, today);
 }

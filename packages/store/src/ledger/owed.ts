@@ -1,9 +1,10 @@
-import { ageingOf, ageingTotal, daysLate, overdueOf, type Ageing, type Day } from "@daybook/core";
+import { ageingTotal, overdueOf, type Ageing, type Day } from "@daybook/core";
 import { sql, type SQL } from "drizzle-orm";
 import { openOfParty } from "../caches/lines";
 import type { Db } from "../database/driver";
 import { exact, listOf, select, shapeOf } from "../database/rows";
 import { dueTotals } from "../schema/caches";
+import { ageingSums, readAgeing } from "./ageing";
 import type { Side } from "./parties";
 
 export interface OwedSide {
@@ -16,11 +17,6 @@ export interface OwedSide {
 export type Owed = Record<Side, OwedSide>;
 
 const BOTH_SIDES = { toCollect: exact("sum(toCollect)"), toPay: exact("sum(toPay)") };
-const BY_DUE_DATE = shapeOf<Record<Side, bigint> & { agesFrom: Day | null }>(
-  dueTotals,
-  ["agesFrom"],
-  BOTH_SIDES,
-);
 const TOTALS = shapeOf<Record<Side, bigint> & { bookId: string }>(dueTotals, ["bookId"], BOTH_SIDES);
 
 /** Rows with an `open` amount, in the form of `dueTotals`. */
@@ -32,18 +28,17 @@ const asDueTotals = (amounts: SQL): SQL =>
  * sign of its balance, so summing them by sign sums the positive and the negative balances.
  */
 export async function owedNow(db: Db, bookId: string, today: Day, partyId?: string | null): Promise<Owed> {
-  const source =
+  const amounts =
     partyId === undefined
-      ? sql`dueTotals where bookId = ${bookId}`
+      ? sql`(select nullif(agesFrom, '') as agesFrom, toCollect, toPay from dueTotals where bookId = ${bookId})`
       : asDueTotals(sql`select agesFrom, open from ledgerLines where ${openOfParty(bookId, partyId)}`);
-  const days = await select(db, BY_DUE_DATE, sql`from ${source} group by agesFrom`);
-  const sideOf = (side: Side): OwedSide => {
-    const ageing = ageingOf(
-      days.map((day) => ({ open: day[side], daysLate: daysLate(day.agesFrom, today) })),
-    );
-    return { total: ageingTotal(ageing), overdue: overdueOf(ageing), ageing };
-  };
-  return { toCollect: sideOf("toCollect"), toPay: sideOf("toPay") };
+  const [sums] = await db.values<string[]>(
+    sql`select ${ageingSums("toCollect", today)}, ${ageingSums("toPay", today)} from ${amounts}`,
+  );
+  const [toCollect, toPay] = sums!
+    .map(readAgeing)
+    .map((ageing): OwedSide => ({ total: ageingTotal(ageing), overdue: overdueOf(ageing), ageing }));
+  return { toCollect: toCollect!, toPay: toPay! };
 }
 
 /** Each book's totals at the end of `day`, or with null as they stand now. */

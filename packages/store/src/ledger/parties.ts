@@ -1,5 +1,4 @@
 import {
-  dueDatesIn,
   fieldsOf,
   fold,
   phoneDigits,
@@ -17,6 +16,7 @@ import { allOf, exact, listOf, select, shapeOf } from "../database/rows";
 import { anyOf } from "../database/search";
 import { parties } from "../schema/records";
 import { PAGE_SIZE } from "../transactions/list";
+import { inBucket } from "./ageing";
 
 interface Standing {
   /** Positive when the party owes. */
@@ -64,12 +64,6 @@ const states = (today: Day): Record<NonNullable<PartyFilter["state"]>, SQL> => (
   settled: sql`parties.balance = 0 and not archived`,
   archived: sql`archived`,
 });
-
-/** Matches the open ledger lines that are in `bucket` today. */
-function inBucket(bucket: AgeBucket, today: Day): SQL {
-  const { from, to } = dueDatesIn(bucket, today);
-  return sql`coalesce(agesFrom, ${today}) between ${from} and ${to}`;
-}
 
 function nameOrPhoneHas(word: string): SQL {
   const digits = /^[\d+()-]+$/.test(word) ? phoneDigits(word) : "";
