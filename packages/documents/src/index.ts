@@ -13,3 +13,4 @@ export type { Sheet } from "./sheets/sheet";
 export * from "./sheets/statementSheets";
 export * from "./paper";
 export { dotted } from "./direction";
+export * from "./exportLimits";

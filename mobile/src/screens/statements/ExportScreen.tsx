@@ -1,4 +1,5 @@
-import { flowsOf, may } from "@daybook/core";
+import { flowsOf, may, type Subtotal } from "@daybook/core";
+import { checkExportFits } from "@daybook/documents";
 import { listSubtotals, recordsToExport, type TransactionFilter } from "@daybook/store";
 import { useState, type ReactNode } from "react";
 import { Button } from "../../components/Button";
@@ -22,6 +23,8 @@ import { EXPORT_SPANS, exportPaperwork, exportsLedgers, isNarrowed, rangeOf } fr
 import { FORMATS, sharePaperwork, type Format } from "./paperwork";
 import { useJob } from "./useJob";
 
+const countOf = (subtotals: Subtotal[]): number => subtotals.reduce((sum, { count }) => sum + count, 0);
+
 /** Exports a chosen book and period, or with `filter`, what the Transactions tab is showing. */
 export function ExportScreen({ filter: shown = {} }: { filter?: TransactionFilter }): ReactNode {
   const given = isNarrowed(shown) || shown.from || shown.to ? shown : undefined;
@@ -41,7 +44,11 @@ export function ExportScreen({ filter: shown = {} }: { filter?: TransactionFilte
   const withLedgers = format === "xlsx" && filter !== undefined && exportsLedgers(book, filter);
   const share = (): unknown =>
     job.run(format, async (progress) => {
-      const records = await store.read((db) => recordsToExport(db, book, filter!, withLedgers));
+      const records = await store.read(async (db) => {
+        checkExportFits(format, countOf(await listSubtotals(db, book, filter!)));
+        return recordsToExport(db, book, filter!, withLedgers);
+      });
+      checkExportFits(format, records.entries.length);
       await sharePaperwork(
         exportPaperwork(records, filter!, withLedgers, { book, translator, today }, paper),
         format,
@@ -95,9 +102,7 @@ export function ExportScreen({ filter: shown = {} }: { filter?: TransactionFilte
       ) : (
         <Loaded query={totals}>
           {(subtotals) => (
-            <Card
-              title={t("exporting.count", { count: subtotals.reduce((sum, { count }) => sum + count, 0) })}
-            >
+            <Card title={t("exporting.count", { count: countOf(subtotals) })}>
               <Columns>
                 <Figure
                   label={t("figures.moneyIn")}

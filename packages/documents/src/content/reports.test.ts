@@ -13,17 +13,14 @@ import {
   balancesReport,
   outstandingSheet,
   partyReport,
-  PDF_TRANSACTION_LIMIT,
   profitReport,
   receiptText,
   reminderText,
   sheetCsv,
-  transactionsReport,
 } from "..";
 import {
   drawn,
   entry,
-  example,
   issueOf,
   ledgerOf,
   MARCH,
@@ -177,11 +174,6 @@ test("a loss is called a loss", () => {
   const report = profitReport({ period: MARCH, profit, categories: [] }, issueOf());
   expect(table(report)).toContainEqual(["Gross profit", "60%", "300.00"]);
   expect(report.summary.at(-1)).toEqual({ label: "Net loss", text: "$100.00" });
-});
-
-test("a PDF of more transactions than the limit is refused", () => {
-  const transactions = Array(PDF_TRANSACTION_LIMIT + 1).fill(example("transaction"));
-  expect(() => transactionsReport({ transactions }, "All", MARCH, issueOf())).toThrow("pdfTooLong");
 });
 
 test("a reminder names what is due, what is late and how to pay; a receipt names what is left", () => {

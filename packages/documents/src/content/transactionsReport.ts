@@ -1,11 +1,8 @@
-import { flowsOf, isInflow, Refusal, transactionKind, type Period } from "@daybook/core";
+import { flowsOf, isInflow, transactionKind, type Period } from "@daybook/core";
 import { dotted } from "../direction";
 import { recordNames, type BookRecords } from "./bookRecords";
 import { letterhead, rowOf, type Issue } from "./letterhead";
 import type { Report } from "./model";
-
-/** About 500 pages. A phone's print service gives out on much more. */
-export const PDF_TRANSACTION_LIMIT = 10_000;
 
 export function transactionsReport(
   records: BookRecords,
@@ -14,8 +11,6 @@ export function transactionsReport(
   issue: Issue,
 ): Report {
   const { transactions } = records;
-  if (transactions.length > PDF_TRANSACTION_LIMIT)
-    throw new Refusal("pdfTooLong", { limit: PDF_TRANSACTION_LIMIT });
   const { book, translator } = issue;
   const { t, direction } = translator;
   const names = recordNames(records, translator);

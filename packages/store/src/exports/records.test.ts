@@ -1,3 +1,4 @@
+import { example } from "@daybook/core/testing";
 import { expect, test } from "vitest";
 import { lastStatement, noteNotices, recordsToExport } from "..";
 import { testShop, TODAY } from "../testing";
@@ -15,6 +16,14 @@ test("an export holds one book's records in the range, oldest first, with the li
   expect(records.transactions.map((sale) => sale.amountMinor)).toEqual([200, 300]);
   expect(records.entries).toHaveLength(1);
   expect(records.settled.map(({ id }) => id)).toEqual([old.id]);
+});
+
+test("an export of several pages holds each record once", async () => {
+  const { store, book } = await testShop();
+  const sales = Array.from({ length: 20_001 }, () => example("transaction", { bookId: book.id }));
+  await store.write((w) => w.saveAll("transaction", sales));
+  const { transactions } = await store.read((db) => recordsToExport(db, book, {}, false));
+  expect(transactions.map(({ id }) => id)).toEqual(sales.map(({ id }) => id));
 });
 
 test("the last statement's figure changes with a line up to its day, and not with a later one", async () => {

@@ -121,6 +121,8 @@ export const documents = {
 export const documentErrors = {
   fileNotMade:
     "The file couldn't be made, so nothing was shared. Check that there is free space and try again.",
+  workbookTooLong:
+    "A sheet of an Excel file holds up to %{limit} rows. Choose a shorter period, or export CSV.",
   pdfTooLong: "A PDF holds up to %{limit} transactions. Choose a shorter period, or export CSV or Excel.",
   fontsUnavailable: "The fonts for this PDF couldn't be loaded. Connect to the internet once and try again.",
 };
