@@ -2,11 +2,10 @@ import { expect, newEmail, PASSWORD, test } from "./support/accounts";
 
 const spend = (app, amount, note) => app.record("Expense", amount, { category: "Food", Note: note });
 
-async function signOut(app, { keepsCopy = false } = {}) {
+async function signOut(app) {
   await app.more("Account and sync");
   await app.tap("Sign out");
   await app.role("switch", "Keep a copy on this device").waitFor();
-  if (keepsCopy) await app.role("switch", "Keep a copy on this device").click();
   await app.tap("Sign out");
 }
 
@@ -38,7 +37,7 @@ test("acceptance 2: three offline transactions go from Pending 3 to Synced, and 
   await expect(tablet.row("Expenses")).toContainText("$6.00");
 
   await spend(tablet, "4", "Sugar");
-  await expect(phone.row("Sugar")).toBeVisible({ timeout: 30_000 });
+  await expect(phone.row("Sugar")).toBeVisible();
 });
 
 test("uploaded books reach the account, and leave the device with a sign-out that keeps no copy", async ({
@@ -89,25 +88,37 @@ test("signing out warns of unsent changes, and a kept copy sends them at the nex
   await expect(app.row("Sync now")).toContainText("Synced");
 });
 
+test("signing out sends what it can before it warns", async ({ device }) => {
+  const app = await device();
+  const email = await app.register("omar");
+  await app.page.route(/\/sync\/push/, (route) => route.abort());
+  await spend(app, "7", "Taxi");
+  await app.more("Account and sync");
+  await Promise.all([app.page.waitForEvent("requestfailed"), app.tap("Sign out")]);
+  await expect(app.text(/^1 change isn't on the server/)).toBeVisible();
+  await app.page.unrouteAll({ behavior: "wait" });
+  await app.tap("Sign out");
+  await expect(app.button("Continue as guest")).toBeVisible();
+  await app.sendCredentials(email);
+  await expect(app.row("Taxi")).toBeVisible();
+});
+
 test("when two devices edit one record the later edit wins, and Activity keeps the other", async ({
   device,
 }) => {
   const [phone, tablet] = [await device(), await device()];
   const email = await phone.register("lena");
-  await spend(phone, "10", "Lunch");
-  await phone.resume();
+  await phone.sending(() => spend(phone, "10", "Lunch"));
   await tablet.signIn(email);
-
-  await phone.setOffline(true);
-  for (const [app, amount] of [
-    [phone, "11"],
-    [tablet, "12"],
-  ] as const) {
+  async function edit(app, amount) {
     await app.row("Lunch").click();
     await app.fill({ Amount: amount });
     await app.save();
   }
-  await tablet.resume();
+
+  await phone.setOffline(true);
+  await edit(phone, "11");
+  await tablet.sending(() => edit(tablet, "12"));
   await phone.setOffline(false);
   await expect(phone.row("Lunch")).toContainText("$12.00");
 

@@ -19,6 +19,7 @@ async function changeRights(owner, email, rights) {
   await owner.role("switch", "Ledger").waitFor();
   await owner.setRights(rights);
   await owner.save();
+  await expect(owner.row(email)).toContainText(rights[0]);
 }
 
 test("acceptance 9: staff with only addTx can add but not edit, and Activity shows what they added", async ({
@@ -28,7 +29,7 @@ test("acceptance 9: staff with only addTx can add but not edit, and Activity sho
   await expect(staff.top.getByRole("tab")).toHaveText([/Home/, /Transactions/, /More/]);
   await expect(staff.text(/900/)).toHaveCount(0);
 
-  await staff.record("Sale", "25", { Note: "Two loaves" });
+  await staff.sending(() => staff.record("Sale", "25", { Note: "Two loaves" }));
   await staff.row("Two loaves").click();
   await expect(staff.text("You don't have the right to do this in this book.")).toBeVisible();
   await expect(staff.button("Save")).toHaveCount(0);
@@ -56,10 +57,11 @@ test("what the server refuses waits in Not saved, to be exported and tried again
 
   await changeRights(owner, email, ["Add transactions"]);
   await staff.resume();
-  await expect(async () => {
-    await staff.tap("Try again");
-    await expect(staff.text("No refused changes")).toBeVisible({ timeout: 2_000 });
-  }).toPass();
+  await staff.tap("Back");
+  await staff.button("Add transaction").waitFor();
+  await staff.tap("Not saved");
+  await staff.tap("Try again");
+  await expect(staff.text("No refused changes")).toBeVisible();
   await staff.tap("Back");
   await expect(staff.row("=2+3")).toBeVisible();
   await expect(staff.button("Synced")).toBeVisible();

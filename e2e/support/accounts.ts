@@ -32,12 +32,15 @@ class Device extends App {
     return this.signIn(newEmail(name), { isNew: true });
   }
 
-  /** Syncs as on a return to the app, and waits for the server's answer. */
-  async resume() {
-    await Promise.all([
-      this.page.waitForResponse(/\/sync\/pull/),
-      this.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange"))),
-    ]);
+  /** Starts a sync, as a return to the app does. */
+  resume() {
+    return this.page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
+  }
+
+  /** Makes a change, and waits until the server has it and the app knows so. */
+  async sending(change) {
+    await Promise.all([this.page.waitForResponse(/\/sync\/push/), change()]);
+    await this.button("Synced").waitFor();
   }
 
   async setRights(rights) {

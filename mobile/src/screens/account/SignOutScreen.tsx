@@ -3,7 +3,7 @@ import { useEffect, type ReactNode } from "react";
 import { useForm } from "react-hook-form";
 import { countUnsent, leaveAccount, signOut } from "../../api/account";
 import { getApi } from "../../api/client";
-import { syncSoon, useSyncStatus } from "../../api/sync";
+import { syncNow, syncSoon, useSyncStatus } from "../../api/sync";
 import { ToggleField } from "../../components/form/ChoiceFields";
 import { FormScreen, type AfterSave } from "../../components/form/FormScreen";
 import { Notice } from "../../components/Notice";
@@ -48,7 +48,10 @@ export function SignOutScreen(): ReactNode {
 
   async function save({ keepsCopy }: { keepsCopy: boolean }): Promise<AfterSave> {
     if (keepsCopy) return signOut();
-    if (userId) await removeCopy(userId);
+    if (!userId) return "stay";
+    // A change that is only on its way is no reason to warn. If the sync fails, the warning says what is left.
+    if ((await countUnsent(userId)) > 0) await syncNow().catch(() => undefined);
+    await removeCopy(userId);
     return "stay";
   }
 
