@@ -2,8 +2,6 @@ import axe from "axe-core";
 import { expect, test } from "./support/app";
 import { tour } from "./support/tour";
 
-test.describe.configure({ timeout: 600_000 });
-
 for (const colorScheme of ["light", "dark"]) {
   test.describe(`in the ${colorScheme} theme`, () => {
     test.use({ colorScheme });

@@ -1,7 +1,7 @@
 import { expect, test } from "./support/app";
 
-test.beforeEach(async ({ app, page }) => {
-  await page.clock.setSystemTime(new Date(2026, 5, 15, 10));
+test.beforeEach(async ({ app }) => {
+  await app.setDay("2026-06-15");
   await app.start();
   await app.newBusiness("Corner Shop");
 });
@@ -44,13 +44,8 @@ test("journey: two businesses", async ({ app, page }) => {
     await app.fill({ "Payment link": "upi://pay?pa=shop@bank" });
     await app.save();
     await app.tap("Back");
-    expect(
-      await app
-        .button("Corner Shop, switch book")
-        .locator("..")
-        .locator("img")
-        .evaluate((logo) => logo.naturalWidth),
-    ).toBe(320);
+    const logo = app.button("Corner Shop, switch book").locator("..").locator("img");
+    await expect(logo).toHaveJSProperty("naturalWidth", 320);
 
     await app.tap("Categories");
     await app.tap("Add category");

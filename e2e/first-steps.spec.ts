@@ -43,6 +43,7 @@ test("a double tap on Save makes one record, and a delete can be undone", async 
   await expect(app.text("1 transaction")).toBeVisible();
 
   await app.row("Food").click();
+  await app.holdNextToast();
   await app.tap("Delete");
   await expect(app.text("No transactions yet")).toBeVisible();
   await app.tap("Undo");
@@ -63,6 +64,7 @@ test("leaving a changed form asks first, by Cancel, Escape or the back button, a
     await expect(app.field("Amount")).toHaveValue("9");
   }
   await app.field("Category").click();
+  await app.role("radio", "Food").waitFor();
   await page.keyboard.press("Escape");
   await expect(page.locator("[aria-modal]")).toHaveCount(0);
   await app.field("Amount").press("Enter");
@@ -91,6 +93,16 @@ test("a second tab explains itself, and takes over when the first closes", async
   await expect(second.text("Daybook is open in another tab")).toBeVisible();
   await page.close();
   await expect(second.button("Expenses $7.00")).toBeVisible();
+});
+
+test("a browser that is slow to grant the storage is not taken for a second tab", async ({ app, page }) => {
+  await page.addInitScript(() => {
+    sessionStorage.loads = Number(sessionStorage.loads ?? 0) + 1;
+    const request = navigator.locks.request.bind(navigator.locks);
+    navigator.locks.request = (...asked) => void setTimeout(() => request(...asked), 1_000);
+  });
+  await app.start();
+  expect(await page.evaluate(() => sessionStorage.loads)).toBe("1");
 });
 
 test("an insecure address is explained", async ({ app, page, baseURL }) => {

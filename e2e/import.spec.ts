@@ -89,6 +89,7 @@ test("a workbook's ledger makes parties with balances, and can be undone after l
   await app.more("Import");
   await app.tap("Undo");
   await app.text(/^This removes the 2 imported rows/).waitFor();
+  await app.holdNextToast();
   await app.tap("Undo");
   await expect(app.text("The import was undone.")).toBeVisible();
   await app.tap("Back");

@@ -1,7 +1,7 @@
 import { expect, test } from "./support/app";
 
 test("journey: a month of credit", async ({ app, page }) => {
-  await page.clock.setSystemTime(new Date(2026, 5, 30, 10));
+  await app.setDay("2026-06-30");
   await page.addInitScript(() => (window.open = (url) => void (window.opened = url)));
   await app.start();
   await app.newBusiness("Corner Shop");
@@ -58,6 +58,7 @@ test("journey: a month of credit", async ({ app, page }) => {
     await expect(app.text("$40.00 remains")).toBeVisible();
     await expect(app.text("owes you $140.00")).toBeVisible();
     await app.select("Method", "Mobile payment");
+    await app.holdNextToast();
     await app.save();
     await app.tap("Share receipt");
     await expect(app.field("Message")).toHaveValue(/\$130\.00[^]*\$140\.00/);
@@ -66,6 +67,7 @@ test("journey: a month of credit", async ({ app, page }) => {
     await app.row("Payment received").click();
     await expect(app.button("Sale B Jun 25, 2026 $120.00")).toBeVisible();
     await expect(app.button("Opening balance Mar 1, 2026 $10.00")).toBeVisible();
+    await app.holdNextToast();
     await app.tap("Delete");
     await balanceIs("owes you", "$270.00");
     await app.tap("Undo");
@@ -154,9 +156,9 @@ test("journey: a month of credit", async ({ app, page }) => {
     await expect(app.field("Message")).toHaveValue(/Amina Yusuf[^]*\$145\.00[^]*Mar 1, 2026/);
     await app.fill({ Message: "Please pay $145 & thank you" });
     await app.tap("WhatsApp");
-    expect(await page.evaluate(() => window.opened)).toBe(
-      "https://wa.me/12025550142?text=Please%20pay%20%24145%20%26%20thank%20you",
-    );
+    await expect
+      .poll(() => page.evaluate(() => window.opened))
+      .toBe("https://wa.me/12025550142?text=Please%20pay%20%24145%20%26%20thank%20you");
     await expect(app.text("Reminded Jun 30, 2026")).toBeVisible();
     await app.tap("Next");
     await expect(app.field("Message")).toHaveValue(/Diego[^]*\$50\.00/);
@@ -190,9 +192,8 @@ test("journey: a month of credit", async ({ app, page }) => {
   });
 });
 
-test("the due date follows the terms and the date, until it is set by hand", async ({ app, page }) => {
-  await page.clock.setSystemTime(new Date(2026, 5, 10, 10));
-  await app.startWithSamples();
+test("the due date follows the terms and the date, until it is set by hand", async ({ app }) => {
+  await app.startWithSamples("2026-06-10");
   await app.tap("Add transaction");
   for (const chip of ["Not paid", "Paid in full", "Not paid"]) await app.toggle(chip);
   await expect(app.field("Due date")).toHaveValue("2026-06-24");

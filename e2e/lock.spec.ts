@@ -1,3 +1,4 @@
+import { newEmail, PASSWORD } from "./support/accounts";
 import { expect, test } from "./support/app";
 
 async function enter(app, pin) {
@@ -20,9 +21,13 @@ async function leaveFor(page, seconds) {
       Object.defineProperty(document, "visibilityState", { value, configurable: true });
       document.dispatchEvent(new Event("visibilitychange"));
     }, state);
+  // The clock stands still meanwhile, so that the test's own slowness adds nothing to the absence.
+  const leftAt = await page.evaluate(() => Date.now());
+  await page.clock.setFixedTime(leftAt);
   await become("hidden");
-  await page.clock.fastForward(seconds * 1000);
+  await page.clock.setFixedTime(leftAt + seconds * 1000);
   await become("visible");
+  await page.clock.setSystemTime(leftAt + seconds * 1000);
 }
 
 const lockScreen = (app) => app.role("heading", "Enter your PIN");
@@ -36,7 +41,7 @@ test("acceptance 12: after 61 s in the background the PIN screen appears", async
   await app.tap("Add transaction");
   await app.fill({ Amount: "77" });
   await app.role("combobox", "Category").click();
-  await leaveFor(page, 50);
+  await leaveFor(page, 59);
   await expect(app.role("radio", "Food")).toBeVisible();
 
   await leaveFor(page, 61);
@@ -55,6 +60,8 @@ test("a launch asks for the PIN, and five wrong tries block it for 30 s across a
   await app.record("Expense", "12.50", { category: "Food" });
   await setPin(app);
   expect(await page.evaluate(() => localStorage["daybook.pin"])).toMatch(/"pinHash":"\$2b\$/);
+  const now = Date.now();
+  await page.clock.setFixedTime(now);
   await page.reload();
   await lockScreen(app).waitFor();
   expect(await page.content()).not.toContain("$12.50");
@@ -62,11 +69,12 @@ test("a launch asks for the PIN, and five wrong tries block it for 30 s across a
   await expect(app.text("Wrong PIN. Try again.")).toBeVisible();
   await page.reload();
   await enter(app, "1111");
+  await app.text(/^Too many wrong tries/).waitFor();
   await page.reload();
   await expect(app.text(/^Too many wrong tries/)).toBeVisible();
   await page.keyboard.type("2468");
   await expect(lockScreen(app)).toBeVisible();
-  await page.clock.fastForward(30_000);
+  await page.clock.setFixedTime(now + 30_000);
   await enter(app, "2468");
   await expect(app.row("Expenses")).toContainText("$12.50");
 
@@ -83,7 +91,7 @@ test("a signed-in user who forgot the PIN needs that account's password, and kee
   page,
   request,
 }) => {
-  const credentials = { email: `pin-${Date.now()}@example.com`, password: "correct horse battery" };
+  const credentials = { email: newEmail("pin"), password: PASSWORD };
   await request.post("/auth/register", { data: credentials });
   await page.goto("/");
   await app.tap("Sign in with email");

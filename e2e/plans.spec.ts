@@ -4,6 +4,8 @@ test.use({ timezoneId: "Asia/Kolkata" });
 
 const at = (time) => new Date(`${time}+05:30`);
 
+test.beforeEach(({ app }) => app.setDay("2027-02-03"));
+
 async function addBill(app, fields) {
   await app.more("Bills");
   await app.tap("Add bill");
@@ -28,11 +30,10 @@ test("acceptance 5: a loan of 1,000 with 400 repaid has 600 remaining, and refus
   await app.fill({ Amount: "700" });
   await app.tap("Save");
   await expect(app.text("This is more than remains of the loan.")).toBeVisible();
-  const today = await app.field("Date").inputValue();
-  await app.fill({ Amount: "600", Date: "2020-01-01" });
+  await app.fill({ Amount: "600", Date: "2027-02-02" });
   await app.tap("Save");
-  await expect(app.top.getByRole("alert")).toContainText("The loan began on");
-  await app.fill({ Date: today });
+  await expect(app.top.getByRole("alert")).toContainText("The loan began on Feb 3, 2027.");
+  await app.fill({ Date: "2027-02-03" });
   await app.save();
   await expect(app.text("Lent · Closed")).toBeVisible();
 
@@ -40,6 +41,7 @@ test("acceptance 5: a loan of 1,000 with 400 repaid has 600 remaining, and refus
   await app.tap("Delete");
   await expect(app.button("Add repayment")).toBeVisible();
   await app.tap("Edit loan");
+  await app.holdNextToast();
   await app.tap("Delete");
   await expect(app.text("No loans here yet")).toBeVisible();
   await app.tap("Undo");
@@ -55,6 +57,7 @@ test("a loan's reminder says what remains and when it is due", async ({ app, pag
   await app.fill({ Amount: "80", "Borrowed from": "Rosa", "Due date": "2099-05-01" });
   await app.save();
   await app.row("Rosa").click();
+  await app.holdNextToast();
   await app.tap("Share reminder");
   await expect(app.text("Copied")).toBeVisible();
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
@@ -63,7 +66,7 @@ test("a loan's reminder says what remains and when it is due", async ({ app, pag
 });
 
 test("acceptance 6: a bill due tomorrow is reminded of at 09:00 today", async ({ app, page }) => {
-  await page.clock.install({ time: at("2027-03-09T08:00") });
+  await page.clock.setSystemTime(at("2027-03-09T08:00"));
   await app.start();
   await addBill(app, { "Due date": "2027-03-10", "Days before to remind": "1" });
   await app.tap("Back");
@@ -72,10 +75,11 @@ test("acceptance 6: a bill due tomorrow is reminded of at 09:00 today", async ({
   await app.tap("Add transaction");
   await app.fill({ Amount: "77" });
   const reminder = app.text("Bill: Electricity · Due Mar 10, 2027 · Personal");
-  await page.clock.setSystemTime(at("2027-03-09T08:59"));
+  await page.clock.setFixedTime(at("2027-03-09T08:59"));
   await page.clock.runFor(3_000);
   await expect(reminder).toBeHidden();
 
+  await app.holdNextToast();
   await page.clock.setSystemTime(at("2027-03-09T09:00"));
   await expect(reminder).toBeVisible();
   await app.tap("Open");
@@ -90,7 +94,7 @@ test("acceptance 6: a bill due tomorrow is reminded of at 09:00 today", async ({
 
 test("with notifications denied, Bills shows a banner and lists the reminders", async ({ app, page }) => {
   await page.addInitScript(() => Object.defineProperty(Notification, "permission", { value: "denied" }));
-  await page.clock.install({ time: at("2027-03-09T08:00") });
+  await page.clock.setSystemTime(at("2027-03-09T08:00"));
   await app.start();
   await addBill(app, { "Due date": "2027-03-10" });
   await expect(app.text(/^Notifications are off/)).toBeVisible();
@@ -99,9 +103,7 @@ test("with notifications denied, Bills shows a banner and lists the reminders", 
 
 test("acceptance 7: marking an overdue bill paid adds to its history and moves it on a month", async ({
   app,
-  page,
 }) => {
-  await page.clock.install({ time: at("2027-02-03T12:00") });
   await app.start();
   await addBill(app, { "Due date": "2027-01-31" });
   await app.choose("Overdue · 1");
@@ -132,7 +134,6 @@ test("a bill's history follows an edit to its expense, and says when that is del
   app,
   page,
 }) => {
-  await page.clock.install({ time: at("2027-02-03T12:00") });
   await app.start();
   await addBill(app, {});
   await app.row("Electricity").click();

@@ -16,8 +16,7 @@ async function shoot(name: string, colorScheme: "light" | "dark", shows: string)
   await page.screenshot({ path: `docs/images/${name}.png` });
 }
 
-await page.clock.setSystemTime(new Date(2027, 2, 25, 17));
-await app.startWithSamples();
+await app.startWithSamples("2027-03-25");
 await shoot("home", "light", "Latest");
 await app.tab("Parties");
 await shoot("parties", "dark", "Hotel Miramar");

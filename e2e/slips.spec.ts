@@ -19,6 +19,7 @@ test.beforeEach(async ({ app }) => {
 test("a double tap on Delete goes back one screen, and Undo still brings the line back", async ({ app }) => {
   await recordPayment(app, "120");
   await app.row("Payment received").click();
+  await app.holdNextToast();
   await app.button("Delete").evaluate((button) => (button.click(), button.click()));
   await balanceIs(app, "owes you", "$300.00");
   await app.tap("Undo");

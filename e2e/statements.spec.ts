@@ -6,8 +6,8 @@ import { pickFile } from "./support/files";
 
 const SHARE = "Share statement PDF";
 
-test.beforeEach(async ({ app, page }) => {
-  await page.clock.setSystemTime(new Date(2026, 3, 2, 12));
+test.beforeEach(async ({ app }) => {
+  await app.setDay("2026-04-02");
   await app.start();
   await app.newBusiness("Corner Bakery");
 });
@@ -138,6 +138,7 @@ test("a name in a script that the fonts lack goes to the print dialog, never int
   });
   await sell(app, "김가게", "250");
   await openStatement(app, "김가게");
+  await app.holdNextToast();
   await app.tap(SHARE);
   await expect.poll(() => page.evaluate(() => window.printed)).toMatch(/김가게.*250\.00/s);
   await expect(page.getByText(/Choose Save as PDF/)).toBeVisible();
@@ -184,6 +185,16 @@ test("a cancelled month end gives no file", async ({ app, page }) => {
   await route.continue();
   await app.button("Make 1 statement").waitFor();
   expect(downloads).toEqual([]);
+});
+
+test("while one file is being made, the other buttons show that they take no tap", async ({ app, page }) => {
+  const font = new Promise((held) => void page.route(/NotoSans_400Regular/, held));
+  await sell(app, "Ana", "10");
+  await openStatement(app, "Ana");
+  await app.tap(SHARE);
+  await expect(app.button("Export CSV")).toBeDisabled();
+  await app.download(async () => (await font).continue());
+  expect((await fileFrom(app, "Export CSV")).name).toMatch(/\.csv$/);
 });
 
 test("the book's balances age each party's open amounts", async ({ app }) => {

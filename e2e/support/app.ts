@@ -1,5 +1,7 @@
 import { test as base, expect } from "@playwright/test";
 
+export const SAMPLES_DAY = "2026-06-25";
+
 /** The app as a user works it. Screens under the open one stay in the page, so only what shows is found. */
 export class App {
   constructor(page) {
@@ -88,7 +90,25 @@ export class App {
     await this.button("Add transaction").waitFor();
   }
 
-  async startWithSamples() {
+  /** Sets the device's clock to the morning of a day, from where it runs on. */
+  async setDay(day) {
+    await this.page.clock.setSystemTime(await this.page.evaluate((time) => Date.parse(time), `${day}T10:00`));
+  }
+
+  /** A toast leaves after a few seconds, which a busy machine can miss. The next one stays until it is used. */
+  holdNextToast() {
+    return this.page.evaluate(() => {
+      const { setTimeout } = window;
+      window.setTimeout = (run, delay, ...rest) => {
+        if (!(delay >= 3_000 && delay <= 10_000)) return setTimeout(run, delay, ...rest);
+        window.setTimeout = setTimeout;
+      };
+    });
+  }
+
+  /** The samples are made from the date, so that is fixed. */
+  async startWithSamples(day = SAMPLES_DAY) {
+    await this.setDay(day);
     await this.page.goto("/");
     await this.tap("Try with sample data");
     await this.button("Corner Bakery, switch book").waitFor();
@@ -137,7 +157,7 @@ export class App {
 
   /** The file that `action` downloads. */
   async download(action) {
-    const [download] = await Promise.all([this.page.waitForEvent("download", { timeout: 60_000 }), action()]);
+    const [download] = await Promise.all([this.page.waitForEvent("download"), action()]);
     return { name: download.suggestedFilename(), path: await download.path() };
   }
 }

@@ -1,6 +1,7 @@
 import { english } from "@daybook/i18n";
 import { readFileSync } from "node:fs";
 import { createTranslator } from "../../packages/i18n/src/translator";
+import { SAMPLES_DAY } from "./app";
 
 /** Playwright's loader cannot import JSON as the app does. No text that the tour looks for has a plural. */
 function translatorOf(language) {
@@ -20,6 +21,7 @@ export async function tour(app, language, visit) {
     // A screen has drawn its data once its text stands still.
     for (let before, text = ""; text !== before; await page.waitForTimeout(250))
       [before, text] = [text, await page.locator("body").innerText()];
+    await app.role("progressbar", t("common.loading")).first().waitFor({ state: "hidden" });
     await visit(name);
   };
   const leave = () =>
@@ -38,6 +40,7 @@ export async function tour(app, language, visit) {
   };
   const button = (key) => app.button(t(key));
 
+  await app.setDay(SAMPLES_DAY);
   await page.goto("/");
   await button("onboarding.guest").waitFor();
   await at("onboarding");
@@ -88,7 +91,6 @@ export async function tour(app, language, visit) {
     "reminders.chase",
     "documents.titles.balances",
     "monthEnd.title",
-
     "activity.title",
     "exporting.title",
     "imports.title",

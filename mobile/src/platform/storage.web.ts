@@ -6,19 +6,29 @@ const PATIENCE_MS = 400;
 
 let claim: Promise<void> | undefined;
 
+/** The lock is held for as long as this promise is pending, which is until the page closes. */
+const hold = (): Promise<never> => new Promise(() => {});
+
 /** Only one tab can hold the database's files. The next one waits, and takes over when that one closes. */
 export function claimStorage(onObstacle: (obstacle: StorageObstacle) => void): Promise<void> {
   return (claim ??= new Promise((resolve) => {
     if (!window.isSecureContext) return onObstacle("insecure");
-    let hasWaited = false;
-    const waiting = setTimeout(() => ((hasWaited = true), onObstacle("otherTab")), PATIENCE_MS);
     void navigator.storage.persist();
-    void navigator.locks.request(LOCK, () => {
-      clearTimeout(waiting);
-      // The other tab may have changed the account or the PIN since this one read the settings.
-      if (hasWaited) location.reload();
-      else resolve();
-      return new Promise(() => {});
-    });
+
+    function waitForTurn(): void {
+      let hasWaited = false;
+      const waiting = setTimeout(() => ((hasWaited = true), onObstacle("otherTab")), PATIENCE_MS);
+      void navigator.locks.request(LOCK, () => {
+        clearTimeout(waiting);
+        // The other tab may have changed the account or the PIN since this one read the settings.
+        if (hasWaited) location.reload();
+        else resolve();
+        return hold();
+      });
+    }
+    // A slow answer alone says nothing of another tab.
+    void navigator.locks.request(LOCK, { ifAvailable: true }, (lock) =>
+      lock ? (resolve(), hold()) : waitForTurn(),
+    );
   }));
 }

@@ -20,7 +20,7 @@ export function ShareButtons({ paperwork, pdfLabel, quiet, onShared }: ShareButt
   const job = useJob<Format>();
   const sharing = (format: Format): { busy: boolean; disabled: boolean; onPress: () => void } => ({
     busy: job.running === format,
-    disabled: !paperwork,
+    disabled: !paperwork || (job.running !== null && job.running !== format),
     onPress: () =>
       void job.run(format, async (progress) => {
         await sharePaperwork(await paperwork!(), format, progress);
