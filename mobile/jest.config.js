@@ -19,7 +19,7 @@ const COMPILED = [
 ];
 
 module.exports = {
-  // A file's first test also waits for Babel to compile the app.
+  // It only ends a test that hangs, so it leaves room for a busy machine.
   testTimeout: 600_000,
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,
