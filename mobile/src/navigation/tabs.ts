@@ -1,5 +1,6 @@
 import { holds, may } from "@daybook/core";
 import type { TextKey } from "@daybook/i18n";
+import type { BookEntry } from "@daybook/store";
 import type { IconName } from "../components/Icon";
 import type { OpenBook } from "../hooks/useBook";
 import type { TabName } from "./routes";
@@ -12,7 +13,7 @@ export interface Tab {
   allowed?: (book: OpenBook) => boolean;
 }
 
-export const seesLedgers = ({ access }: OpenBook): boolean => may(access, "read", "ledgerEntry");
+export const seesLedgers = ({ access }: BookEntry): boolean => may(access, "read", "ledgerEntry");
 
 export const TABS: Tab[] = [
   { name: "Home", path: "", label: "tabs.home", icon: "home" },

@@ -2,7 +2,6 @@ import {
   checkPeriod,
   earlierOf,
   laterOf,
-  may,
   monthOf,
   shiftPeriod,
   yearOf,
@@ -20,6 +19,7 @@ import {
   type Paper,
 } from "@daybook/documents";
 import type { BookEntry, TransactionFilter } from "@daybook/store";
+import { seesLedgers } from "../../navigation/tabs";
 import { checkedDay, type PeriodChoice } from "./choices";
 import type { Paperwork } from "./paperwork";
 
@@ -40,7 +40,7 @@ export const isNarrowed = ({ from, to, ...others }: TransactionFilter): boolean 
   Object.values(others).some((value) => value !== undefined && value !== "" && value !== false);
 
 export const exportsLedgers = (book: BookEntry, filter: TransactionFilter): boolean =>
-  !isNarrowed(filter) && may(book.access, "read", "ledgerEntry");
+  !isNarrowed(filter) && seesLedgers(book);
 
 export function exportPaperwork(
   records: BookRecords,

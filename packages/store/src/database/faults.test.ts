@@ -1,6 +1,5 @@
 import { example } from "@daybook/core/testing";
 import Database from "better-sqlite3";
-import { spawnSync } from "node:child_process";
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
@@ -11,6 +10,7 @@ import { listTransactions, openStore } from "..";
 import MIGRATIONS from "../migrations/scripts.json";
 import { nodeDriver } from "../node";
 import { testShop, testStore } from "../testing";
+import { runUntil } from "../testing/doomed";
 import { contentsOf } from "../testing/files";
 
 const folder = mkdtempSync(join(tmpdir(), "daybook-faults-"));
@@ -23,23 +23,18 @@ async function fileWithOneSale(name) {
   return join(folder, name);
 }
 
-const runUntil = (task, file, fatal) =>
-  spawnSync(
-    process.execPath,
-    ["--import", "tsx", join(import.meta.dirname, "../testing/killed.ts"), task, file, String(fatal)],
-    { encoding: "utf8" },
-  );
+const TASKS = join(import.meta.dirname, "../testing/killed.ts");
 
 test.each(["save", "migration"])("a %s is all or nothing when the app is killed", async (task) => {
   const file = await fileWithOneSale(`${task}.db`);
   const [bytes, before] = [readFileSync(file), contentsOf(file)];
   writeFileSync(`${file}.whole`, bytes);
-  const steps = Number(runUntil(task, `${file}.whole`, 0).stdout);
+  const steps = Number(runUntil(TASKS, task, `${file}.whole`, 0).stdout);
   expect(contentsOf(`${file}.whole`)).not.toEqual(before);
 
   // The last step is the commit.
   for (const fatal of new Set([Math.ceil(steps / 2), steps])) {
-    expect(runUntil(task, file, fatal).signal).toBe("SIGKILL");
+    expect(runUntil(TASKS, task, file, fatal).signal).toBe("SIGKILL");
     expect(contentsOf(file)).toEqual(before);
   }
 });
