@@ -9,6 +9,7 @@ import { Text } from "./Text";
 export interface RowProps {
   title: string;
   subtitle?: string;
+  subtitleLines?: number;
   /** A `Badge` after the title, or before the subtitle. */
   tag?: ReactNode;
   badge?: ReactNode;
@@ -39,7 +40,12 @@ export function Row(props: RowProps): ReactNode {
     </Text>
   );
   const details = subtitle ? (
-    <Text look="small" tone="muted" numberOfLines={leading ? 2 : 3} className="shrink">
+    <Text
+      look="small"
+      tone="muted"
+      numberOfLines={props.subtitleLines ?? (leading ? 2 : 3)}
+      className="shrink"
+    >
       {subtitle}
     </Text>
   ) : null;

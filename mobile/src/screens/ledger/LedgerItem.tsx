@@ -41,6 +41,8 @@ export function LedgerItem({ row }: { row: LedgerRow }): ReactNode {
         row.method && t(`methods.${row.method}`),
         row.note,
       )}
+      // A line that is partly paid has two more figures to show.
+      subtitleLines={status === "partial" ? 4 : 2}
       value={book.money(amount)}
       valueTone={gives ? "plain" : "positive"}
       caption={balancePhrase(translator, book, row.balance)}

@@ -95,7 +95,7 @@ function Line({ report, row: { cells, style } }: { report: Report; row: ReportRo
   const last = cells[columns.length - 1];
   const others = columns.slice(0, -1).flatMap(({ title, type }, i) => {
     const text = cells[i]?.text;
-    return !text || text === "–" || type === "details" ? [] : [{ title: i > 0 && title, text, type }];
+    return !text || text === "–" || type === "details" ? [] : [{ title: i > 0 && `${title}:`, text, type }];
   });
   const look = style === "line" || style === "message" ? "small" : "label";
   return (
