@@ -10,7 +10,7 @@ import { createTransport } from "nodemailer";
 import { z, type ZodType } from "zod";
 import { version } from "../package.json";
 import { accountRoutes, authRoutes } from "./accounts/routes";
-import { authenticate, storedSecret } from "./accounts/sessions";
+import { authenticator, storedSecret } from "./accounts/sessions";
 import type { Api, Context, SendMail } from "./context";
 import type { Db } from "./db/database";
 import { answerFailure, answers, loggedError } from "./http/errors";
@@ -72,6 +72,7 @@ function speakJson(app: Api): void {
 async function addRoutes(api: Api, context: Context): Promise<void> {
   await api.register(compress, {
     encodings: ["gzip"],
+    threshold: 2048,
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });
@@ -86,7 +87,8 @@ async function addRoutes(api: Api, context: Context): Promise<void> {
     },
   );
   api.get("/openapi.json", { schema: { hide: true } }, () => api.swagger());
-  authRoutes(api, context);
+  const authenticate = authenticator(context);
+  authRoutes(api, context, authenticate);
 
   await api.register(async (signedIn: Api) => {
     signedIn.addHook(
@@ -94,7 +96,7 @@ async function addRoutes(api: Api, context: Context): Promise<void> {
       (route) => void (route.schema = { ...route.schema, security: [{ token: [] }] }),
     );
     signedIn.addHook("onRequest", async (request) => {
-      Object.assign(request, await authenticate(context, request.headers.authorization));
+      Object.assign(request, await authenticate(request.headers.authorization));
     });
     for (const routes of [accountRoutes, syncRoutes, teamRoutes]) routes(signedIn, context);
   });
@@ -107,7 +109,7 @@ export async function buildApp(options: AppOptions): Promise<Api> {
   const app = fastify({ ...serverOptions(options), http: { maxHeaderSize: 64 * 1024 } });
 
   speakJson(app);
-  await useSecurityHeaders(app);
+  useSecurityHeaders(app);
   // Any page may call, since a token is sent by hand and never as a cookie.
   await app.register(cors, { methods: ["GET", "POST", "PUT", "PATCH", "DELETE"], maxAge: 7200 });
   await app.register(rateLimit, { global: false });

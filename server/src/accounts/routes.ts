@@ -17,7 +17,7 @@ import type { Api, Context } from "../context";
 import { sessions } from "../db/schema";
 import { answers, NOTHING } from "../http/errors";
 import { admitGuess } from "./guesses";
-import { authenticate, endSession, refreshSession, startSession } from "./sessions";
+import { endSession, refreshSession, startSession, type Authenticate } from "./sessions";
 import {
   checkPassword,
   deleteAccount,
@@ -35,7 +35,7 @@ const config = { rateLimit: { max: 300, timeWindow: "1 minute" } };
 const signedIn = answers(tokensSchema);
 
 /** The routes that need no access token. */
-export function authRoutes(api: Api, context: Context): void {
+export function authRoutes(api: Api, context: Context, authenticate: Authenticate): void {
   api.post(
     "/auth/register",
     { config, schema: { summary: "Make an account", body: registerSchema, response: signedIn } },
@@ -70,7 +70,7 @@ export function authRoutes(api: Api, context: Context): void {
     async ({ body, headers }) => {
       if (body?.refreshToken) await endSession(context, body.refreshToken);
       else {
-        const { sessionId } = await authenticate(context, headers.authorization);
+        const { sessionId } = await authenticate(headers.authorization);
         await context.db.delete(sessions).where(eq(sessions.id, sessionId));
       }
       return {};

@@ -2,8 +2,9 @@ import { newId, Refusal, type Tokens, type User } from "@daybook/core";
 import { and, eq, gt, lte, sql } from "drizzle-orm";
 import { jwtVerify, SignJWT } from "jose";
 import { createHmac, randomBytes } from "node:crypto";
+import { LruMap } from "toad-cache";
 import type { Context } from "../context";
-import { rowsOf, type Db } from "../db/database";
+import { rowsOf, sharedQuery, uuids, type Db } from "../db/database";
 import { secrets, sessions, users } from "../db/schema";
 import { sha256 } from "./codes";
 
@@ -89,21 +90,45 @@ export async function endSession(context: Context, refreshToken: string): Promis
   if (read) await context.db.delete(sessions).where(eq(sessions.keyHash, sha256(read.key)));
 }
 
+interface Claims {
+  sid: string;
+  exp: number;
+}
+
+/** Gives the user and session of an Authorization header, or refuses it. */
+export type Authenticate = (authorization?: string) => Promise<{ user: User; sessionId: string }>;
+
 /** The session is looked up each time, so that signing out or changing the password ends its tokens at once. */
-export async function authenticate(
-  { db, secret, now }: Context,
-  authorization = "",
-): Promise<{ user: User; sessionId: string }> {
-  const options = { algorithms: ["HS256"], currentDate: now() };
-  const { payload } = await jwtVerify<{ sid: string }>(
-    authorization.replace(/^Bearer /i, ""),
-    secret,
-    options,
-  ).catch(() => Promise.reject(new Refusal("signInAgain")));
-  const [user] = await rowsOf<User>(
-    db,
-    sql`select id, email, premium from users where id = (select user_id from sessions where id = ${payload.sid})`,
-  );
-  if (!user) throw new Refusal("signInAgain");
-  return { user, sessionId: payload.sid };
+export function authenticator({ db, secret, now }: Context): Authenticate {
+  // A device sends one token many times, and checking its signature costs as much as the rest of a pull.
+  const verified = new LruMap<Claims>(10_000);
+
+  async function claimsOf(token: string): Promise<Claims> {
+    const known = verified.get(token);
+    if (known && known.exp * 1000 > now().getTime()) return known;
+    const { payload } = await jwtVerify<Claims>(token, secret, {
+      algorithms: ["HS256"],
+      currentDate: now(),
+    }).catch(() => Promise.reject(new Refusal("signInAgain")));
+    verified.set(token, payload);
+    return payload;
+  }
+
+  const userOf = sharedQuery(async (sessionIds: readonly string[]) => {
+    const rows = await rowsOf<{ user: User | null }>(
+      db,
+      sql`select (
+          select json_build_object('id', id, 'email', email, 'premium', premium) from users
+          where id = (select user_id from sessions where id = asked.id)) as user
+        from unnest(${uuids(sessionIds)}) with ordinality as asked (id, place) order by place`,
+    );
+    return rows.map(({ user }) => user);
+  });
+
+  return async (authorization = "") => {
+    const { sid: sessionId } = await claimsOf(authorization.replace(/^Bearer /i, ""));
+    const user = await userOf(sessionId);
+    if (!user) throw new Refusal("signInAgain");
+    return { user, sessionId };
+  };
 }

@@ -1,4 +1,13 @@
-import type { ActivityDetails, AnyRecord, Entity, Operation, Perms } from "@daybook/core";
+import {
+  ENTITIES,
+  traitsOf,
+  type ActivityDetails,
+  type AnyRecord,
+  type Entity,
+  type Operation,
+  type Perms,
+} from "@daybook/core";
+import { sql } from "drizzle-orm";
 import {
   bigint,
   boolean,
@@ -60,6 +69,8 @@ export const books = pgTable(
     /** The version of its last change, or 0 while the id is only reserved. */
     version: count().default(0),
     changeCount: count().default(0),
+    /** How many of its live records hold an amount. While any does, it keeps its currency. */
+    amountCount: count().default(0),
   },
   (t) => [index().on(t.ownerId)],
 );
@@ -87,7 +98,11 @@ export const members = pgTable(
 // Records and activity have no foreign key to their book: its row is locked for every write, and a check for
 // each row would slow an upload.
 
-/** Every entity's records, so that a new field or entity needs no migration. */
+const REFERENCE_FIELDS = [
+  ...new Set(ENTITIES.flatMap((entity) => Object.keys(traitsOf(entity).references ?? {}))),
+];
+
+/** Every entity's records, so that a new field or entity needs no migration, unless it is a new kind of reference. */
 export const records = pgTable(
   "records",
   {
@@ -97,11 +112,24 @@ export const records = pgTable(
     entity: text().$type<Entity>().notNull(),
     /** The user and device that wrote this version, or null for the server itself. */
     writer: text(),
-    /** Whether it has ever lost its party, and so left the view of those who only keep the ledger. */
-    wasUnlinked: boolean().notNull().default(false),
+    /** Whether it has ever had a party, and so been in the view of those who only keep the ledger. */
+    hadParty: boolean().notNull().default(false),
+    /** Who entered a transaction, unless that was the owner. Staff always see their own. */
+    staffId: text(),
     payload: jsonb().$type<AnyRecord>().notNull(),
   },
-  (t) => [index().on(t.bookId, t.version)],
+  (t) => [
+    index().on(t.bookId, t.entity, t.hadParty, t.version),
+    index()
+      .on(t.bookId, t.staffId, t.version)
+      .where(sql`staff_id is not null`),
+    // A record's live children.
+    ...REFERENCE_FIELDS.map((field) =>
+      index(`records_${field}_index`)
+        .on(sql.raw(`((payload->>'${field}')::uuid)`))
+        .where(sql.raw(`payload->>'${field}' is not null and payload->>'deletedAt' is null`)),
+    ),
+  ],
 );
 
 /** One line for each version of a book. Its id is the change's, which is how a repeated change is known. */
@@ -114,6 +142,7 @@ export const activity = pgTable(
     /** The book's `changeCount` once this change was made. */
     position: count(),
     userId: uuid().notNull(),
+    byStaff: boolean().notNull(),
     entityId: uuid().notNull(),
     /** False if the change lost its conflict. */
     applied: boolean().notNull(),
@@ -122,7 +151,12 @@ export const activity = pgTable(
     at: text().notNull(),
     details: json().$type<ActivityDetails>().notNull(),
   },
-  (t) => [index().on(t.bookId, t.version)],
+  (t) => [
+    index().on(t.bookId, t.version),
+    index()
+      .on(t.bookId, t.userId, t.version)
+      .where(sql`by_staff`),
+  ],
 );
 
 /** Core's permission table, copied at each start for the policies to read. Any one row of an action allows it. */

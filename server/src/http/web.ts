@@ -1,9 +1,10 @@
-import helmet from "@fastify/helmet";
 import serveStatic from "@fastify/static";
 import type { FastifyInstance, FastifyRequest } from "fastify";
+import helmet from "helmet";
 
-export async function useSecurityHeaders(app: FastifyInstance): Promise<void> {
-  await app.register(helmet, {
+/** Fastify's plugin for helmet would work the headers out again for each request. */
+export function useSecurityHeaders(app: FastifyInstance): void {
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -24,6 +25,7 @@ export async function useSecurityHeaders(app: FastifyInstance): Promise<void> {
     },
     strictTransportSecurity: { includeSubDomains: false },
   });
+  app.addHook("onRequest", (request, reply, done) => setHeaders(request.raw, reply.raw, () => done()));
 }
 
 /** Expo puts a hash of its content in the name of each file that it bundles. */

@@ -15,13 +15,13 @@ import {
 } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import { uuids, type Db } from "../db/database";
-import { Batch, type Line } from "./batch";
+import type { Batch, Line } from "./batch";
 import { readCursor, unfetched, viewNumber, writeCursor, type Cursor } from "./cursor";
 import { checkNotBehind } from "./history";
 import { judge, type Evidence, type StoredRecord } from "./judge";
 import { bringBackParents, type Changed } from "./parents";
-import { amountsHeld, knownLines, lineIdOf, loadRecords, lockBooks, reserveBooks } from "./prepare";
-import { readStandings, type Standing } from "./standings";
+import { prepare } from "./prepare";
+import type { Standing } from "./standings";
 
 const isReadable = (change: Push["changes"][number]): change is WireChange => !("unreadable" in change);
 
@@ -73,15 +73,9 @@ export async function applyChanges(
 ): Promise<PushAnswer> {
   const since = readCursor(request.since);
   const changes = request.changes.filter(isReadable);
-  const reserved = await reserveBooks(tx, user.id, changes);
-  const locked = await lockBooks(tx, user.id, changes);
-  const standings = await readStandings(tx, user);
+  const { reserved, locked, standings, batch, lineIds, known } = await prepare(tx, user, changes, now);
   await checkNotBehind(tx, since, standings);
 
-  const batch = new Batch(tx, user.id, standings, now);
-  await loadRecords(batch, changes, locked);
-  const lineIds = new Map(changes.map((change) => [change, lineIdOf(user.id, change)]));
-  const known = await knownLines(tx, [...lineIds.values()]);
   const evidence: Evidence = {
     userId: user.id,
     writer: `${user.id} ${request.deviceId}`,
@@ -89,7 +83,7 @@ export async function applyChanges(
     today: addDays(now.toISOString().slice(0, 10), 1),
     stored: (id) => batch.records.get(id),
     accessTo: (bookId) => (locked.has(bookId) ? standings.get(bookId)?.access : undefined),
-    holdsAmounts: await amountsHeld(tx, batch, changes),
+    holdsAmounts: (bookId) => batch.holdsAmounts(bookId),
   };
 
   const accepted: PushAnswer["accepted"] = [];
@@ -161,7 +155,7 @@ export async function applyChanges(
     accepted,
     rejected,
     ...correctionsFor(doubted, evidence),
-    activity: lines.map(({ version, position, applied, ...line }) => line),
+    activity: lines.map(({ version, position, byStaff, applied, ...line }) => line),
     cursor: writeCursor(cursorAfter(since, books, batch)),
   };
 }

@@ -3,7 +3,7 @@ import { randomInt } from "node:crypto";
 import { asJson, rowsOf, type Db } from "../db/database";
 import { DetailedRefusal } from "../http/errors";
 import { unfetched, writeCursor, type Cursor } from "./cursor";
-import type { Standing } from "./standings";
+import type { Standings } from "./standings";
 
 /**
  * The version after which a push numbers its changes. A book's counter never falls, and it also jumps ahead to
@@ -27,11 +27,7 @@ export async function lostVersions(db: Db, bookId: string, versions: number[]): 
 }
 
 /** Refuses a device that has seen what the server has lost, until it has queued that to be sent again. */
-export async function checkNotBehind(
-  db: Db,
-  cursor: Cursor,
-  standings: Map<string, Standing>,
-): Promise<void> {
+export async function checkNotBehind(db: Db, cursor: Cursor, standings: Standings): Promise<void> {
   const doubted = [...cursor]
     .filter(([bookId, { seen }]) => seen > 0 && seen !== standings.get(bookId)?.version)
     .map(([book, { seen }]) => ({ book, seen }));

@@ -20,7 +20,8 @@ export interface StoredRecord {
   entity: Entity;
   version: number;
   writer: string | null;
-  wasUnlinked: boolean;
+  hadParty: boolean;
+  staffId: string | null;
   payload: AnyRecord;
 }
 

@@ -1,4 +1,4 @@
-import { newId, referencesOf, referrersOf, type Change, type Entity } from "@daybook/core";
+import { groupBy, newId, referencesOf, referrersOf, type Change, type Entity } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import { asJson, rowsOf, type Db } from "../db/database";
 import type { Batch, Line } from "./batch";
@@ -16,19 +16,17 @@ export interface Changed {
 const parentIdsOf = ({ entity, payload }: StoredRecord): string[] =>
   payload.deletedAt || !holdsParent(entity) ? [] : referencesOf(entity, payload).map(({ id }) => id);
 
-async function stillInUse(tx: Db, deleted: (Changed & { record: StoredRecord })[]): Promise<string[]> {
-  const referrers = deleted
-    .flatMap(({ record }) => referrersOf(record.entity))
-    .filter((r) => holdsParent(r.entity));
-  const knownUpTo = Object.fromEntries(deleted.map((parent) => [parent.id, parent.knownUpTo]));
+/** Those of these deleted records that have a live child. */
+async function stillInUse(tx: Db, deleted: (Changed & { entity: Entity })[]): Promise<string[]> {
   const found: string[] = [];
-  for (const bookId of new Set(deleted.map(({ record }) => record.payload.bookId))) {
-    for (const field of new Set(referrers.map((referrer) => referrer.field))) {
+  for (const [parent, group] of groupBy(deleted, ({ entity }) => entity)) {
+    for (const { entity, field } of referrersOf(parent).filter(({ entity }) => holdsParent(entity))) {
+      // The field is in the text, as the planner could not otherwise tell which index serves.
       const rows = await rowsOf<{ id: string }>(
         tx,
-        sql`select distinct payload->>${field} as id from records
-          where book_id = ${bookId} and entity in ${[...new Set(referrers.map(({ entity }) => entity))]}
-            and version > (${asJson(knownUpTo)}->>(payload->>${field}))::bigint and payload->>'deletedAt' is null`,
+        sql`select id from jsonb_to_recordset(${asJson(group)}) as parent (id uuid, "knownUpTo" bigint), lateral (
+          select from records where (payload->>${sql.raw(`'${field}'`)})::uuid = parent.id
+            and entity = ${entity} and version > "knownUpTo" and payload->>'deletedAt' is null limit 1) as child`,
       );
       found.push(...rows.map(({ id }) => id));
     }
@@ -50,7 +48,7 @@ export async function bringBackParents(
   const isDeleted = (id: string): boolean => Boolean(recordOf(id).payload.deletedAt);
   const deleted = changed
     .filter(({ id }) => isDeleted(id) && referrersOf(recordOf(id).entity).length > 0)
-    .map((parent) => ({ ...parent, record: recordOf(parent.id) }));
+    .map((parent) => ({ ...parent, entity: recordOf(parent.id).entity }));
   const needed = new Set(changed.flatMap(({ id }) => parentIdsOf(recordOf(id))).filter(isDeleted));
   if (deleted.length === 0 && needed.size === 0) return [];
 

@@ -1,31 +1,53 @@
 import {
+  byId,
   derivedId,
-  ENTITIES,
-  fieldOf,
   fields,
   SYNC_LIMITS,
   traitsOf,
-  type AnyRecord,
   type Entity,
+  type User,
   type WireChange,
 } from "@daybook/core";
 import { sql } from "drizzle-orm";
-import { rowsOf, uuids, type Db } from "../db/database";
-import type { Batch, Line } from "./batch";
-import { claimedBookId } from "./judge";
-import { bookIdsOf } from "./standings";
+import { given, listOf, rowsOf, uuids, type Db } from "../db/database";
+import { Batch, type Line } from "./batch";
+import { claimedBookId, type StoredRecord } from "./judge";
+import { RECORDS_BY_ID } from "./rows";
+import { bookIdsOf, standingRows, standingsFrom, type StandingRow, type Standings } from "./standings";
 
-// What a push locks and reads before its changes are judged, in a few queries however many they are.
+// What a push locks and reads before its changes are judged, as a rule in one round trip however many they are.
+
+type KnownLine = Pick<Line, "id" | "entityId" | "userId" | "version" | "applied">;
+
+export interface Prepared {
+  /** The ids of the new books that the user has been given. */
+  reserved: string[];
+  locked: Set<string>;
+  standings: Standings;
+  /** Holds the changed records, their books, and whatever either version of them refers to. */
+  batch: Batch;
+  /** The id of each change's line in Activity. */
+  lineIds: Map<WireChange, string>;
+  /** The lines of those changes that have arrived before. */
+  known: Map<string, KnownLine>;
+}
 
 const idsAmong = (values: unknown[]): string[] =>
-  [...new Set(values)].flatMap((value) => fields.id.safeParse(value).data ?? []);
+  [...new Set(values)].filter(Boolean).flatMap((value) => fields.id.safeParse(value).data ?? []);
 
-/** The id of a change's line in Activity. */
-export const lineIdOf = (userId: string, { changeId }: WireChange): string =>
+/** The books of these records, and the other records that they refer to. */
+const parentIdsOf = (records: { entity: Entity; payload?: Record<string, unknown> | null }[]): string[] =>
+  idsAmong(
+    records.flatMap(({ entity, payload }) =>
+      ["bookId", ...Object.keys(traitsOf(entity).references ?? {})].map((field) => payload?.[field]),
+    ),
+  );
+
+const lineIdOf = (userId: string, { changeId }: WireChange): string =>
   fields.id.safeParse(changeId).data ?? derivedId(userId, changeId);
 
 /** Gives the user each new book that the changes name, while there is room. Returns their ids. */
-export async function reserveBooks(tx: Db, userId: string, changes: WireChange[]): Promise<string[]> {
+async function reserveBooks(tx: Db, userId: string, changes: WireChange[]): Promise<string[]> {
   const ids = idsAmong(changes.filter(({ entity }) => entity === "book").map(({ id }) => id));
   if (ids.length === 0) return [];
   const rows = await rowsOf<{ id: string }>(
@@ -40,73 +62,46 @@ export async function reserveBooks(tx: Db, userId: string, changes: WireChange[]
 }
 
 /** Locks, in one order for every writer, those of the user's books that the changes can touch. */
-export async function lockBooks(tx: Db, userId: string, changes: WireChange[]): Promise<Set<string>> {
-  const rows = await rowsOf<{ id: string }>(
-    tx,
-    sql`select id from books where id = any(${bookIdsOf(userId)}) and (
-        id = any(${uuids(idsAmong(changes.map(claimedBookId)))})
-        or id in (select book_id from records where id = any(${uuids(changes.map(({ id }) => id))})))
-      order by id for update`,
-  );
-  return new Set(rows.map(({ id }) => id));
-}
+const LOCK_BOOKS = sql`
+  select id from books where id = any(${bookIdsOf(given("userId"))}) and (
+    id = any(${given("bookIds")}::uuid[])
+    or id in (select book_id from records where id = any(${given("recordIds")}::uuid[])))
+  order by id for update`;
 
-/** Loads the changed records, their books, and whatever either version of them refers to. */
-export async function loadRecords(batch: Batch, changes: WireChange[], bookIds: Set<string>): Promise<void> {
-  const parentIds = (entity: Entity, record: object | null | undefined): unknown[] =>
-    Object.keys(traitsOf(entity).references ?? {}).map(
-      (field) => record && fieldOf(record as AnyRecord, field),
-    );
-  const sent = idsAmong(changes.flatMap(({ entity, payload }) => parentIds(entity, payload)));
-  await batch.load([...changes.map(({ id }) => id), ...bookIds, ...sent]);
-  await batch.load(
-    idsAmong(changes.flatMap(({ id, entity }) => parentIds(entity, batch.records.get(id)?.payload))),
-  );
-}
+/** A statement of its own, since the one that waits for the locks sees the data as it was before the wait. */
+const READ_UNDER_LOCK = sql`
+  select ${listOf(standingRows(given("userId")))} as books, ${listOf(RECORDS_BY_ID)} as records,
+    ${listOf(sql`
+      select id, entity_id as "entityId", user_id as "userId", version, applied
+      from activity where id = any(${given("lineIds")}::uuid[])`)} as lines`;
 
-export type KnownLine = Pick<Line, "id" | "entityId" | "version" | "applied"> & { userId: string | null };
-
-/** The lines of those changes that have arrived before. */
-export async function knownLines(tx: Db, lineIds: string[]): Promise<Map<string, KnownLine>> {
-  const rows = await rowsOf<KnownLine>(
-    tx,
-    sql`select id, entity_id as "entityId", user_id as "userId", version, applied
-      from activity where id = any(${uuids(lineIds)})`,
-  );
-  return new Map(rows.map((line) => [line.id, line]));
-}
-
-const AMOUNT_FIELDS = [
-  ...new Set(ENTITIES.flatMap((entity) => traitsOf(entity).amount ?? [])),
-  "creditLimitMinor",
-];
-
-/** Tells whether a book holds an amount at any point of the batch. Only books whose currency may change are read. */
-export async function amountsHeld(
-  tx: Db,
-  batch: Batch,
-  changes: WireChange[],
-): Promise<(bookId: string) => boolean> {
-  const bookIds = changes.flatMap(({ id, entity, payload }) => {
-    const stored = entity === "book" ? batch.records.get(id) : undefined;
-    return stored && payload?.currency !== fieldOf(stored.payload, "currency") ? id : [];
-  });
-  const hasAmount = sql.raw(AMOUNT_FIELDS.map((field) => `payload->>'${field}' is not null`).join(" or "));
-  const outsideBatch =
-    bookIds.length === 0
-      ? []
-      : await rowsOf<{ id: string }>(
-          tx,
-          sql`select id from unnest(${uuids(new Set(bookIds))}) as book (id) where exists (
-            select from records where book_id = book.id and id <> all(${uuids(batch.records.keys())})
-              and payload->>'deletedAt' is null and (${hasAmount}))`,
-        );
-  return (bookId) =>
-    outsideBatch.some(({ id }) => id === bookId) ||
-    [...batch.records.values()].some(
-      ({ payload }) =>
-        payload.bookId === bookId &&
-        !payload.deletedAt &&
-        AMOUNT_FIELDS.some((field) => fieldOf(payload, field)),
-    );
+export async function prepare(tx: Db, user: User, changes: WireChange[], now: Date): Promise<Prepared> {
+  const userId = user.id;
+  const recordIds = changes.map(({ id }) => id);
+  const lineIds = new Map(changes.map((change) => [change, lineIdOf(userId, change)]));
+  const [reserved, locked, [read]] = await Promise.all([
+    reserveBooks(tx, userId, changes),
+    rowsOf<{ id: string }>(tx, LOCK_BOOKS, {
+      userId,
+      recordIds,
+      bookIds: idsAmong(changes.map(claimedBookId)),
+    }),
+    rowsOf<{ books: StandingRow[]; records: StoredRecord[]; lines: KnownLine[] }>(tx, READ_UNDER_LOCK, {
+      userId,
+      recordIds: [...recordIds, ...parentIdsOf(changes)],
+      lineIds: [...lineIds.values()],
+    }),
+  ]);
+  const standings = standingsFrom(user, read!.books);
+  const batch = new Batch(tx, userId, standings, now);
+  batch.hold(read!.records);
+  await batch.load(parentIdsOf(recordIds.flatMap((id) => batch.records.get(id) ?? [])));
+  return {
+    reserved,
+    locked: new Set(locked.map(({ id }) => id)),
+    standings,
+    batch,
+    lineIds,
+    known: byId(read!.lines),
+  };
 }

@@ -3,7 +3,7 @@ import { TransactionRollbackError } from "drizzle-orm";
 import type { Context } from "../context";
 import { sqlStateOf } from "../db/database";
 import { applyChanges } from "./apply";
-import { PolicyRefusal } from "./batch";
+import { PolicyRefusal } from "./rows";
 
 /** Another book took the same id at the same moment, or two writers met. Judging again settles it. */
 const isRace = (error: unknown): boolean => /^(23505|40P01)$/.test(sqlStateOf(error) ?? "");

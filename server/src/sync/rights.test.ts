@@ -1,8 +1,9 @@
-import { ENTITIES, newId, RIGHTS, traitsOf } from "@daybook/core";
+import { byId, ENTITIES, newId, RIGHTS, traitsOf } from "@daybook/core";
 import { example } from "@daybook/core/testing";
 import { sql } from "drizzle-orm";
 import { afterAll, describe, expect, test } from "vitest";
 import { actAs, asJson, rowsOf, sqlStateOf } from "../db/database";
+import { migrate } from "../db/migrate";
 import { pullAll, testApp, wire } from "../testing";
 
 // The rights, written out again by hand, so that a slip in core's table cannot agree with itself.
@@ -67,7 +68,7 @@ function isAllowed({ standing, perms }, rule, action) {
   return Boolean(rule[action](perms));
 }
 
-const server = await testApp();
+const server = await testApp({ environment: { DAYBOOK_LOG: "silent" } });
 afterAll(server.close);
 
 /** A book with three records of each case: one each to read, to edit and to delete. */
@@ -245,4 +246,52 @@ test("under the policies nobody reaches accounts, writes members or activity, or
   ]) {
     expect(await tryAs(owner, sql.raw(statement)), statement).toBeNull();
   }
+});
+
+test.each([{}, { addTx: true }, { addTx: true, ledger: true }, { addTx: true, viewReports: true }])(
+  "staff with %j get the same one change at a time as all at once",
+  async (perms) => {
+    const { user, book } = await setUp({ perms });
+    await user.push(wire("transaction", example("transaction", { bookId: book.id })));
+    const [records, activity] = [[], []];
+    for (let page = { cursor: "", hasMore: true }; page.hasMore;) {
+      page = await user.pull(page.cursor, 1);
+      records.push(...page.records);
+      activity.push(...page.activity);
+    }
+    const whole = await user.pull();
+    expect([byId(records), records.length, activity]).toEqual([
+      byId(whole.records),
+      whole.records.length,
+      whole.activity,
+    ]);
+  },
+);
+
+test("requests that arrive together each get their own account and books", async () => {
+  const users = await Promise.all(Array.from({ length: 6 }, () => server.user()));
+  const books = await Promise.all(users.map((user) => user.add("book")));
+  await users[2].call("POST", "/auth/logout");
+  const pages = await Promise.all(users.map((user) => user.pull()));
+  expect(pages.map(({ status, user, books }) => [status, user?.id, books?.map(({ id }) => id)])).toEqual(
+    users.map(({ id }, i) => (i === 2 ? [401, undefined, undefined] : [200, id, [books[i].id]])),
+  );
+});
+
+test("a push and a pull pass through the policies, even where the rules allow them", async () => {
+  const owner = await server.user(true);
+  const { id: bookId } = await owner.add("book");
+  const loan = await owner.add("loan", { bookId });
+  const staff = await server.staffOf(owner, bookId, { loans: true });
+  await server.db.execute(sql`delete from permissions where entity = 'loan'`);
+  const { rejected } = await staff.push(
+    wire("loan", example("loan", { bookId })),
+    wire("loan", { ...loan, principalMinor: 7 }),
+  );
+  const pulled = await pullAll(staff);
+  await migrate(server.db);
+  expect([rejected.map(({ reason }) => reason), pulled.has(loan.id)]).toEqual([
+    ["unexpected", "unexpected"],
+    false,
+  ]);
 });

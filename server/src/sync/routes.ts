@@ -7,16 +7,20 @@ import {
   pushSchema,
   SYNC_LIMITS,
   versionsSchema,
+  type User,
 } from "@daybook/core";
 import { z } from "zod";
 import type { Api, Context } from "../context";
+import { sharedQuery } from "../db/database";
 import { answers } from "../http/errors";
 import { lostVersions } from "./history";
 import { pull } from "./pull";
 import { push } from "./push";
+import { readStandingsOfEach } from "./standings";
 
 export function syncRoutes(api: Api, context: Context): void {
   const bodyLimit = SYNC_LIMITS.bodyBytes;
+  const standingsOf = sharedQuery((users: readonly User[]) => readStandingsOfEach(context.db, users));
 
   api.post(
     "/sync/push",
@@ -45,7 +49,10 @@ export function syncRoutes(api: Api, context: Context): void {
         response: { ...answers(pullAnswerSchema), 409: behindSchema },
       },
     },
-    ({ user, query }) => pull(context.db, user, query.since, query.limit),
+    async ({ user, query }, reply) => {
+      const json = await pull(context.db, user, await standingsOf(user), query);
+      return reply.type("application/json").send(json as never);
+    },
   );
 
   api.post(

@@ -1,41 +1,61 @@
 import { OWNER_ACCESS, type Access, type Member, type User } from "@daybook/core";
 import { sql, type SQL } from "drizzle-orm";
-import { rowsOf, type Db } from "../db/database";
+import { given, listOf, rowsOf, type Db } from "../db/database";
 import { MEMBER, ownerAsMember } from "../team/members";
 
-/** Where a book stands, and where one user stands in it. */
-export interface Standing {
+/** A book's running counts, which change only under its row lock. */
+export interface Counters {
   id: string;
   /** That of its last change, or 0 while it has none. */
   version: number;
   changeCount: number;
+  amountCount: number;
+}
+
+/** Where a book stands, and where one user stands in it. */
+export interface Standing extends Counters {
+  ownerId: string;
   access: Access;
   /** Those whom this user may know of. */
   members: Member[];
 }
 
-export const bookIdsOf = (userId: string): SQL => sql`array(
+/** Every book that one user may open, by id. */
+export type Standings = Map<string, Standing>;
+
+export type StandingRow = Omit<Standing, "access"> & { isShared: boolean };
+
+export const bookIdsOf = (userId: SQL): SQL => sql`array(
   select id from books where owner_id = ${userId}
   union all select book_id from members where user_id = ${userId} and status = 'active')`;
 
-type Row = Omit<Standing, "access"> & { isOwner: boolean; isShared: boolean };
+export const standingRows = (userId: SQL): SQL => sql`
+  select id, version, change_count as "changeCount", amount_count as "amountCount", owner_id as "ownerId",
+    (select premium from users where users.id = owner_id) as "isShared",
+    array(
+      select ${MEMBER} from members
+      where book_id = books.id and ${userId} in (owner_id, user_id) order by members.id) as members
+  from books where id = any(${bookIdsOf(userId)}) order by id`;
 
-/** Every book that the user may open. */
-export async function readStandings(db: Db, user: User): Promise<Map<string, Standing>> {
-  const rows = await rowsOf<Row>(
-    db,
-    sql`
-      select id, version, change_count as "changeCount", owner_id = ${user.id} as "isOwner",
-        (select premium from users where users.id = owner_id) as "isShared",
-        to_json(array(
-          select ${MEMBER} from members
-          where book_id = books.id and ${user.id} in (owner_id, user_id) order by members.id)) as members
-      from books where id = any(${bookIdsOf(user.id)}) order by id`,
-  );
-  const standings = rows.map(({ isOwner, isShared, members, ...book }): Standing => {
-    if (isOwner)
+export function standingsFrom(user: User, rows: StandingRow[]): Standings {
+  const standings = rows.map(({ isShared, members, ...book }): Standing => {
+    if (book.ownerId === user.id)
       return { ...book, access: OWNER_ACCESS, members: [ownerAsMember(book.id, user), ...members] };
     return { ...book, access: { role: "staff", perms: members[0]!.perms, readOnly: !isShared }, members };
   });
   return new Map(standings.map((standing) => [standing.id, standing]));
 }
+
+const STANDINGS_OF_EACH = sql`
+  select ${listOf(standingRows(sql`asker.id`))} as books
+  from unnest(${given("userIds")}::uuid[]) with ordinality as asker (id, place) order by place`;
+
+export async function readStandingsOfEach(db: Db, users: readonly User[]): Promise<Standings[]> {
+  const rows = await rowsOf<{ books: StandingRow[] }>(db, STANDINGS_OF_EACH, {
+    userIds: users.map(({ id }) => id),
+  });
+  return users.map((user, i) => standingsFrom(user, rows[i]!.books));
+}
+
+export const readStandings = async (db: Db, user: User): Promise<Standings> =>
+  (await readStandingsOfEach(db, [user]))[0]!;

@@ -16,7 +16,7 @@ import { z } from "zod";
 import type { Api, Context } from "../context";
 import { actAs, rowsOf, type Db } from "../db/database";
 import { answers } from "../http/errors";
-import { ACTIVITY_COLUMNS } from "../sync/pull";
+import { ACTIVITY_COLUMNS, linesFor } from "../sync/spans";
 import { readStandings, type Standing } from "../sync/standings";
 import { acceptInvite, changeMember, invite, REMOVAL } from "./members";
 
@@ -112,12 +112,12 @@ export function teamRoutes(api: Api, context: Context): void {
     },
     ({ user, params, query: { before, limit } }) =>
       db.transaction(async (tx) => {
-        await standingIn(tx, user, params.id);
+        const book = await standingIn(tx, user, params.id);
         await actAs(tx, user.id);
         const lines = await rowsOf<Activity & { version: number }>(
           tx,
           sql`select ${ACTIVITY_COLUMNS}, version from activity
-            where book_id = ${params.id} and version < ${before} order by version desc limit ${limit + 1}`,
+            where ${linesFor(user.id, book)} and version < ${before} order by version desc limit ${limit + 1}`,
         );
         const activity = lines.slice(0, limit).map((line) => ({ ...line, summary: summaryOf(line) }));
         return { activity, hasMore: lines.length > limit };

@@ -4,6 +4,7 @@ CREATE TABLE "activity" (
 	"version" bigint NOT NULL,
 	"position" bigint NOT NULL,
 	"user_id" uuid NOT NULL,
+	"by_staff" boolean NOT NULL,
 	"entity_id" uuid NOT NULL,
 	"applied" boolean NOT NULL,
 	"action" text NOT NULL,
@@ -22,7 +23,8 @@ CREATE TABLE "books" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"owner_id" uuid NOT NULL,
 	"version" bigint DEFAULT 0 NOT NULL,
-	"change_count" bigint DEFAULT 0 NOT NULL
+	"change_count" bigint DEFAULT 0 NOT NULL,
+	"amount_count" bigint DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "erased_books" (
@@ -54,7 +56,8 @@ CREATE TABLE "records" (
 	"version" bigint NOT NULL,
 	"entity" text NOT NULL,
 	"writer" text,
-	"was_unlinked" boolean DEFAULT false NOT NULL,
+	"had_party" boolean DEFAULT false NOT NULL,
+	"staff_id" text,
 	"payload" jsonb NOT NULL
 );
 --> statement-breakpoint
@@ -87,7 +90,13 @@ ALTER TABLE "members" ADD CONSTRAINT "members_book_id_books_id_fk" FOREIGN KEY (
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "activity_book_id_version_index" ON "activity" USING btree ("book_id","version");--> statement-breakpoint
+CREATE INDEX "activity_book_id_user_id_version_index" ON "activity" USING btree ("book_id","user_id","version") WHERE by_staff;--> statement-breakpoint
 CREATE INDEX "books_owner_id_index" ON "books" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "members_user_id_index" ON "members" USING btree ("user_id");--> statement-breakpoint
-CREATE INDEX "records_book_id_version_index" ON "records" USING btree ("book_id","version");--> statement-breakpoint
+CREATE INDEX "records_book_id_entity_had_party_version_index" ON "records" USING btree ("book_id","entity","had_party","version");--> statement-breakpoint
+CREATE INDEX "records_book_id_staff_id_version_index" ON "records" USING btree ("book_id","staff_id","version") WHERE staff_id is not null;--> statement-breakpoint
+CREATE INDEX "records_categoryId_index" ON "records" USING btree (((payload->>'categoryId')::uuid)) WHERE payload->>'categoryId' is not null and payload->>'deletedAt' is null;--> statement-breakpoint
+CREATE INDEX "records_partyId_index" ON "records" USING btree (((payload->>'partyId')::uuid)) WHERE payload->>'partyId' is not null and payload->>'deletedAt' is null;--> statement-breakpoint
+CREATE INDEX "records_loanId_index" ON "records" USING btree (((payload->>'loanId')::uuid)) WHERE payload->>'loanId' is not null and payload->>'deletedAt' is null;--> statement-breakpoint
+CREATE INDEX "records_billId_index" ON "records" USING btree (((payload->>'billId')::uuid)) WHERE payload->>'billId' is not null and payload->>'deletedAt' is null;--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");

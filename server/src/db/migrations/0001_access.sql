@@ -45,7 +45,7 @@ CREATE FUNCTION forgives_debt(payload jsonb) RETURNS boolean LANGUAGE sql IMMUTA
 --> statement-breakpoint
 CREATE VIEW party_names WITH (security_barrier) AS
   SELECT id, book_id, version, entity, party_by_name(payload) AS payload FROM records
-  WHERE entity = 'party' AND book_id IN (SELECT my_own_books() UNION ALL SELECT my_staff_books('{}'));
+  WHERE entity = 'party' AND NOT had_party AND book_id IN (SELECT my_own_books() UNION ALL SELECT my_staff_books('{}'));
 --> statement-breakpoint
 ALTER TABLE records ENABLE ROW LEVEL SECURITY;
 --> statement-breakpoint
@@ -104,7 +104,7 @@ CREATE POLICY reading ON activity FOR SELECT TO daybook_member USING (
 --> statement-breakpoint
 GRANT USAGE ON SCHEMA public TO daybook_member;
 --> statement-breakpoint
-GRANT SELECT, INSERT, UPDATE (version, writer, was_unlinked, payload) ON records TO daybook_member;
+GRANT SELECT, INSERT, UPDATE (version, writer, had_party, payload) ON records TO daybook_member;
 --> statement-breakpoint
 GRANT SELECT ON party_names, activity TO daybook_member;
 --> statement-breakpoint
