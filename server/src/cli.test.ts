@@ -1,8 +1,10 @@
 import { example } from "@daybook/core/testing";
+import { once } from "node:events";
 import { readdirSync, statSync, writeFileSync } from "node:fs";
 import { createServer } from "node:net";
 import { join } from "node:path";
-import { afterAll, describe, expect, test, vi } from "vitest";
+import { createInterface } from "node:readline";
+import { afterAll, describe, expect, test } from "vitest";
 import {
   buildCommand,
   client,
@@ -86,19 +88,24 @@ describe("on the embedded database", async () => {
   });
 
   test("a reset code goes out through the operator's mail server", async () => {
-    let received = "";
-    const smtp = createServer((socket) => {
-      socket.on("error", () => {}).write("220 ready\r\n");
-      socket.on("data", (text) => {
-        received += text;
-        socket.write(/^DATA/.test(text) ? "354 go\r\n" : "250 ok\r\n");
-      });
-    }).listen(0, "127.0.0.1");
+    const smtp = createServer().listen(0, "127.0.0.1");
     await server.stop();
     await restart({ SMTP_URL: `smtp://127.0.0.1:${smtp.address().port}`, SMTP_FROM: "daybook@example.com" });
-    await owner.call("POST", "/auth/forgot", { email: owner.email });
-    await vi.waitFor(() => expect(received).toMatch(/\n\w{4}-\w{4}-\w{4}\r\n/), 30_000);
-    expect(received).toContain(`RCPT TO:<${owner.email}>`);
+    const [[socket]] = await Promise.all([
+      once(smtp, "connection"),
+      owner.call("POST", "/auth/forgot", { email: owner.email }),
+    ]);
+
+    const lines = [];
+    socket.on("error", () => {}).write("220 ready\r\n");
+    for await (const line of createInterface({ input: socket })) {
+      if (line === ".") break;
+      if (!lines.includes("DATA")) socket.write(line === "DATA" ? "354 go\r\n" : "250 ok\r\n");
+      lines.push(line);
+    }
+    expect(lines).toContain(`RCPT TO:<${owner.email}>`);
+    expect(lines).toContainEqual(expect.stringMatching(/^\w{4}-\w{4}-\w{4}$/));
+    socket.end("250 ok\r\n");
     smtp.close();
   });
 

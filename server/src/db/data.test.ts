@@ -66,10 +66,13 @@ test("the embedded database is vacuumed and checkpointed a minute after a write"
   vi.useFakeTimers({ toFake: ["setInterval", "clearInterval"] });
   const { db, close } = await openEmbedded(unpacked(releases[0]));
   const checkpoint = async () =>
-    (await rowsOf(db, sql`select checkpoint_lsn from pg_control_checkpoint()`))[0];
+    (await rowsOf(db, sql`select checkpoint_lsn from pg_control_checkpoint()`))[0].checkpoint_lsn;
   const before = await checkpoint();
   vi.advanceTimersByTime(60_000);
-  await vi.waitFor(async () => expect(await checkpoint()).not.toEqual(before), 30_000);
+  // The upkeep's statements take turns with these, so it is their number that counts, and not the time.
+  let after = before;
+  for (let turn = 0; turn < 20 && after === before; turn++) after = await checkpoint();
+  expect(after).not.toBe(before);
   await close();
   vi.useRealTimers();
 });

@@ -18,7 +18,9 @@ test(
   { timeout: 1_200_000 },
   async () => {
     const first = daybook.launch(["--port", "0", "--data", data]);
-    while (!existsSync(join(data, "database.new/PG_VERSION")) && !first.output()) await sleep(5);
+    const hasBegun = () =>
+      ["database.new", "database"].some((name) => existsSync(join(data, name, "PG_VERSION")));
+    while (!hasBegun() && first.child.exitCode === null) await sleep(5);
     await first.stop("SIGKILL");
 
     let server = await daybook.serve(["--data", data]);

@@ -53,6 +53,8 @@ export async function startStandIn({ port = 0, ...options } = {}) {
       refusesPush ? answer.body.replaceAll(/"reason":"\w+"/g, '"reason":"notAllowed"') : answer.rawPayload,
     );
   });
+  // The device often shares this thread, and could reuse an idle connection just as it is closed.
+  front.keepAliveTimeout = 0;
   await new Promise((resolve) => front.listen(port, "127.0.0.1", resolve));
 
   return {

@@ -28,12 +28,14 @@ export async function device(
   const slots = { session: memorySlot(), retry: memorySlot() };
   const clock = { aheadMs: 0 };
   const now = () => new Date(Date.now() + clock.aheadMs);
-  const phone = { clock, slots, api: await openApi({ session: slots.session, ...options }) };
+  // On a busy machine an answer can take longer than the app would wait.
+  const connect = () => openApi({ session: slots.session, timeoutMs: 600_000, ...options });
+  const phone = { clock, slots, api: await connect() };
   const credentials = { email: email ?? newEmail(), password: PASSWORD };
   const user = await phone.api[email ? "signIn" : "register"](server.url, credentials);
 
   async function launch() {
-    phone.api = await openApi({ session: slots.session, ...options });
+    phone.api = await connect();
     phone.store = await openNodeStore(file, { userId: user.id, now });
     phone.engine = await startSync({ store: phone.store, api: phone.api, retry: slots.retry, automatic });
   }
