@@ -11,8 +11,9 @@ import {
   type Entity,
 } from "@daybook/core";
 import { sql } from "drizzle-orm";
+import { insertRows } from "../database/bulk";
 import { selectRecords, storedRecords } from "../database/records";
-import { insertRows, listOf } from "../database/rows";
+import { listOf } from "../database/rows";
 import { activity } from "../schema/sync";
 import { recordChanges } from "../sync/queue";
 import { putRecords } from "../writing/put";

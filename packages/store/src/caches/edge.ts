@@ -68,20 +68,23 @@ async function stretchesOf(
   reach: number,
 ): Promise<Stretch[]> {
   if (changes.length === 0) return [];
-  const [comparison, order] = side === "before" ? ["<", "desc"] : [">=", "asc"];
+  const [near, far, order, end] = side === "before" ? ["<", ">=", "desc", ""] : [">=", "<=", "asc", "~"];
   const edges = JSON.stringify(changes.map(({ partyId, edge }) => [partyId, edge.date, edge.id]));
-  const own = sql`bookId = ${bookId} and partyId = edge.value->>0`;
-  const nearest = sql.raw(
-    `(date, id) ${comparison} (edge.value->>1, edge.value->>2) order by date ${order}, id ${order}`,
-  );
+  const onSide = sql`bookId = ${bookId} and partyId = owner and (date, id) ${sql.raw(near)} (edgeDate, edgeId)`;
+  const furthest = sql`select date || id from ledgerLines where ${onSide}
+    order by ${sql.raw(`date ${order}, id ${order}`)} limit 1 offset ${reach - 1}`;
+  // The offsets keep SQLite from folding these queries together, and working each value out again for each line.
   const found = await selectCached(
     db,
-    sql`from json_each(${edges}) edge cross join ledgerLines
-      on ${own} and (ledgerLines.date, ledgerLines.id) in (select date, id from ledgerLines where ${own} and ${nearest} limit ${reach})`,
+    sql`from (
+      select *, coalesce((${furthest}), ${end}) as bound from (
+        select value->>0 as owner, value->>1 as edgeDate, value->>2 as edgeId from json_each(${edges}) limit -1 offset 0
+      ) limit -1 offset 0
+    ) cross join ledgerLines on ${onSide} and (date, id) ${sql.raw(far)} (substr(bound, 1, 10), substr(bound, 11))`,
   );
-  const byParty = groupBy(found.sort(inEntryOrder), (line) => line.partyId);
+  const byParty = groupBy(found, (line) => line.partyId);
   return changes.map(({ partyId }) => {
-    const lines = byParty.get(partyId) ?? [];
+    const lines = byParty.get(partyId)?.sort(inEntryOrder) ?? [];
     return { lines, bound: lines.length < reach ? undefined : lines.at(side === "before" ? 0 : -1) };
   });
 }

@@ -1,7 +1,6 @@
 import {
   agesFrom,
   balanceOf,
-  earlierOf,
   groupBy,
   openAmounts,
   worthOf,
@@ -10,8 +9,9 @@ import {
   type PartyRole,
 } from "@daybook/core";
 import { sql } from "drizzle-orm";
+import { insertRows, updateRows } from "../database/bulk";
 import type { Db } from "../database/driver";
-import { exact, insertRows, listOf, select, shapeOf, updateRows } from "../database/rows";
+import { exact, listOf, select, shapeOf } from "../database/rows";
 import { foldedTextOf } from "../database/search";
 import { ledgerLines } from "../schema/caches";
 import { NO_EDGE, parties, transactions } from "../schema/records";
@@ -23,12 +23,12 @@ interface Account {
   id: string;
   role: PartyRole;
   balance: bigint;
-  oldestDue: Day | null;
+
   edgeDate: Day;
   edgeId: string;
 }
 
-const ACCOUNT = shapeOf<Account>(parties, ["id", "role", "oldestDue", "edgeDate", "edgeId"], {
+const ACCOUNT = shapeOf<Account>(parties, ["id", "role", "edgeDate", "edgeId"], {
   balance: exact("balance"),
 });
 
@@ -67,29 +67,22 @@ async function storeOpenAmounts(db: Db, bookId: string, lines: CachedLine[]): Pr
   );
 }
 
-/** `stale` is what lines were before they left or changed. The oldest due date is sought only if one of them had it. */
-async function storeAccounts(
-  db: Db,
-  accounts: Account[],
-  outcomes: Map<string, Outcome>,
-  stale: CachedLine[],
-): Promise<void> {
+async function storeAccounts(db: Db, accounts: Account[], outcomes: Map<string, Outcome>): Promise<void> {
   if (accounts.length === 0) return;
-  const staleOf = groupBy(stale, (line) => line.partyId);
-  const given = accounts.map(({ id, oldestDue }) => {
-    const { balance, open, edge = NO_EDGE } = outcomes.get(id)!;
-    const holds = oldestDue && !staleOf.get(id)?.some((line) => line.agesFrom === oldestDue);
-    const due = holds
-      ? open.reduce((day, { line }) => earlierOf(day, line.agesFrom ?? day), oldestDue)
-      : null;
-    return [id, String(balance), edge.date, edge.id, due];
+  const given = accounts.map(({ id }) => {
+    const { balance, edge = NO_EDGE } = outcomes.get(id)!;
+    return [id, String(balance), edge.date, edge.id];
   });
-  const own = sql`from ledgerLines where ledgerLines.bookId = parties.bookId and partyId = parties.id`;
+  const own = "from ledgerLines where ledgerLines.bookId = parties.bookId and partyId = parties.id";
+  const edgeDue = `select due ${own} and date = given.value->>2 and id = given.value->>3`;
+  // A line dated after the edge's due date can be due sooner only if it is due before its own date, which is rare.
+  const oldestDue = `select min(agesFrom) from (
+    select agesFrom ${own} and date between given.value->>2 and (${edgeDue})
+    union all select min(agesFrom) from ledgerLines where partyId = parties.id and agesFrom < date)`;
   await db.run(sql`
     update parties set
       balance = given.value->>1, edgeDate = given.value->>2, edgeId = given.value->>3,
-      oldestDue = coalesce(given.value->>4, (select min(agesFrom) ${own} and date >= given.value->>2)),
-      lastDate = (select max(date) ${own})
+      ${sql.raw(`oldestDue = (${oldestDue}), lastDate = (select max(date) ${own})`)}
     from json_each(${JSON.stringify(given)}) given where parties.id = given.value->>0`);
 }
 
@@ -141,12 +134,11 @@ export async function replaceLines(
   );
   const changed = reopen(accounts, outcomes);
   for (const line of added) changed.delete(line);
-  const stale = [...gone, ...changed.values()];
 
   await insertRows(db, ledgerLines, [...addedTo.values()].flat());
   await storeOpenAmounts(db, bookId, [...changed.keys()]);
-  await moveDueTotals(db, bookId, stale, [...added, ...changed.keys()]);
-  await storeAccounts(db, accounts, outcomes, stale);
+  await moveDueTotals(db, bookId, [...gone, ...changed.values()], [...added, ...changed.keys()]);
+  await storeAccounts(db, accounts, outcomes);
   return new Map(added.map(({ id, open }) => [id, open]));
 }
 
@@ -165,5 +157,5 @@ export async function settleAfresh(db: Db, bookId: string, partyIds: string[]): 
   const changed = reopen(accounts, outcomes);
   await storeOpenAmounts(db, bookId, [...changed.keys()]);
   await moveDueTotals(db, bookId, [...changed.values()], [...changed.keys()]);
-  await storeAccounts(db, accounts, outcomes, [...changed.values()]);
+  await storeAccounts(db, accounts, outcomes);
 }

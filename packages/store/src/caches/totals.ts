@@ -1,7 +1,8 @@
 import { groupBy, sumOf, type Transaction } from "@daybook/core";
 import { sql } from "drizzle-orm";
+import { insertRows } from "../database/bulk";
 import type { Db } from "../database/driver";
-import { insertRows, listOf } from "../database/rows";
+import { listOf } from "../database/rows";
 import { dayTotals, dueTotals } from "../schema/caches";
 import type { CachedLine } from "./lines";
 

@@ -38,6 +38,7 @@ CREATE TABLE `ledgerLines` (
 );
 --> statement-breakpoint
 CREATE INDEX `ledgerLines_naming` ON `ledgerLines` (`partyId`,`settlesId`) WHERE "settlesId" is not null;--> statement-breakpoint
+CREATE INDEX `ledgerLines_dueBeforeDate` ON `ledgerLines` (`partyId`,`agesFrom`) WHERE "agesFrom" < "date";--> statement-breakpoint
 CREATE TABLE `billPayments` (
 	`id` text PRIMARY KEY NOT NULL,
 	`bookId` text NOT NULL,

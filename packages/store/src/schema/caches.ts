@@ -37,6 +37,9 @@ export const ledgerLines = sqliteTable(
     index("ledgerLines_naming")
       .on(t.partyId, t.settlesId)
       .where(sql`"settlesId" is not null`),
+    index("ledgerLines_dueBeforeDate")
+      .on(t.partyId, t.agesFrom)
+      .where(sql`"agesFrom" < "date"`),
   ],
 );
 

@@ -11,8 +11,9 @@ import {
   type SyncedRecord,
 } from "@daybook/core";
 import { sql } from "drizzle-orm";
+import { insertRows, updateRows } from "../database/bulk";
 import type { Db } from "../database/driver";
-import { insertRows, listOf, updateRows } from "../database/rows";
+import { listOf } from "../database/rows";
 import { TABLES } from "../schema/records";
 import { activity, bookAccess } from "../schema/sync";
 import { dropBook, dropRecords, putRecords } from "../writing/put";

@@ -11,9 +11,10 @@ import {
   type RefusalValues,
 } from "@daybook/core";
 import { eq, sql } from "drizzle-orm";
+import { insertRows } from "../database/bulk";
 import type { Db } from "../database/driver";
 import { storedRecords } from "../database/records";
-import { insertRows, listOf, selectValue } from "../database/rows";
+import { listOf, selectValue } from "../database/rows";
 import { notSaved } from "../schema/sync";
 import type { Writer } from "../writing/writer";
 import { unqueue, type Queued } from "./outbox";

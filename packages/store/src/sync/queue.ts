@@ -1,7 +1,8 @@
 import { describeChange, newId, operationOf, type Activity, type Change } from "@daybook/core";
 import { sql } from "drizzle-orm";
+import { insertRows } from "../database/bulk";
 import type { Db } from "../database/driver";
-import { insertRows, listOf } from "../database/rows";
+import { listOf } from "../database/rows";
 import { activity, outbox } from "../schema/sync";
 
 /**

@@ -1,8 +1,9 @@
 import { ENTITIES, newId, referrersOf, type Entity } from "@daybook/core";
 import { sql } from "drizzle-orm";
+import { insertRows } from "../database/bulk";
 import type { Db } from "../database/driver";
 import { readAccess, selectRecords, storedRecords } from "../database/records";
-import { insertRows, listOf, selectValue } from "../database/rows";
+import { listOf, selectValue } from "../database/rows";
 import { TABLES } from "../schema/records";
 import { outbox } from "../schema/sync";
 import type { Queued } from "./outbox";

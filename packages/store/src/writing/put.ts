@@ -1,9 +1,10 @@
 import { type AnyRecord, type Entity } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import { withCaches } from "../caches/refresh";
+import { insertRows } from "../database/bulk";
 import type { Db } from "../database/driver";
 import { storedRecords } from "../database/records";
-import { insertRows, listOf } from "../database/rows";
+import { listOf } from "../database/rows";
 import { dayTotals, dueTotals, ledgerLines } from "../schema/caches";
 import { TABLES } from "../schema/records";
 import { activity, bookAccess, outbox } from "../schema/sync";

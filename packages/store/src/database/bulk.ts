@@ -1,0 +1,88 @@
+import { chunks } from "@daybook/core";
+import { getTableName, sql } from "drizzle-orm";
+import { getTableConfig, type SQLiteTable } from "drizzle-orm/sqlite-core";
+import type { Db } from "./driver";
+
+// Writes many rows with one statement. All of them must have the fields of the first.
+
+type Row = Record<string, unknown>;
+
+const ROWS_PER_STATEMENT = 5_000;
+
+const quoted = (name: string): string => `"${name}"`;
+
+const keys = new Map<SQLiteTable, string[]>();
+
+function keyOf(table: SQLiteTable): string[] {
+  if (!keys.has(table))
+    keys.set(table, getTableConfig(table).primaryKeys[0]?.columns.map(({ name }) => name) ?? ["id"]);
+  return keys.get(table)!;
+}
+
+function asParam(value: unknown): unknown {
+  if (typeof value === "boolean") return Number(value);
+  return typeof value === "object" && value !== null ? JSON.stringify(value) : (value ?? null);
+}
+
+/** What a statement is put together from. It must use them in the order in which they stand in its text. */
+interface Parts {
+  valueOf: (field: string) => string;
+  /** The table of rows. */
+  given: () => string;
+}
+
+/** The rows travel as JSON, which is far quicker than binding each value. A value that they all share is bound once. */
+async function runOverRows(
+  db: Db,
+  rows: readonly object[],
+  statementOf: (parts: Parts) => string,
+): Promise<void> {
+  for (const chunk of chunks(rows as Row[], ROWS_PER_STATEMENT)) {
+    const first = chunk[0]!;
+    const varying = Object.keys(first).filter((field) => chunk.some((row) => row[field] !== first[field]));
+    const params: unknown[] = [];
+    const bound = (value: unknown): string => (params.push(asParam(value)), "?");
+    const text = statementOf({
+      valueOf: (field) =>
+        varying.includes(field) ? `value->>${varying.indexOf(field)}` : bound(first[field]),
+      // Without the offset, SQLite would fold this query into the other and parse each row once for each column.
+      given: () =>
+        `(select jsonb(value) as value from json_each(${bound(chunk.map((row) => varying.map((field) => row[field])))}) limit -1 offset 0)`,
+    });
+    await db.run(sql(text.split("?") as unknown as TemplateStringsArray, ...params));
+  }
+}
+
+/** A stored row with the same key has the fields replaced or added to, and keeps its others. */
+export async function insertRows(
+  db: Db,
+  table: SQLiteTable,
+  rows: readonly object[],
+  ifStored?: "replace" | "add",
+): Promise<void> {
+  if (rows.length === 0) return;
+  const [fields, key] = [Object.keys(rows[0]!), keyOf(table)];
+  const updates = fields
+    .filter((field) => !key.includes(field))
+    .map(quoted)
+    .map((field) => `${field} = ${ifStored === "add" ? `${field} + ` : ""}excluded.${field}`);
+  const upsert = ifStored ? `where true on conflict do update set ${updates.join()}` : "";
+  await runOverRows(db, rows, ({ valueOf, given }) => {
+    // A key cannot hold null, so an empty text stands for it.
+    const values = fields.map((field) =>
+      key.includes(field) ? `coalesce(${valueOf(field)}, '')` : valueOf(field),
+    );
+    return `insert into ${quoted(getTableName(table))} (${fields.map(quoted).join()}) select ${values.join()} from ${given()} ${upsert}`;
+  });
+}
+
+/** Sets the fields on the stored rows with the same keys. */
+export async function updateRows(db: Db, table: SQLiteTable, rows: readonly object[]): Promise<void> {
+  if (rows.length === 0) return;
+  const key = keyOf(table);
+  const fields = Object.keys(rows[0]!).filter((field) => !key.includes(field));
+  await runOverRows(db, rows, ({ valueOf, given }) => {
+    const equal = (field: string): string => `${quoted(field)} = ${valueOf(field)}`;
+    return `update ${quoted(getTableName(table))} set ${fields.map(equal).join()} from ${given()} where ${key.map(equal).join(" and ")}`;
+  });
+}
