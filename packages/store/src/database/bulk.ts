@@ -31,15 +31,21 @@ interface Parts {
   given: () => string;
 }
 
-/** The rows travel as JSON, which is far quicker than binding each value. A value that they all share is bound once. */
+/**
+ * The rows travel as JSON, which is far quicker than binding each value. A value that they all share is bound once,
+ * unless its field is among `unshared`.
+ */
 async function runOverRows(
   db: Db,
   rows: readonly object[],
+  unshared: string[],
   statementOf: (parts: Parts) => string,
 ): Promise<void> {
   for (const chunk of chunks(rows as Row[], ROWS_PER_STATEMENT)) {
     const first = chunk[0]!;
-    const varying = Object.keys(first).filter((field) => chunk.some((row) => row[field] !== first[field]));
+    const varying = Object.keys(first).filter(
+      (field) => unshared.includes(field) || chunk.some((row) => row[field] !== first[field]),
+    );
     const params: unknown[] = [];
     const bound = (value: unknown): string => (params.push(asParam(value)), "?");
     const text = statementOf({
@@ -67,7 +73,7 @@ export async function insertRows(
     .map(quoted)
     .map((field) => `${field} = ${ifStored === "add" ? `${field} + ` : ""}excluded.${field}`);
   const upsert = ifStored ? `where true on conflict do update set ${updates.join()}` : "";
-  await runOverRows(db, rows, ({ valueOf, given }) => {
+  await runOverRows(db, rows, [], ({ valueOf, given }) => {
     // A key cannot hold null, so an empty text stands for it.
     const values = fields.map((field) =>
       key.includes(field) ? `coalesce(${valueOf(field)}, '')` : valueOf(field),
@@ -81,7 +87,8 @@ export async function updateRows(db: Db, table: SQLiteTable, rows: readonly obje
   if (rows.length === 0) return;
   const key = keyOf(table);
   const fields = Object.keys(rows[0]!).filter((field) => !key.includes(field));
-  await runOverRows(db, rows, ({ valueOf, given }) => {
+  // Given part of a key, SQLite would go through the stored rows that have it, and through all of `rows` for each.
+  await runOverRows(db, rows, key, ({ valueOf, given }) => {
     const equal = (field: string): string => `${quoted(field)} = ${valueOf(field)}`;
     return `update ${quoted(getTableName(table))} set ${fields.map(equal).join()} from ${given()} where ${key.map(equal).join(" and ")}`;
   });
