@@ -206,3 +206,24 @@ test("the book's balances age each party's open amounts", async ({ app }) => {
   );
   expect(pdfPages((await fileFrom(app, "Share PDF")).bytes)[0]).toContain("Ana – 90.00 – – – 90.00");
 });
+
+test("the balances of many parties are whole in the file, and in the preview as it is scrolled", async ({
+  app,
+  page,
+}) => {
+  await app.more("Import");
+  const rows = Array.from({ length: 100 }, (_, i) => `2026-01-05,Party ${100 + i},10,`);
+  await pickFile(app, "Choose a file", {
+    name: "ledger.csv",
+    content: `Date,Party,Gave,Got\n${rows.join("\n")}`,
+  });
+  await app.tap("Preview");
+  await app.tap("Import 100 rows");
+  await app.button("Import another file").waitFor();
+  await app.tap("Back");
+  await app.more("Balances");
+  await app.text("$1,000.00").waitFor();
+  expect((await fileFrom(app, "Export CSV")).bytes.toString()).toContain("Party 199,10.00");
+  await app.text("Party 100").hover();
+  await expect.poll(async () => (await page.mouse.wheel(0, 20_000), app.text("Party 199").count())).toBe(1);
+});

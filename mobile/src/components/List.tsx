@@ -9,7 +9,7 @@ export function List<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<
   return (
     <FlashList
       tabIndex={0}
-      drawDistance={250}
+      drawDistance={150}
       overrideProps={FIRST_ROWS}
       // Holding the reader's place would hide a new first row.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -40,6 +40,7 @@ export function fold(text: string): string {
 export const searchWords = (query: string): string[] => fold(query).split(" ").filter(Boolean);
 
 export function matchesSearch(text: string, query: string): boolean {
+  if (query === "") return true;
   const folded = fold(text);
   return searchWords(query).every((word) => folded.includes(word));
 }

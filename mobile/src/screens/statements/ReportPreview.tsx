@@ -172,15 +172,18 @@ function Tail({ report }: { report: Report }): ReactNode {
 export function ReportPreview({
   report,
   controls,
+  onScroll,
 }: {
   report: Report | undefined;
   controls: ReactElement;
+  onScroll?: () => void;
 }): ReactNode {
   const { t } = useTranslator();
   return (
     <List
       aria-label={t("statements.preview")}
       data={report?.rows ?? []}
+      onScroll={onScroll}
       renderItem={({ item }) => <Line report={report!} row={item} />}
       ListHeaderComponent={
         <>

@@ -15,6 +15,9 @@ interface ReportScreenProps {
   title: string;
   query: Query<unknown>;
   paperwork: Paperwork | undefined;
+  /** What is sent, if the preview starts with only its first rows. */
+  whole?: () => Promise<Paperwork>;
+  onScroll?: () => void;
   /** Why the present choices give no document. */
   refusal: Refusal | undefined;
   pdfLabel?: string;
@@ -28,6 +31,8 @@ export function ReportScreen({
   title,
   query,
   paperwork,
+  whole = async () => paperwork!,
+  onScroll,
   refusal,
   children,
   ...sharing
@@ -36,16 +41,19 @@ export function ReportScreen({
   const job = useJob<"print">();
   const report = useMemo(() => paperwork?.report(), [paperwork]);
   const print = (): unknown =>
-    job.run("print", async () => (await import("./printing")).print(report!, paperwork!.paper));
+    job.run("print", async () =>
+      (await import("./printing")).print((await whole()).report(), paperwork!.paper),
+    );
   return (
     <Screen
       title={title}
       scrolls={false}
       actions={report && <IconButton label={t("statements.print")} icon="print" onPress={print} />}
-      footer={<ShareButtons paperwork={paperwork && (() => paperwork)} {...sharing} />}
+      footer={<ShareButtons paperwork={paperwork && whole} {...sharing} />}
     >
       <ReportPreview
         report={report}
+        onScroll={onScroll}
         controls={
           <>
             {children}

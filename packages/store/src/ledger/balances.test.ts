@@ -34,6 +34,11 @@ test("the balances read from what is open equal those worked out from every line
           balancesStatement(await partyLedgers(db, book.id), await allLines(db, book.id, null), to, TODAY),
         ).toMatchObject(await bookBalances(db, book.id, on, TODAY)),
       );
+      const [{ toCollect, toPay }, first] = await store.read(async (db) => [
+        await bookBalances(db, book.id, on, TODAY),
+        await bookBalances(db, book.id, on, TODAY, 1),
+      ]);
+      expect(first).toMatchObject({ toCollect, toPay });
       await store.close();
     }),
     { numRuns: 40 },
