@@ -1,4 +1,4 @@
-import type { Driver } from "@daybook/store";
+import { PAGE_BYTES, type Driver } from "@daybook/store";
 import {
   deleteDatabaseAsync,
   openDatabaseAsync,
@@ -59,6 +59,7 @@ export async function openDatabase(userId: string | null): Promise<Driver> {
   }
 
   return {
+    pageSize: Platform.OS === "web" ? PAGE_BYTES.browser : PAGE_BYTES.native,
     exec: (script) => database.execAsync(script),
     run: async (text, params) =>
       void (await execute(text, params, (source) => database.prepareAsync(source))),

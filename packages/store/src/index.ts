@@ -1,6 +1,6 @@
 export * from "./books/books";
 export * from "./books/categories";
-export type { Db, Driver } from "./database/driver";
+export { PAGE_BYTES, type Db, type Driver } from "./database/driver";
 export { findRecord, getRecord, listRecords } from "./database/records";
 export * from "./exports/records";
 export * from "./ledger/balances";
