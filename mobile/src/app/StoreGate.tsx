@@ -5,6 +5,7 @@ import { reloadAppAsync } from "expo";
 import { useEffect, useState, type ReactNode } from "react";
 import { EmptyState } from "../components/EmptyState";
 import { Spinner } from "../components/Loaded";
+import { drawAnswersTogether } from "../hooks/drawTogether";
 import { followWrites } from "../hooks/useRead";
 import { StoreContext } from "../hooks/useStore";
 import { claimStorage, type StorageObstacle } from "../platform/storage";
@@ -18,6 +19,7 @@ const QUERIES = { staleTime: Infinity, gcTime: 0, retry: false, networkMode: "al
 function OpenStore({ store, children }: { store: Store; children: ReactNode }): ReactNode {
   const [client] = useState(() => new QueryClient({ defaultOptions: { queries: QUERIES } }));
   useEffect(() => followWrites(store, client), [store, client]);
+  useEffect(() => drawAnswersTogether(client), [client]);
   return (
     <StoreContext value={store}>
       <QueryClientProvider client={client}>{children}</QueryClientProvider>

@@ -102,7 +102,7 @@ export function usePages<Row extends { id: string; date?: string }>(
     maxPages: PAGES_KEPT,
     structuralSharing: false,
   });
-  const { data, isFetching, hasNextPage, hasPreviousPage } = query;
+  const { data, hasNextPage, hasPreviousPage } = query;
   const shown = useRef<Row[]>([]);
   const rows = useMemo(() => {
     const all = data?.pages.flat();
@@ -124,8 +124,8 @@ export function usePages<Row extends { id: string; date?: string }>(
     isCurrent,
     isWhole: isCurrent && !hasNextPage && !hasPreviousPage,
     isWindowed: data?.pages.length === PAGES_KEPT,
-    loadNext: () => void (hasNextPage && !isFetching && query.fetchNextPage()),
-    loadPrevious: () => void (hasPreviousPage && !isFetching && query.fetchPreviousPage()),
+    loadNext: () => void (hasNextPage && query.fetchNextPage({ cancelRefetch: false })),
+    loadPrevious: () => void (hasPreviousPage && query.fetchPreviousPage({ cancelRefetch: false })),
   };
 }
 

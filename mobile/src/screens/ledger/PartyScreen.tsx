@@ -1,5 +1,12 @@
 import { may } from "@daybook/core";
-import { findParty, lastNotice, listLedger, owedNow, type LedgerFilter } from "@daybook/store";
+import {
+  findParty,
+  lastNotice,
+  listLedger,
+  owedNow,
+  type LedgerFilter,
+  type LedgerRow,
+} from "@daybook/store";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button, IconButton } from "../../components/Button";
@@ -13,7 +20,7 @@ import { PagedList } from "../../components/PagedList";
 import { PeriodChip } from "../../components/PeriodPicker";
 import { SearchBox } from "../../components/SearchBox";
 import { useBook } from "../../hooks/useBook";
-import { usePages, useRead, type Query } from "../../hooks/useRead";
+import { usePages, useRead, type PagedQuery, type Query } from "../../hooks/useRead";
 import { useNavigator } from "../../navigation/useNavigator";
 import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
@@ -36,13 +43,27 @@ function usePartyDetail(id: string): Query<PartyDetail | null> {
   });
 }
 
-function Ledger({ detail }: { detail: PartyDetail }): ReactNode {
-  const { t } = useTranslator();
+interface Lines {
+  rows: PagedQuery<LedgerRow>;
+  filter: LedgerFilter;
+  setFilter: (filter: LedgerFilter) => void;
+}
+
+/** Read beside the party and not after it, so that both are drawn at once. */
+function useLines(id: string): Lines {
   const book = useBook();
-  const { id } = detail.party;
   const [filter, setFilter] = useState<LedgerFilter>({});
+  return {
+    filter,
+    setFilter,
+    rows: usePages([id, filter], (db, page) => listLedger(db, book, id, filter, page)),
+  };
+}
+
+function Ledger({ detail, rows, filter, setFilter }: Lines & { detail: PartyDetail }): ReactNode {
+  const { t } = useTranslator();
+  const { id } = detail.party;
   const change = (part: LedgerFilter): void => setFilter({ ...filter, ...part });
-  const rows = usePages([id, filter], (db, page) => listLedger(db, book, id, filter, page));
   const isSearching = filter.search !== undefined;
   return (
     <PagedList
@@ -95,11 +116,12 @@ function Ledger({ detail }: { detail: PartyDetail }): ReactNode {
 
 interface ViewProps {
   detail: PartyDetail;
+  lines: Lines;
   Frame: (props: ScreenProps) => ReactNode;
   onGone: () => void;
 }
 
-function PartyView({ detail, Frame, onGone }: ViewProps): ReactNode {
+function PartyView({ detail, lines, Frame, onGone }: ViewProps): ReactNode {
   const { t } = useTranslator();
   const [{ access }, { push }] = [useBook(), useNavigator()];
   const [isMenuOpen, setMenuOpen] = useState(false);
@@ -142,7 +164,7 @@ function PartyView({ detail, Frame, onGone }: ViewProps): ReactNode {
         )
       }
     >
-      <Ledger detail={detail} />
+      <Ledger detail={detail} {...lines} />
       {isMenuOpen && <PartyMenu party={detail.party} onClose={() => setMenuOpen(false)} onGone={onGone} />}
     </Frame>
   );
@@ -150,9 +172,10 @@ function PartyView({ detail, Frame, onGone }: ViewProps): ReactNode {
 
 export function PartyScreen({ id }: { id: string }): ReactNode {
   const { goBack } = useNavigator();
+  const [query, lines] = [usePartyDetail(id), useLines(id)];
   return (
-    <RecordScreen query={usePartyDetail(id)}>
-      {(detail) => <PartyView detail={detail} Frame={Screen} onGone={goBack} />}
+    <RecordScreen query={query}>
+      {(detail) => <PartyView detail={detail} lines={lines} Frame={Screen} onGone={goBack} />}
     </RecordScreen>
   );
 }
@@ -166,9 +189,10 @@ const PaneFrame = ({ title, actions, ...body }: ScreenProps): ReactNode => (
 
 /** The same, beside the list in a wide window. */
 export function PartyPane({ id, onGone }: { id: string; onGone: () => void }): ReactNode {
+  const [query, lines] = [usePartyDetail(id), useLines(id)];
   return (
-    <Loaded query={usePartyDetail(id)}>
-      {(detail) => detail && <PartyView detail={detail} Frame={PaneFrame} onGone={onGone} />}
+    <Loaded query={query}>
+      {(detail) => detail && <PartyView detail={detail} lines={lines} Frame={PaneFrame} onGone={onGone} />}
     </Loaded>
   );
 }

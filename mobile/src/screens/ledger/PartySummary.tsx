@@ -1,6 +1,6 @@
 import { magnitude, may, type PartyNotice } from "@daybook/core";
 import type { Owed, PartyAccount } from "@daybook/store";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import type { Action } from "../../components/Button";
 import { Card } from "../../components/Card";
@@ -25,7 +25,13 @@ export interface PartyDetail {
   reminder: PartyNotice | null;
 }
 
-function Shortcuts({ party: { id: partyId, contact, balance } }: Pick<PartyDetail, "party">): ReactNode {
+interface ShortcutsProps {
+  partyId: string;
+  contact: string | null;
+  owes: boolean;
+}
+
+const Shortcuts = memo(function Shortcuts({ partyId, contact, owes }: ShortcutsProps): ReactNode {
   const { t } = useTranslator();
   const [{ access }, { push }] = [useBook(), useNavigator()];
   const mayAdd = may(access, "create", "ledgerEntry");
@@ -40,11 +46,7 @@ function Shortcuts({ party: { id: partyId, contact, balance } }: Pick<PartyDetai
       icon: "moneyIn",
       onPress: () => push("Entry", { partyId, kind: "plain", direction: "got" }),
     },
-    balance > 0n && {
-      label: t("ledger.remind"),
-      icon: "reminder",
-      onPress: () => push("Reminder", { partyId }),
-    },
+    owes && { label: t("ledger.remind"), icon: "reminder", onPress: () => push("Reminder", { partyId }) },
     contact && { label: t("ledger.call"), icon: "call", onPress: () => openLink(callLink(contact)) },
     contact && { label: t("ledger.message"), icon: "sms", onPress: () => openLink(smsLink(contact)) },
   ];
@@ -77,7 +79,7 @@ function Shortcuts({ party: { id: partyId, contact, balance } }: Pick<PartyDetai
       )}
     </View>
   );
-}
+});
 
 /** The balance, what is overdue and how late, and the quick things to do at the counter. */
 export const PartySummary = memoByValue(function PartySummary({
@@ -117,7 +119,7 @@ export const PartySummary = memoByValue(function PartySummary({
           {notes}
         </Text>
       )}
-      <Shortcuts party={party} />
+      <Shortcuts partyId={party.id} contact={party.contact} owes={balance > 0n} />
     </Card>
   );
 });
