@@ -189,7 +189,9 @@ export class Merge {
       changes.map(({ after }) => after),
       changes.flatMap(({ before }) => before ?? []),
     );
-    if (author.userId) await recordChanges(db, changes, author.userId, () => false);
+    if (!author.userId) return;
+    const books = await storedRecords(db, "book", new Set(records.map(({ bookId }) => bookId)));
+    await recordChanges(db, changes, author.userId, byId(books));
   }
 
   /** An account's history is the server's, which logs these records as they arrive. A guest's comes with them. */

@@ -1,5 +1,5 @@
 import { chunks } from "@daybook/core";
-import { getTableName, sql } from "drizzle-orm";
+import { getTableName } from "drizzle-orm";
 import { getTableConfig, type SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Db } from "./driver";
 
@@ -55,7 +55,7 @@ async function runOverRows(
       given: () =>
         `(select jsonb(value) as value from json_each(${bound(chunk.map((row) => varying.map((field) => row[field])))}) limit -1 offset 0)`,
     });
-    await db.run(sql(text.split("?") as unknown as TemplateStringsArray, ...params));
+    await db.driver.run(text, params);
   }
 }
 

@@ -2,7 +2,7 @@ import { Refusal } from "@daybook/core";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 /** Small pages make a commit flush less, but each read or write of one is slow in a browser. */
-export const PAGE_BYTES = { native: 8_192, browser: 32_768 };
+export const PAGE_BYTES = { native: 4_096, browser: 32_768 };
 
 /** One SQLite connection: expo-sqlite in the app, better-sqlite3 in Node. */
 export interface Driver {
@@ -16,10 +16,10 @@ export interface Driver {
   close: () => Promise<void>;
 }
 
-export type Db = SqliteRemoteDatabase;
+export type Db = SqliteRemoteDatabase & { driver: Driver };
 
 export function connect(driver: Driver): Db {
-  return drizzle(async (statement, params, method) => {
+  const db = drizzle(async (statement, params, method) => {
     if (method === "run") {
       await driver.run(statement, params);
       return { rows: [] };
@@ -27,6 +27,7 @@ export function connect(driver: Driver): Db {
     const rows = await driver.select(statement, params);
     return { rows: method === "get" ? rows[0]! : rows };
   });
+  return Object.assign(db, { driver });
 }
 
 /** Turns SQLite's complaints about the disk into refusals that a person can act on. */

@@ -1,8 +1,6 @@
-import { describeChange, newId, operationOf, type Activity, type Change } from "@daybook/core";
-import { sql } from "drizzle-orm";
+import { describeChange, newId, operationOf, type Activity, type Book, type Change } from "@daybook/core";
 import { insertRows } from "../database/bulk";
 import type { Db } from "../database/driver";
-import { listOf } from "../database/rows";
 import { activity, outbox } from "../schema/sync";
 
 /**
@@ -13,7 +11,7 @@ export async function recordChanges(
   db: Db,
   changes: Change[],
   userId: string | null,
-  isSample: (bookId: string) => boolean,
+  books: ReadonlyMap<string, Book>,
 ): Promise<void> {
   const lines = changes.map((change): Activity => ({
     id: newId(),
@@ -28,10 +26,6 @@ export async function recordChanges(
   await insertRows(db, activity, lines);
   if (userId === null) return;
 
-  const bookIds = listOf(new Set(lines.map(({ bookId }) => bookId)));
-  const currencies = new Map(
-    await db.values<[string, string]>(sql`select id, currency from books where id in ${bookIds}`),
-  );
   const queued = changes.map(({ entity, after }, i) => {
     const { id: changeId, bookId, action: op } = lines[i]!;
     return {
@@ -41,12 +35,12 @@ export async function recordChanges(
       recordId: after.id,
       op,
       payload: after,
-      currency: currencies.get(bookId),
+      currency: books.get(bookId)?.currency,
     };
   });
   await insertRows(
     db,
     outbox,
-    queued.filter(({ bookId }) => !isSample(bookId)),
+    queued.filter(({ bookId }) => !books.get(bookId)?.sample),
   );
 }

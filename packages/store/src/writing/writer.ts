@@ -169,7 +169,7 @@ export class Writer {
       changes.map(({ after }) => after),
       changes.flatMap(({ before }) => before ?? []),
     );
-    await recordChanges(db, changes, this.author.userId, (bookId) => books.get(bookId)!.sample);
+    await recordChanges(db, changes, this.author.userId, books);
     for (const change of changes) this.changes.push(change);
   }
 }
