@@ -2,7 +2,7 @@ import { Refusal } from "@daybook/core";
 import { drizzle, type SqliteRemoteDatabase } from "drizzle-orm/sqlite-proxy";
 
 /** Small pages make a commit flush less, but each read or write of one is slow in a browser. */
-export const PAGE_BYTES = { native: 4_096, browser: 32_768 };
+export const PAGE_BYTES = { native: 8_192, browser: 32_768 };
 
 /** One SQLite connection: expo-sqlite in the app, better-sqlite3 in Node. */
 export interface Driver {

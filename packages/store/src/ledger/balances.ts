@@ -21,7 +21,7 @@ import { owedNow } from "./owed";
 /** The first `limit` parties by name on each side, as they stand now, aged on the day `on`. */
 async function balancesNow(db: Db, bookId: string, on: Day, limit: number): Promise<PartyBalance[]> {
   const firstWith = (balance: string): SQL => sql`select * from (select rowid from parties
-    where bookId = ${bookId} and deletedAt is null and balance ${sql.raw(balance)} order by foldedName, id limit ${limit})`;
+    where +bookId = ${bookId} and deletedAt is null and balance ${sql.raw(balance)} order by foldedName, id limit ${limit})`;
   const rows = await db.values<[id: string, name: string, sums: string]>(sql`
     select id, name, (select ${ageingSums("open", on)} from ledgerLines where ${OPEN_OF_THIS_PARTY})
     from parties where rowid in (${firstWith("> 0")} union all ${firstWith("< 0")}) order by foldedName, id`);
@@ -45,7 +45,7 @@ export async function bookBalances(
   const unnamed = await allLines(db, bookId, null);
   const lastNamed = await selectValue<Day | null>(
     db,
-    sql`select max(lastDate) from parties where bookId = ${bookId}`,
+    sql`select max(lastDate) from parties where +bookId = ${bookId}`,
   );
   const last = laterOf(lastNamed ?? "", unnamed.at(-1)?.date ?? "");
   const to = day ?? laterOf(today, last);

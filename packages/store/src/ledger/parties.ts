@@ -79,8 +79,10 @@ export function listParties(
   { offset = 0, limit = PAGE_SIZE } = {},
 ): Promise<PartyRow[]> {
   const words = searchWords(filter.search ?? "");
+  const { sort = "name" } = filter;
   const condition = allOf(
-    sql`bookId = ${bookId} and deletedAt is null`,
+    // The plus has SQLite read straight through the table, which is quicker unless the order is that of the index.
+    sql`${sql.raw(sort === "name" ? "" : "+")}bookId = ${bookId} and deletedAt is null`,
     filter.role && sql`role in (${filter.role}, 'both')`,
     filter.state && states(today)[filter.state],
     filter.side && (filter.side === "toCollect" ? sql`parties.balance > 0` : sql`parties.balance < 0`),
@@ -89,11 +91,11 @@ export function listParties(
     !filter.state && !filter.side && !filter.bucket && words.length === 0 && sql`not archived`,
     ...words.map(nameOrPhoneHas),
   );
-  const order = ORDERS[filter.sort ?? "name"];
+
   return select(
     db,
     ROW,
-    sql`from parties where ${condition} order by ${order}, rowid limit ${limit} offset ${offset}`,
+    sql`from parties where ${condition} order by ${ORDERS[sort]}, rowid limit ${limit} offset ${offset}`,
   );
 }
 
