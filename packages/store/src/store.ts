@@ -16,6 +16,7 @@ export interface Store {
 }
 
 const REST_MS = 1_000;
+const LONGEST_RUN = 25;
 
 export async function openStore(connection: Driver, options: Partial<Author> = {}): Promise<Store> {
   const author: Author = { userId: null, presetName: (preset) => preset, now: () => new Date(), ...options };
@@ -35,14 +36,18 @@ export async function openStore(connection: Driver, options: Partial<Author> = {
     throw error;
   });
 
-  // A write is safe once it is in the log. Moving it from there into the database waits until writes rest.
+  // A write is safe once it is in the log. Moving it from there into the database waits until writes rest, or
+  // until a run of them has made the log long: one that is used again flushes sooner than one that grows.
   let resting: ReturnType<typeof setTimeout> | undefined;
-  function checkpointLater(): void {
+  let writesInLog = 0;
+  function checkpoint(): void {
+    writesInLog = 0;
     // If it fails, as on a full disk, the log keeps everything.
-    resting = setTimeout(
-      () => alone(() => connection.exec("pragma wal_checkpoint")).catch(() => undefined),
-      REST_MS,
-    );
+    alone(() => connection.exec("pragma wal_checkpoint")).catch(() => undefined);
+  }
+  function checkpointLater(): void {
+    if (++writesInLog < LONGEST_RUN) resting = setTimeout(checkpoint, REST_MS);
+    else checkpoint();
   }
 
   return {
