@@ -53,7 +53,9 @@ async function runOverRows(
         varying.includes(field) ? `value->>${varying.indexOf(field)}` : bound(first[field]),
       // Without the offset, SQLite would fold this query into the other and parse each row once for each column.
       given: () =>
-        `(select jsonb(value) as value from json_each(${bound(chunk.map((row) => varying.map((field) => row[field])))}) limit -1 offset 0)`,
+        chunk.length === 1 && varying.length === 0
+          ? "(select 1)"
+          : `(select jsonb(value) as value from json_each(${bound(chunk.map((row) => varying.map((field) => row[field])))}) limit -1 offset 0)`,
     });
     await db.driver.run(text, params);
   }

@@ -7,11 +7,11 @@ import {
   type Entity,
   type RecordOf,
 } from "@daybook/core";
-import { sql, type SQL } from "drizzle-orm";
+import { getTableName, sql, type SQL } from "drizzle-orm";
 import { TABLES } from "../schema/records";
 import { bookAccess } from "../schema/sync";
 import type { Db } from "./driver";
-import { allOf, listOf, select, shapeOf, type Shape } from "./rows";
+import { allOf, select, selectPlain, shapeOf, type Shape } from "./rows";
 
 const SHAPES = Object.fromEntries(
   ENTITIES.map((entity) => [entity, shapeOf(TABLES[entity], fieldsOf(entity))]),
@@ -33,7 +33,9 @@ export async function storedRecords<E extends Entity>(
   ids: Iterable<string>,
 ): Promise<RecordOf<E>[]> {
   const list = [...ids];
-  return list.length === 0 ? [] : selectRecords(db, entity, sql`where id in ${listOf(list)}`);
+  if (list.length === 0) return [];
+  const rest = `from "${getTableName(TABLES[entity])}" where id in (select value from json_each(?))`;
+  return selectPlain<RecordOf<E>>(db, SHAPES[entity], rest, JSON.stringify(list));
 }
 
 /** A book's live records of one entity, oldest first. For transactions use the paged list. */
@@ -72,7 +74,7 @@ export async function getRecord<E extends Entity>(
 
 /** Gives the user's access to each book. */
 export async function readAccess(db: Db): Promise<(bookId: string) => Access> {
-  const rows = await select(db, ACCESS, sql`from ${bookAccess}`);
+  const rows = await selectPlain(db, ACCESS, "from bookAccess");
   const byBook = new Map(rows.map(({ bookId, ...access }) => [bookId, access]));
   return (bookId) => byBook.get(bookId) ?? OWNER_ACCESS;
 }

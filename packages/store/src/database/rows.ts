@@ -4,7 +4,7 @@ import type { Db } from "./driver";
 
 /** A column list and the way to read its rows. Made once, as drizzle's builder costs more than a small query. */
 export interface Shape<Row> {
-  columns: SQL;
+  columns: string;
   read: (values: unknown[]) => Row;
 }
 
@@ -29,7 +29,7 @@ export function shapeOf<Row>(
   const sources = [...stored, ...Object.values(computed)];
   const blank = Object.fromEntries(keys.map((key) => [key, null]));
   return {
-    columns: sql.raw(sources.map(([expression]) => expression).join(", ")),
+    columns: sources.map(([expression]) => expression).join(", "),
     read(values) {
       const row: Record<string, unknown> = { ...blank };
       for (let i = 0; i < keys.length; i++) {
@@ -46,7 +46,17 @@ export const exact = (expression: string): Computed => [`cast(coalesce(${express
 
 /** Runs `select <the shape's columns> <rest>`. */
 export async function select<Row>(db: Db, shape: Shape<Row>, rest: SQL): Promise<Row[]> {
-  return (await db.values(sql`select ${shape.columns} ${rest}`)).map(shape.read);
+  return (await db.values(sql`select ${sql.raw(shape.columns)} ${rest}`)).map(shape.read);
+}
+
+/** The same from plain text, for the queries of every write, which take less time to run than to build. */
+export async function selectPlain<Row>(
+  db: Db,
+  shape: Shape<Row>,
+  rest: string,
+  ...params: unknown[]
+): Promise<Row[]> {
+  return (await db.driver.select(`select ${shape.columns} ${rest}`, params)).map(shape.read);
 }
 
 /** The first column of the first row, if there is one. */
