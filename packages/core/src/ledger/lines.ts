@@ -71,7 +71,13 @@ export function entryKind({ kind, direction }: Pick<LedgerEntry, "kind" | "direc
 export const counterpartRole = ({ type, flag }: Typed): Exclude<PartyRole, "both"> =>
   categoryKindOf(type) === "income" || flag === "writeOff" ? "customer" : "supplier";
 
-export function lineOf(record: Transaction | LedgerEntry): LedgerLine {
+/** The fields of a transaction or an entry that its line does not depend on. */
+export const NOT_IN_A_LINE = ["bookId", "createdBy", "updatedAt", "deletedAt", "categoryId"] as const;
+
+export type LineSource =
+  Omit<Transaction, (typeof NOT_IN_A_LINE)[number]> | Omit<LedgerEntry, (typeof NOT_IN_A_LINE)[number]>;
+
+export function lineOf(record: LineSource): LedgerLine {
   const { id, partyId, date, amountMinor, settlesId, reference, note } = record;
   const isEntry = "direction" in record;
   const gives = isEntry ? record.direction === "gave" : isInflow(record);

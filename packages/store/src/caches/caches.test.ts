@@ -147,6 +147,51 @@ test("every cache equals its derivation, whatever arrives in whatever order", as
   );
 });
 
+test("the ledgers of a book whose own record comes last are derived then, whatever they held before", async () => {
+  await fc.assert(
+    fc.asyncProperty(
+      fc.tuple(step, fc.array(step, { maxLength: 4 }), step),
+      async ([first, between, last]) => {
+        const { store, book } = await testShop();
+        const parties = PARTY_IDS.map((_, party) => ({ party, role: PARTY_ROLES[party] }));
+        await store.write(async ({ db }) => {
+          const [record] = await listRecords(db, "book", book.id);
+          for (const step of [parties[0], first]) await play(db, book.id, step);
+          await dropRecords(db, "book", [book.id]);
+          for (const step of [...between, ...parties]) await play(db, book.id, step);
+          await putRecords(db, "book", [record]);
+          await expectCachesToEqualDerivation(db, book);
+          await play(db, book.id, last);
+          await expectCachesToEqualDerivation(db, book);
+        });
+        await store.close();
+      },
+    ),
+    { numRuns: 50 },
+  );
+});
+
+test("a ledger too long to derive in one go is settled as one", async () => {
+  const { store, book, party, entry } = await testShop();
+  const amina = await party("Amina");
+  await entry(amina, "got", 200_015);
+  const sale = example("transaction", { bookId: book.id, partyId: amina.id, amountMinor: 10, paidMinor: 0 });
+  const sales = Array.from({ length: 20_005 }, (_, i) => ({ ...sale, id: idOf(30_000 - i) }));
+  const open = await store.write(async ({ db }) => {
+    const [record] = await listRecords(db, "book", book.id);
+    await dropRecords(db, "book", [book.id]);
+    await putRecords(db, "transaction", sales);
+    await putRecords(db, "book", [record]);
+    return listTransactions(db, book, { status: "open" });
+  });
+  expect(open.map(({ id, open }) => [id, open])).toEqual([
+    [idOf(30_000), 10],
+    [idOf(29_999), 10],
+    [idOf(29_998), 10],
+    [idOf(29_997), 5],
+  ]);
+});
+
 test("a ledger with hundreds of open lines is settled whole", async () => {
   const { store, book, party, entry } = await testShop();
   const amina = await party("Amina");

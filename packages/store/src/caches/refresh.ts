@@ -14,6 +14,7 @@ import type { Db } from "../database/driver";
 import { foldedTextOf } from "../database/search";
 import { replaceLines, settleAfresh } from "./settling";
 import { moveDayTotals } from "./totals";
+import { deriveLedgers, emptyLedgers, keepsLedgers } from "./whole-book";
 
 type LineRecord = Transaction | LedgerEntry;
 
@@ -39,6 +40,7 @@ async function refreshLines(
     const [gone, added] = [leaving.get(bookId) ?? [], joining.get(bookId) ?? []];
     if (entity === "transaction")
       await moveDayTotals(db, bookId, gone as Transaction[], added as Transaction[]);
+    if (!(await keepsLedgers(db, bookId))) continue;
     for (const [id, open] of await replaceLines(db, bookId, gone.map(lineOf), added.map(lineOf)))
       openOf.set(id, open);
   }
@@ -55,6 +57,12 @@ async function refreshParties(db: Db, before: Party[], after: Party[]): Promise<
       bookId,
       group.map(({ id }) => id),
     );
+}
+
+async function refreshBooks(db: Db, before: AnyRecord[], after: AnyRecord[]): Promise<void> {
+  const [earlier, later] = [byId(before), byId(after)];
+  for (const { id } of before) if (!later.has(id)) await emptyLedgers(db, id);
+  for (const { id } of after) if (!earlier.has(id)) await deriveLedgers(db, id);
 }
 
 /** Keeps every cache right while `store` puts the rows `after` in place of the rows `before`. */
@@ -78,5 +86,8 @@ export async function withCaches(
       open: openOf.get(record.id) ?? 0,
     });
     await store(entity === "transaction" ? columnsOf : undefined);
-  } else await store();
+  } else {
+    await store();
+    if (entity === "book") await refreshBooks(db, before, after);
+  }
 }

@@ -2,6 +2,7 @@ import {
   agesFrom,
   balanceOf,
   groupBy,
+  inEntryOrder,
   openAmounts,
   worthOf,
   type Day,
@@ -23,7 +24,6 @@ interface Account {
   id: string;
   role: PartyRole;
   balance: bigint;
-
   edgeDate: Day;
   edgeId: string;
 }
@@ -135,7 +135,10 @@ export async function replaceLines(
   const changed = reopen(accounts, outcomes);
   for (const line of added) changed.delete(line);
 
-  await insertRows(db, ledgerLines, [...addedTo.values()].flat());
+  const inKeyOrder = [...addedTo.keys()]
+    .sort()
+    .flatMap((partyId) => addedTo.get(partyId)!.sort(inEntryOrder));
+  await insertRows(db, ledgerLines, inKeyOrder);
   await storeOpenAmounts(db, bookId, [...changed.keys()]);
   await moveDueTotals(db, bookId, [...gone, ...changed.values()], [...added, ...changed.keys()]);
   await storeAccounts(db, accounts, outcomes);
