@@ -297,9 +297,15 @@ describe("export, then import", () => {
 
   it("gives an activity statement the same balances, and adds nothing to its own book", async () => {
     const statementsOf = async ({ store, book }) =>
-      (await store.read((db) => partyLedgers(db, book.id))).map((ledger) =>
-        activityStatement(ledger, { from: "2026-03-03", to: TODAY }, TODAY),
-      );
+      (
+        await store.read(async (db) =>
+          partyLedgers(
+            db,
+            book.id,
+            (await listRecords(db, "party", book.id)).map(({ id }) => id),
+          ),
+        )
+      ).map((ledger) => activityStatement(ledger, { from: "2026-03-03", to: TODAY }, TODAY));
     const figures = (statements) =>
       statements
         .filter(({ rows, opening }) => rows.length > 0 || opening)

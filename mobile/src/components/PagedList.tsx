@@ -65,7 +65,6 @@ export function PagedList<Row extends { id: string }>({
       onStartReachedThreshold={1.5}
       // The reader's place is held only while pages leave above it.
       maintainVisibleContentPosition={{ disabled: !query.isWindowed }}
-
       ListHeaderComponent={header}
       ListEmptyComponent={<Loaded query={query}>{() => empty}</Loaded>}
       ListFooterComponent={<View className="h-24" />}

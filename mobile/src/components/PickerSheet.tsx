@@ -44,9 +44,10 @@ export function PickerSheet<Value>({
   const [search, setSearch] = useState("");
   const name = search.trim();
   const isSearchable = Boolean(onCreate ?? onSearch) || choices.length > FITS_WITHOUT_SEARCH;
-  const shown = onSearch
-    ? choices
-    : choices.filter(({ label, row }) => matchesSearch(dotted(label, row?.subtitle), search));
+  const shown =
+    onSearch || search === ""
+      ? choices
+      : choices.filter(({ label, row }) => matchesSearch(dotted(label, row?.subtitle), search));
   const canCreate = onCreate && name !== "" && !shown.some(({ label }) => fold(label) === fold(name));
   const pick = (choice: Choice<Value>): void => {
     onClose();

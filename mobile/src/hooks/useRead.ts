@@ -15,7 +15,6 @@ import { useStore } from "./useStore";
 export interface Query<T> {
   /** Undefined until the first answer. */
   data: T | undefined;
-
   error: unknown;
   refetch: () => unknown;
 }

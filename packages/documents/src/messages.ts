@@ -5,15 +5,12 @@ import {
   type Book,
   type LedgerLine,
   type Minor,
-  type OutstandingStatement,
-  type PartyStatement,
+  type Standing,
 } from "@daybook/core";
 import type { TextKey, Translator } from "@daybook/i18n";
 import { labelled } from "./content/letterhead";
 import { paymentLinkFor } from "./content/paymentLink";
 import { isolated } from "./direction";
-
-type Standing = Pick<PartyStatement, "party" | "to" | "closing" | "ageing">;
 
 function phrasing({ party, to, closing }: Standing, book: Book, translator: Translator) {
   const { t, direction } = translator;
@@ -40,12 +37,12 @@ function phrasing({ party, to, closing }: Standing, book: Book, translator: Tran
 }
 
 /** A message that tells a party the statement's closing balance and, if they owe it, how to pay. */
-export function reminderText(statement: OutstandingStatement, book: Book, translator: Translator): string {
+export function reminderText(statement: Standing, book: Book, translator: Translator): string {
   const { say, balance, letter } = phrasing(statement, book, translator);
-  const { closing } = statement;
+  const { closing, oldestDue } = statement;
   if (closing <= 0n) return letter([balance("messages.reminder")]);
   const overdue = overdueOf(statement.ageing);
-  const [oldestDue] = statement.rows.flatMap(({ due }) => due ?? []).sort();
+
   const late = overdue === closing ? "messages.allOverdue" : "messages.overdue";
   return letter(
     [

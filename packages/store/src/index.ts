@@ -6,10 +6,22 @@ export * from "./exports/records";
 export * from "./ledger/balances";
 export * from "./ledger/entry-actions";
 export * from "./ledger/last-statement";
-export * from "./ledger/lines";
-export * from "./ledger/owed";
+export {
+  allLines,
+  countLines,
+  findLine,
+  listLedger,
+  listOpen,
+  partyLedgers,
+  type LedgerFilter,
+  type LedgerRow,
+  type LineRow,
+} from "./ledger/lines";
+export { owedByBook, owedNow, type Owed, type OwedSide } from "./ledger/owed";
 export * from "./ledger/parties";
 export * from "./ledger/party-actions";
+export * from "./ledger/settlements";
+export * from "./ledger/statements";
 export * from "./plans";
 export * from "./reports/overview";
 export * from "./reports/reports";

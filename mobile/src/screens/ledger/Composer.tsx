@@ -1,13 +1,6 @@
-import {
-  localDay,
-  outstandingStatement,
-  statementPeriod,
-  type Day,
-  type OutstandingStatement,
-  type PartyNotice,
-} from "@daybook/core";
+import { localDay, type Party, type PartyNotice } from "@daybook/core";
 import type { Translator } from "@daybook/i18n";
-import { partyLedgers, type Db } from "@daybook/store";
+
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { FormProvider } from "react-hook-form";
@@ -25,21 +18,8 @@ import { translatorFor, useTranslator } from "../../state/translator";
 export const remindedWords = ({ t, day }: Translator, reminder: PartyNotice | null): string =>
   reminder ? t("reminders.last", { day: day(localDay(new Date(reminder.madeAt))) }) : t("reminders.never");
 
-/** The statement that a reminder or a receipt draws on, which closes on the balance on screen. */
-export async function currentStatement(
-  db: Db,
-  bookId: string,
-  partyId: string,
-  today: Day,
-): Promise<OutstandingStatement | null> {
-  const [ledger] = await partyLedgers(db, bookId, [partyId]);
-  return ledger
-    ? outstandingStatement(ledger, statementPeriod("everything", ledger.lines, today, 1).to, today)
-    : null;
-}
-
 interface ComposerProps {
-  party: OutstandingStatement["party"];
+  party: Party;
   /** The message, in the party's language. */
   write: (translator: Translator) => string;
   onSent?: () => void;

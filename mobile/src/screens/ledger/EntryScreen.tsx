@@ -67,7 +67,9 @@ function useOpenLines(partyId: string | null, { stored, named }: Loaded): OpenRo
   return useRead([partyId], async (db) => {
     const party = partyId ? await findParty(db, book.id, partyId) : null;
     const own = party
-      ? await (stored ? listOpenWithout(db, party, stored.id, today) : listOpen(db, book.id, party.id, today))
+      ? await (stored
+          ? listOpenWithout(db, book.id, party.id, stored, today)
+          : listOpen(db, book.id, party.id, today))
       : [];
     return named?.partyId === null
       ? [...own, { line: named, open: named.open, due: named.agesFrom, daysLate: 0 }]

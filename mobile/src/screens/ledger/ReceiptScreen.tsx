@@ -1,5 +1,5 @@
 import { receiptText } from "@daybook/documents";
-import { findLine } from "@daybook/store";
+import { findLine, standingOf } from "@daybook/store";
 import type { ReactNode } from "react";
 import { RecordScreen } from "../../components/layout/RecordScreen";
 import { Screen } from "../../components/layout/Screen";
@@ -7,7 +7,7 @@ import { useBook } from "../../hooks/useBook";
 import { useRead } from "../../hooks/useRead";
 import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
-import { Composer, currentStatement } from "./Composer";
+import { Composer } from "./Composer";
 
 /** A short receipt for the payment with this id, with the new balance. */
 export function ReceiptScreen({ id }: { id: string }): ReactNode {
@@ -15,7 +15,7 @@ export function ReceiptScreen({ id }: { id: string }): ReactNode {
   const [book, today] = [useBook(), useToday()];
   const query = useRead([id], async (db) => {
     const payment = await findLine(db, book.id, id);
-    const statement = payment?.partyId ? await currentStatement(db, book.id, payment.partyId, today) : null;
+    const statement = payment?.partyId ? await standingOf(db, book.id, payment.partyId, today) : null;
     return payment && statement && { payment, statement };
   });
   return (

@@ -6,6 +6,7 @@ import {
   lastNotices,
   listParties,
   noteNotices,
+  standingOf,
   type PartyFilter,
 } from "@daybook/store";
 import { useState, type ReactNode } from "react";
@@ -25,7 +26,7 @@ import { showError } from "../../state/overlays";
 import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
 import { PartyItem } from "../parties/PartyItem";
-import { Composer, currentStatement, remindedWords } from "./Composer";
+import { Composer, remindedWords } from "./Composer";
 
 const WORST_FIRST: PartyFilter = { side: "toCollect", state: "overdue", sort: "oldestDue" };
 
@@ -34,7 +35,7 @@ function Reminder({ partyId }: { partyId: string }): ReactNode {
   const [book, today, write] = [useBook(), useToday(), useWrite()];
   const query = useRead([partyId], async (db) => ({
     party: await findParty(db, book.id, partyId),
-    statement: await currentStatement(db, book.id, partyId, today),
+    statement: await standingOf(db, book.id, partyId, today),
     last: await lastNotice(db, book.id, partyId, "reminder"),
   }));
   return (

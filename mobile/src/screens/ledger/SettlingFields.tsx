@@ -35,8 +35,13 @@ export function SettlingFields({ open, direction, previews = true, tellsOfExcess
     .filter((row) => row.open > 0 === (direction === "got"))
     .map(({ line, open: amount }): Choice<string | null> => ({
       value: line.id,
-      label: dotted(lineTitle(translator, line), day(line.date)),
-      row: { subtitle: line.note, value: book.money(Math.abs(amount)) },
+      // There may be thousands, of which the sheet shows a few, if it is opened at all.
+      get label() {
+        return dotted(lineTitle(translator, line), day(line.date));
+      },
+      get row() {
+        return { subtitle: line.note, value: book.money(Math.abs(amount)) };
+      },
     }));
   const hidden = (preview?.settles.length ?? 0) - MOST_LINES_LISTED;
 

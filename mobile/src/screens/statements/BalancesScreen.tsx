@@ -1,7 +1,7 @@
 import { statementPeriod, type BalancesStatement } from "@daybook/core";
 import { balancesReport, balancesSheet, nameParts } from "@daybook/documents";
 import { bookBalances } from "@daybook/store";
-import { useCallback, useMemo, useState, type ReactNode } from "react";
+import { useCallback, useMemo, type ReactNode } from "react";
 import { ChipRow } from "../../components/Chip";
 import { useBook } from "../../hooks/useBook";
 import { useRead } from "../../hooks/useRead";
@@ -12,9 +12,7 @@ import { CustomDays, PaperChip, PeriodChip } from "./ChoiceChips";
 import { attempt, checkedDay, useChoices, usePaper } from "./choices";
 import type { Paperwork } from "./paperwork";
 import { ReportScreen } from "./ReportScreen";
-
-/** Several screens of them. The others are read once the preview is scrolled. */
-const FIRST_PARTIES = 60;
+import { usePreviewLimit } from "./usePreviewLimit";
 
 export function BalancesScreen(): ReactNode {
   const translator = useTranslator();
@@ -27,12 +25,12 @@ export function BalancesScreen(): ReactNode {
     if (choice.span === "custom") return checkedDay(choice.to);
     return choice.span === "lastMonth" ? statementPeriod("lastMonth", [], today, 1).to : null;
   });
-  const [isScrolled, setScrolled] = useState(false);
+  const [limit, raiseLimit] = usePreviewLimit(day);
   const query = useRead(
-    [day, today, isScrolled],
+    [day, today, limit],
     async (db) => ({
       day,
-      statement: await bookBalances(db, book.id, day, today, isScrolled ? undefined : FIRST_PARTIES),
+      statement: await bookBalances(db, book.id, day, today, limit),
     }),
     { keepPrevious: true },
   );
@@ -61,7 +59,7 @@ export function BalancesScreen(): ReactNode {
       query={{ ...query, data: answer }}
       paperwork={paperwork}
       whole={whole}
-      onScroll={() => setScrolled(true)}
+      onMore={shown?.isCut && (() => query.isCurrent && raiseLimit())}
       refusal={refusal}
     >
       <ChipRow>

@@ -1,4 +1,4 @@
-import { flowsOf, may, type Subtotal } from "@daybook/core";
+import { countOf, flowsOf, may } from "@daybook/core";
 import { checkExportFits } from "@daybook/documents";
 import { listSubtotals, recordsToExport, type TransactionFilter } from "@daybook/store";
 import { useState, type ReactNode } from "react";
@@ -22,8 +22,6 @@ import { attempt, useChoices, usePaper } from "./choices";
 import { EXPORT_SPANS, exportPaperwork, exportsLedgers, isNarrowed, rangeOf } from "./exportPaperwork";
 import { FORMATS, sharePaperwork, type Format } from "./paperwork";
 import { useJob } from "./useJob";
-
-const countOf = (subtotals: Subtotal[]): number => subtotals.reduce((sum, { count }) => sum + count, 0);
 
 /** Exports a chosen book and period, or with `filter`, what the Transactions tab is showing. */
 export function ExportScreen({ filter: shown = {} }: { filter?: TransactionFilter }): ReactNode {

@@ -1,5 +1,5 @@
-import { activityStatement, localDay, magnitude, statementPeriod, type Party } from "@daybook/core";
-import { lastStatement, type LastStatement } from "@daybook/store";
+import { activityStatement, localDay, magnitude, Refusal, statementPeriod, type Party } from "@daybook/core";
+import { lastStatement, partyLedgers, type LastStatement } from "@daybook/store";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
@@ -13,7 +13,7 @@ import { useToday } from "../../state/today";
 import { useTranslator } from "../../state/translator";
 import { usePaper } from "./choices";
 import { sharePaperwork } from "./paperwork";
-import { ledgerOf, statementPaperwork } from "./statementPaperwork";
+import { statementPaperwork } from "./statementPaperwork";
 import { useJob } from "./useJob";
 
 function LastStatementNotice({ last: { madeAt, closing, closingNow } }: { last: LastStatement }): ReactNode {
@@ -40,7 +40,8 @@ export const PartyStatementActions = memoByValue(function PartyStatementActions(
 
   const exportLedger = (): unknown =>
     job.run("csv", async (progress) => {
-      const ledger = await store.read((db) => ledgerOf(db, book.id, party.id));
+      const [ledger] = await store.read((db) => partyLedgers(db, book.id, [party.id]));
+      if (!ledger) throw new Refusal("recordMissing");
       const statement = activityStatement(
         ledger,
         statementPeriod("everything", ledger.lines, today, 1),

@@ -3,6 +3,7 @@ import { directionOf } from "@daybook/i18n";
 import type { ReactElement, ReactNode } from "react";
 import { Image, View } from "react-native";
 import { List } from "../../components/List";
+import { Spinner } from "../../components/Loaded";
 import { Text } from "../../components/Text";
 import { directionProps } from "../../platform/direction";
 import { useTranslator } from "../../state/translator";
@@ -172,18 +173,20 @@ function Tail({ report }: { report: Report }): ReactNode {
 export function ReportPreview({
   report,
   controls,
-  onScroll,
+  onMore,
 }: {
   report: Report | undefined;
   controls: ReactElement;
-  onScroll?: () => void;
+  /** Given while the report has only its first rows, and called when the reader nears the last. */
+  onMore: (() => void) | undefined;
 }): ReactNode {
   const { t } = useTranslator();
   return (
     <List
       aria-label={t("statements.preview")}
       data={report?.rows ?? []}
-      onScroll={onScroll}
+      onEndReached={onMore}
+      onEndReachedThreshold={1.5}
       renderItem={({ item }) => <Line report={report!} row={item} />}
       ListHeaderComponent={
         <>
@@ -191,7 +194,7 @@ export function ReportPreview({
           {report && <Head report={report} />}
         </>
       }
-      ListFooterComponent={report && <Tail report={report} />}
+      ListFooterComponent={report && (onMore ? <Spinner /> : <Tail report={report} />)}
     />
   );
 }

@@ -15,9 +15,10 @@ interface ReportScreenProps {
   title: string;
   query: Query<unknown>;
   paperwork: Paperwork | undefined;
-  /** What is sent, if the preview starts with only its first rows. */
-  whole?: () => Promise<Paperwork>;
-  onScroll?: () => void;
+  /** What is sent, since the preview may have only its first rows. */
+  whole: () => Promise<Paperwork>;
+  /** Given while the preview has only its first rows. */
+  onMore: (() => void) | undefined;
   /** Why the present choices give no document. */
   refusal: Refusal | undefined;
   pdfLabel?: string;
@@ -31,8 +32,8 @@ export function ReportScreen({
   title,
   query,
   paperwork,
-  whole = async () => paperwork!,
-  onScroll,
+  whole,
+  onMore,
   refusal,
   children,
   ...sharing
@@ -53,7 +54,7 @@ export function ReportScreen({
     >
       <ReportPreview
         report={report}
-        onScroll={onScroll}
+        onMore={onMore}
         controls={
           <>
             {children}

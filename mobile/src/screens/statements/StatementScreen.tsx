@@ -1,42 +1,62 @@
-import { may, type Language } from "@daybook/core";
-import { useMemo, useState, type ReactNode } from "react";
+import { may, type Language, type PartyLedger, type PartyStatement } from "@daybook/core";
+import type { Translator } from "@daybook/i18n";
+import { partyStatement, type Db } from "@daybook/store";
+import { useCallback, useMemo, useRef, useState, type ReactNode } from "react";
 import { LANGUAGE_CHOICES } from "../../components/form/locale-choices";
 import { useBook } from "../../hooks/useBook";
 import { useRead } from "../../hooks/useRead";
+import { useStore } from "../../hooks/useStore";
 import { useWrite } from "../../hooks/useWrite";
 import { useToday } from "../../state/today";
 import { translatorFor, useTranslator } from "../../state/translator";
 import { ChoiceChip, StatementControls } from "./ChoiceChips";
-import { attempt, statementFor, useChoices, useNoteStatements, usePaper } from "./choices";
+import { attempt, checkChoices, statementFor, useChoices, useNoteStatements, usePaper } from "./choices";
+import type { Paperwork } from "./paperwork";
 import { ReportScreen } from "./ReportScreen";
-import { ledgerOf, statementPaperwork } from "./statementPaperwork";
+import { statementPaperwork } from "./statementPaperwork";
+import { usePreviewLimit } from "./usePreviewLimit";
+
+interface Answer {
+  statement: PartyStatement;
+  translator: Translator;
+}
 
 export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
   const { t, language: appLanguage } = useTranslator();
-  const [book, today, write, noteStatements] = [useBook(), useToday(), useWrite(), useNoteStatements()];
+  const [book, store, today] = [useBook(), useStore(), useToday()];
+  const [write, noteStatements] = [useWrite(), useNoteStatements()];
   const [choices, choose] = useChoices("statement", "sinceSettled");
   const [paper] = usePaper();
   const [picked, setPicked] = useState<Language>();
 
+  const { span, kind, from, to, notes } = choices;
+  const [limit, raiseLimit] = usePreviewLimit([span, kind, from, to]);
+  const { refusal } = attempt(() => checkChoices(choices));
+
+  async function read(db: Db, rows?: number): Promise<Answer> {
+    const statementOf = (ledger: PartyLedger): PartyStatement => statementFor(ledger, choices, book, today);
+    const statement = await partyStatement(db, book.id, partyId, statementOf, rows);
+    return { statement, translator: await translatorFor(picked ?? statement.party.language ?? appLanguage) };
+  }
   const query = useRead(
-    [partyId, picked, appLanguage],
-    async (db) => {
-      const ledger = await ledgerOf(db, book.id, partyId);
-      return { ledger, translator: await translatorFor(picked ?? ledger.party.language ?? appLanguage) };
-    },
-    { keepPrevious: true },
+    [partyId, span, kind, from, to, limit, picked, appLanguage, today],
+    (db) => read(db, limit),
+    { keepPrevious: true, enabled: !refusal },
   );
   const { data } = query;
-  const outcome = useMemo(
-    () =>
-      data &&
-      attempt(() => {
-        const statement = statementFor(data.ledger, choices, book, today);
-        const issue = { book, translator: data.translator, today, notes: choices.notes };
-        return { statement, paperwork: statementPaperwork(statement, issue, paper) };
-      }),
-    [data, choices, book, today, paper],
+  const paperworkOf = useCallback(
+    ({ statement, translator }: Answer) =>
+      statementPaperwork(statement, { book, translator, today, notes }, paper),
+    [book, today, notes, paper],
   );
+  const paperwork = useMemo(() => data && paperworkOf(data), [data, paperworkOf]);
+
+  const sent = useRef<PartyStatement>(null);
+  async function whole(): Promise<Paperwork> {
+    const answer = await store.read(read);
+    sent.current = answer.statement;
+    return paperworkOf(answer);
+  }
 
   const chooseLanguage = (language: Language): void => {
     setPicked(language);
@@ -48,10 +68,12 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
     <ReportScreen
       title={t("statements.title")}
       query={query}
-      paperwork={outcome?.made?.paperwork}
-      refusal={outcome?.refusal}
+      paperwork={refusal ? undefined : paperwork}
+      whole={whole}
+      onMore={data && "isCut" in data.statement ? () => query.isCurrent && raiseLimit() : undefined}
+      refusal={refusal}
       pdfLabel={t("statements.shareStatement")}
-      onShared={(format) => format === "pdf" && noteStatements([outcome!.made!.statement])}
+      onShared={(format) => format === "pdf" && noteStatements([sent.current!])}
     >
       <StatementControls choices={choices} onChange={choose}>
         <ChoiceChip

@@ -1,5 +1,6 @@
 import {
   activityStatement,
+  checkPeriod,
   isDay,
   may,
   monthOf,
@@ -61,18 +62,26 @@ export function checkedDay(day: Day): Day {
   return day;
 }
 
+/** Refuses custom dates that give no statement. */
+export function checkChoices({ span, kind, from, to }: StatementChoices): void {
+  if (span !== "custom") return;
+  checkedDay(to);
+  if (kind === "activity") checkPeriod({ from: checkedDay(from), to });
+}
+
 export function statementFor(
   ledger: PartyLedger,
   choices: StatementChoices,
   book: Book,
   today: Day,
 ): PartyStatement {
+  checkChoices(choices);
   const { span, kind } = choices;
   const { from, to } =
     span === "custom" ? choices : statementPeriod(span, ledger.lines, today, book.yearStartMonth);
   return kind === "outstanding"
-    ? outstandingStatement(ledger, checkedDay(to), today)
-    : activityStatement(ledger, { from: checkedDay(from), to: checkedDay(to) }, today);
+    ? outstandingStatement(ledger, to, today)
+    : activityStatement(ledger, { from, to }, today);
 }
 
 /** The outcome of `make`, or why it was refused. */

@@ -1,6 +1,5 @@
-import { Refusal, type PartyLedger, type PartyStatement } from "@daybook/core";
+import type { PartyStatement } from "@daybook/core";
 import { nameParts, partyReport, partySheet, type Paper, type StatementIssue } from "@daybook/documents";
-import { partyLedgers, type Db } from "@daybook/store";
 import type { Paperwork } from "./paperwork";
 
 export const statementPaperwork = (
@@ -14,9 +13,3 @@ export const statementPaperwork = (
   report: () => partyReport(statement, issue),
   sheets: () => [partySheet([statement], issue)],
 });
-
-export async function ledgerOf(db: Db, bookId: string, partyId: string): Promise<PartyLedger> {
-  const [ledger] = await partyLedgers(db, bookId, [partyId]);
-  if (!ledger) throw new Refusal("recordMissing");
-  return ledger;
-}

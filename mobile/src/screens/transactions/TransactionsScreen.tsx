@@ -1,4 +1,4 @@
-import { flowsOf, may, sumOf } from "@daybook/core";
+import { countOf, flowsOf, may } from "@daybook/core";
 import { listSubtotals, listTransactions, type TransactionFilter, type TransactionRow } from "@daybook/store";
 import { useState, type ReactNode } from "react";
 import { View } from "react-native";
@@ -40,7 +40,7 @@ function Totals({
       {subtotals && flows && (
         <>
           <Text look="small" tone="muted" className="grow">
-            {t("transactions.count", { count: Number(sumOf(subtotals, ({ count }) => count)) })}
+            {t("transactions.count", { count: countOf(subtotals) })}
           </Text>
           {flows.moneyIn > 0n && (
             <Text look="label" tone="positive" tabular>

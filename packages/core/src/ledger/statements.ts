@@ -41,9 +41,17 @@ export interface ActivityStatement extends Period {
   got: bigint;
   closing: bigint;
   ageing: Ageing;
+  /** For a preview: only the first rows are here. The sums are those of all rows, but the ageing is not to be shown. */
+  isCut?: true;
 }
 
 export type PartyStatement = ActivityStatement | OutstandingStatement;
+
+/** What a statement closes on, without its rows. */
+export interface Standing extends Pick<PartyStatement, "party" | "to" | "closing" | "ageing"> {
+  /** The earliest due date among the open amounts. */
+  oldestDue: Day | null;
+}
 
 /** The open amounts of transactions with no party, which never settle each other, one side at a time. */
 export interface UnnamedBalance {
@@ -66,6 +74,8 @@ export interface BalancesStatement {
   /** The sum of the positive balances, and of the negative ones, never netted. `toPay` is negative. */
   toCollect: { total: bigint; ageing: Ageing };
   toPay: { total: bigint; ageing: Ageing };
+  /** For a preview: only the first rows are here, those who owe first. The totals are of all, the ageing of these. */
+  isCut?: true;
 }
 
 export type StatementKind = (PartyStatement | BalancesStatement)["kind"];

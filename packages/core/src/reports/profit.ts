@@ -83,6 +83,9 @@ export function profitAndLoss(subtotals: readonly Subtotal[]): ProfitAndLoss {
   };
 }
 
+export const countOf = (subtotals: readonly Pick<Subtotal, "count">[]): number =>
+  Number(sumOf(subtotals, ({ count }) => count));
+
 /** What a list of transactions adds up to on each side, as its rows are signed. */
 export function flowsOf(subtotals: readonly Summed[]): { moneyIn: bigint; moneyOut: bigint } {
   return {

@@ -1,21 +1,10 @@
 import { AGE_BUCKETS, magnitude, type Ageing, type BalanceRow, type BalancesStatement } from "@daybook/core";
 import type { Translator } from "@daybook/i18n";
-import { letterhead, rowOf, type Issue } from "./letterhead";
+import { letterhead, lineWhenRead, rowOf, type Issue } from "./letterhead";
 import type { Report, ReportRow } from "./model";
 
 export const balanceName = (row: BalanceRow, { t }: Translator): string =>
   row.party ? row.party.name : t(`unnamed.${row.role}`);
-
-/** A preview shows a handful of what may be thousands of lines, so each is put in words when it is first read. */
-function lineWhenRead(textsOf: () => string[]): ReportRow {
-  let cells: ReportRow["cells"] | undefined;
-  return {
-    style: "line",
-    get cells() {
-      return (cells ??= rowOf("line", textsOf()).cells);
-    },
-  };
-}
 
 /** The book's balances. What is to collect and what is to pay stand apart, so no figure needs a sign. */
 export function balancesReport(statement: BalancesStatement, issue: Issue): Report {
@@ -50,7 +39,7 @@ export function balancesReport(statement: BalancesStatement, issue: Issue): Repo
     ],
     rows:
       statement.rows.length > 0
-        ? [...section("toCollect"), ...section("toPay")]
+        ? [...section("toCollect"), ...section("toPay")].slice(0, statement.isCut ? -1 : undefined)
         : [rowOf("message", [t("documents.noneOpen")])],
   };
 }

@@ -75,3 +75,20 @@ export const rowOf = (style: ReportRow["style"], cells: (string | ReportRow["cel
   style,
   cells: cells.map((cell) => (typeof cell === "string" ? (cell ? { text: cell } : null) : cell)),
 });
+
+/** A preview shows a handful of what may be thousands of lines, so each is put in words when it is first read. */
+export function lineWhenRead(
+  cellsOf: () => Parameters<typeof rowOf>[1],
+  carriedOf?: () => ReportRow["carried"],
+): ReportRow {
+  let cells: ReportRow["cells"] | undefined;
+  return {
+    style: "line",
+    get cells() {
+      return (cells ??= rowOf("line", cellsOf()).cells);
+    },
+    get carried() {
+      return carriedOf?.();
+    },
+  };
+}

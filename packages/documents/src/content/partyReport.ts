@@ -10,7 +10,7 @@ import {
   type PartyStatement,
 } from "@daybook/core";
 import { dotted, isolated } from "../direction";
-import { letterhead, rowOf, typedLines, type Issue } from "./letterhead";
+import { letterhead, lineWhenRead, rowOf, typedLines, type Issue } from "./letterhead";
 import { isPlain, lineName } from "./lineNames";
 import type { Fact, Figure, Report, ReportRow } from "./model";
 import { paymentLinkFor } from "./paymentLink";
@@ -68,18 +68,26 @@ function activityTable(statement: ActivityStatement, issue: StatementIssue): Tab
   const balanceRow = (style: ReportRow["style"], date: string, name: string, amount: bigint): ReportRow =>
     rowOf(style, [day(date), name, ...ifTerms(null), null, null, balance(amount)]);
 
-  const lines = statement.rows.map(({ line, balance: after }) => ({
-    ...rowOf("line", [
-      day(line.date),
-      details(line),
-      ...ifTerms(line.due === line.date ? null : day(line.due)),
-      line[raises] ? bare(line[raises]) : null,
-      line[lowers] ? bare(line[lowers]) : null,
-      balance(after),
-    ]),
-    carried: balance(after),
-  }));
+  const lines = statement.rows.map(({ line, balance: after }) =>
+    lineWhenRead(
+      () => [
+        day(line.date),
+        details(line),
+        ...ifTerms(line.due === line.date ? null : day(line.due)),
+        line[raises] ? bare(line[raises]) : null,
+        line[lowers] ? bare(line[lowers]) : null,
+        balance(after),
+      ],
+      () => balance(after),
+    ),
+  );
   const totals = [bare(statement[raises]), bare(statement[lowers])];
+  const ending = [
+    lines.length > 0
+      ? rowOf("subtotal", [null, t("documents.totalForPeriod"), ...ifTerms(null), ...totals])
+      : rowOf("message", [null, t("documents.noLines")]),
+    balanceRow("total", statement.to, t("documents.closingBalance"), statement.closing),
+  ];
   return {
     summary: [
       { label: t("kinds.opening"), ...balance(statement.opening, money) },
@@ -101,10 +109,7 @@ function activityTable(statement: ActivityStatement, issue: StatementIssue): Tab
         carried: balance(statement.opening),
       },
       ...lines,
-      lines.length > 0
-        ? rowOf("subtotal", [null, t("documents.totalForPeriod"), ...ifTerms(null), ...totals])
-        : rowOf("message", [null, t("documents.noLines")]),
-      balanceRow("total", statement.to, t("documents.closingBalance"), statement.closing),
+      ...(statement.isCut ? [] : ending),
     ],
   };
 }
@@ -113,17 +118,20 @@ function outstandingTable(statement: OutstandingStatement, issue: StatementIssue
   const { t, day, number } = issue.translator;
   const { money, bare, balance, details, result } = wording(statement, issue);
   let soFar = 0n;
-  const lines = statement.rows.map(({ line, open, due, daysLate }) => ({
-    ...rowOf("line", [
-      day(line.date),
-      details(line),
-      due && day(due),
-      daysLate > 0 ? number(daysLate) : null,
-      bare(faceValueOf(line)),
-      balance(open),
-    ]),
-    carried: balance((soFar += BigInt(open))),
-  }));
+  const lines = statement.rows.map(({ line, open, due, daysLate }) => {
+    const carried = (soFar += BigInt(open));
+    return lineWhenRead(
+      () => [
+        day(line.date),
+        details(line),
+        due && day(due),
+        daysLate > 0 ? number(daysLate) : null,
+        bare(faceValueOf(line)),
+        balance(open),
+      ],
+      () => balance(carried),
+    );
+  });
   return {
     summary: [
       { label: t("ageing.notDue"), ...balance(statement.ageing.notDue, money) },
@@ -156,7 +164,7 @@ export function partyReport(statement: PartyStatement, issue: StatementIssue): R
     ...letterhead(issue, t(`documents.titles.${statement.kind}`), statement, party),
     ...(statement.kind === "activity" ? activityTable(statement, issue) : outstandingTable(statement, issue)),
     ageing:
-      closing === 0n
+      closing === 0n || "isCut" in statement
         ? null
         : {
             title: t("documents.ageing"),

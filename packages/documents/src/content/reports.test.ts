@@ -176,11 +176,23 @@ test("a loss is called a loss", () => {
   expect(report.summary.at(-1)).toEqual({ label: "Net loss", text: "$100.00" });
 });
 
+test("a cut statement ends on its last line, with no total or ageing under it", () => {
+  const ledger = ledgerOf([transaction({ amountMinor: 9_000 })]);
+  const party = partyReport({ ...activityStatement(ledger, MARCH, TODAY), isCut: true }, issueOf());
+  const book = balancesReport(
+    { ...balancesStatement([ledger], [], MARCH.to, TODAY), isCut: true },
+    issueOf(),
+  );
+  expect(party.rows.map(({ style }) => style)).toEqual(["line", "line"]);
+  expect(book.rows.map(({ style }) => style)).toEqual(["heading", "line"]);
+  expect(party.ageing).toBeNull();
+});
+
 test("a reminder names what is due, what is late and how to pay; a receipt names what is left", () => {
   const { book, translator } = issueOf({ paymentInstructions: "Till 5521" });
   const payment = entry(-3_500, { kind: "payment", method: "cash" });
   const lines = [transaction({ amountMinor: 9_000 }), entry(1_000, { dueDate: "2026-05-01" }), payment];
-  const statement = outstandingStatement(ledgerOf(lines), MARCH.to, TODAY);
+  const statement = { ...outstandingStatement(ledgerOf(lines), MARCH.to, TODAY), oldestDue: "2026-03-10" };
   expect(reminderText(statement, book, translator)).toBe(
     "Hello Amina Yusuf,\n\nThis is a friendly reminder that $65.00 is due to Corner Bakery as of Mar 31, 2026.\n" +
       "Of that, $55.00 is overdue.\nThe earliest due date is Mar 10, 2026.\n\nTill 5521\n\nThank you.",

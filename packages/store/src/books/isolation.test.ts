@@ -1,4 +1,12 @@
-import { addDays, ENTITIES, monthOf, newId, OWNER_ACCESS, TRANSACTION_TYPES } from "@daybook/core";
+import {
+  activityStatement,
+  addDays,
+  ENTITIES,
+  monthOf,
+  newId,
+  OWNER_ACCESS,
+  TRANSACTION_TYPES,
+} from "@daybook/core";
 import { example } from "@daybook/core/testing";
 import fc from "fast-check";
 import { expect, test } from "vitest";
@@ -37,7 +45,7 @@ const QUERIES = {
   listLoans: (db, book) => api.listLoans(db, book.id),
   listOpen: (db, book, ids) => api.listOpen(db, book.id, ids.party, TODAY),
   listOpenWithout: (db, book, ids) =>
-    api.listOpenWithout(db, { id: ids.party, bookId: book.id, role: "both" }, ids.sale, TODAY),
+    api.listOpenWithout(db, book.id, ids.party, { id: ids.sale, date: TODAY }, TODAY),
   listParties: (db, book) => api.listParties(db, book.id, { search: "amina", bucket: "days1to30" }, TODAY),
   listRecords: (db, book) => Promise.all(ENTITIES.map((entity) => api.listRecords(db, entity, book.id))),
   listSubtotals: (db, book, ids) => api.listSubtotals(db, book, { partyId: ids.party }),
@@ -46,10 +54,15 @@ const QUERIES = {
   owedNow: (db, book) => api.owedNow(db, book.id, TODAY),
   owedByBook: (db, book) => api.owedByBook(db, [book.id], TODAY),
   partyLedgers: (db, book, ids) => api.partyLedgers(db, book.id, [ids.party]),
+  partyStatement: (db, book, ids) =>
+    api
+      .partyStatement(db, book.id, ids.party, (ledger) => activityStatement(ledger, JUNE, TODAY))
+      .catch(({ code }) => code),
   profitByBook: (db, book) => api.profitByBook(db, [{ ...book, access: OWNER_ACCESS }], JUNE),
   profitFor: (db, book) => api.profitFor(db, book, JUNE),
   recordsToExport: (db, book, ids) => api.recordsToExport(db, book, { partyId: ids.party }, true),
   salesOn: (db, book) => api.salesOn(db, book, TODAY),
+  standingOf: (db, book, ids) => api.standingOf(db, book.id, ids.party, TODAY),
   topCustomers: (db, book) => api.topCustomers(db, book.id, JUNE),
 };
 

@@ -10,8 +10,7 @@ import {
 } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import type { Db } from "../database/driver";
-import { listOf } from "../database/rows";
-import { selectCached, withIds, type CachedLine } from "./lines";
+import { linkedLines, selectCached, type CachedLine } from "./lines";
 
 // Settles a change by reading only a few lines of its ledger, however long that is. What is open is the newest
 // lines that add up to the balance (see `openAmounts`), so a change can only move the edge of that run: its
@@ -48,17 +47,6 @@ const FIRST_REACH = 2;
 const WIDENING = 3;
 
 const signOf = (amount: bigint): number => Math.sign(Number(amount));
-
-/** The lines that name another or are named, in these ledgers. They can change wherever they lie. */
-function linkedLines(db: Db, bookId: string, changes: LedgerChange[]): Promise<CachedLine[]> {
-  const naming = sql`from ledgerLines indexed by ledgerLines_naming
-    where partyId in ${listOf(changes.map(({ partyId }) => partyId))} and settlesId is not null`;
-  const named = changes.flatMap(({ gone, added }) =>
-    [...gone, ...added].flatMap((line) => line.settlesId ?? []),
-  );
-  const ids = sql`(select id ${naming} union all select settlesId ${naming} union all select * from ${listOf(named)})`;
-  return selectCached(db, sql`from ledgerLines where ${withIds(bookId, ids)}`);
-}
 
 async function stretchesOf(
   db: Db,
@@ -128,7 +116,11 @@ export async function settleAtEdges(
 ): Promise<Map<string, Outcome>> {
   const outcomes = new Map<string, Outcome>();
   if (changes.length === 0) return outcomes;
-  const linked = groupBy(await linkedLines(db, bookId, changes), (line) => line.partyId);
+  const partyIds = changes.map(({ partyId }) => partyId);
+  const named = changes.flatMap(({ gone, added }) =>
+    [...gone, ...added].flatMap((line) => line.settlesId ?? []),
+  );
+  const linked = groupBy(await linkedLines(db, bookId, partyIds, named), (line) => line.partyId);
   const read = new Map<LedgerChange, Record<Side, Stretch>>();
   for (const change of changes) {
     const outcome = extension(change, linked.get(change.partyId) ?? []);

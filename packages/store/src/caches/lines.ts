@@ -54,3 +54,16 @@ export function withIds(bookId: string, ids: SQL): SQL {
 export const atPlacesOf = (bookId: string, lines: Pick<CachedLine, "partyId" | "date" | "id">[]): SQL =>
   sql`bookId = ${bookId} and (partyId, date, id) in (select value->>0, value->>1, value->>2
     from ${listOf(lines.map(({ partyId, date, id }) => [partyId ?? "", date, id]))})`;
+
+/** The lines in these ledgers that name another or are named, and those with the ids `alsoNamed`. They settle out of turn. */
+export function linkedLines(
+  db: Db,
+  bookId: string,
+  partyIds: string[],
+  alsoNamed: string[] = [],
+): Promise<CachedLine[]> {
+  const naming = sql`from ledgerLines indexed by ledgerLines_naming
+    where partyId in ${listOf(partyIds)} and settlesId is not null`;
+  const ids = sql`(select id ${naming} union all select settlesId ${naming} union all select * from ${listOf(alsoNamed)})`;
+  return selectCached(db, sql`from ledgerLines where ${withIds(bookId, ids)}`);
+}

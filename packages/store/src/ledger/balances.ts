@@ -1,39 +1,48 @@
 import {
-  AGE_BUCKETS,
   ageingTotal,
   balancesStatement,
   earlierOf,
   laterOf,
   statementOfBalances,
-  type Ageing,
+  sumOf,
   type BalancesStatement,
   type Day,
   type PartyBalance,
+  type PartyLedger,
 } from "@daybook/core";
-import { sql, type SQL } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { OPEN_OF_THIS_PARTY } from "../caches/lines";
 import type { Db } from "../database/driver";
-import { selectValue } from "../database/rows";
+import { listOf, selectValue } from "../database/rows";
 import { ageingSums, readAgeing } from "./ageing";
 import { allLines, partyLedgers } from "./lines";
-import { owedNow } from "./owed";
+import { outlinesOf, withLinkedLines, withOpenLines } from "./outline";
+import { balanceOn } from "./owed";
 
-/** The first `limit` parties by name on each side, as they stand now, aged on the day `on`. */
-async function balancesNow(db: Db, bookId: string, on: Day, limit: number): Promise<PartyBalance[]> {
-  const firstWith = (balance: string): SQL => sql`select * from (select rowid from parties
-    where +bookId = ${bookId} and deletedAt is null and balance ${sql.raw(balance)} order by foldedName, id limit ${limit})`;
+/** Most ledgers have a line a day at most, so the outlines of many are no shorter than their lines. */
+const MOST_OUTLINES = 100;
+
+/** The parties' balances by name, as they stand now, aged on the day `on`. */
+async function balancesNow(db: Db, partyIds: string[], on: Day): Promise<PartyBalance[]> {
   const rows = await db.values<[id: string, name: string, sums: string]>(sql`
     select id, name, (select ${ageingSums("open", on)} from ledgerLines where ${OPEN_OF_THIS_PARTY})
-    from parties where rowid in (${firstWith("> 0")} union all ${firstWith("< 0")}) order by foldedName, id`);
+    from parties where id in ${listOf(partyIds)} order by foldedName, id`);
   return rows.map(([id, name, sums]) => {
     const ageing = readAgeing(sums);
     return { party: { id, name }, closing: ageingTotal(ageing), ageing };
   });
 }
 
+/** Enough of each ledger to age it at the end of `day`. */
+async function ledgersUpTo(db: Db, bookId: string, partyIds: string[], day: Day): Promise<PartyLedger[]> {
+  if (partyIds.length > MOST_OUTLINES) return partyLedgers(db, bookId, partyIds);
+  const outlines = await withLinkedLines(db, bookId, await outlinesOf(db, bookId, partyIds));
+  return withOpenLines(db, bookId, outlines, day);
+}
+
 /**
  * The book's balances on `day`. With null: today, or the last line's day if later, as the screens show them.
- * With a `limit`, each side may list no more parties than that. The totals are always those of all.
+ * With a `limit`, it is cut after that many parties, counting first those who owe.
  */
 export async function bookBalances(
   db: Db,
@@ -47,19 +56,34 @@ export async function bookBalances(
     db,
     sql`select max(lastDate) from parties where +bookId = ${bookId}`,
   );
-  const last = laterOf(lastNamed ?? "", unnamed.at(-1)?.date ?? "");
-  const to = day ?? laterOf(today, last);
-  if (to < last) return balancesStatement(await partyLedgers(db, bookId), unnamed, to, today);
+  const to = day ?? [lastNamed ?? "", unnamed.at(-1)?.date ?? ""].reduce(laterOf, today);
+  const isPast = to < (lastNamed ?? "");
+  const closing = isPast ? await balanceOn(db, [bookId], to) : sql`balance`;
+  const [summary] = await db.values<[first: string, count: number, toCollect: string, toPay: string]>(sql`
+    with closings as materialized (
+      select id, foldedName, ${closing} as closing from parties where +bookId = ${bookId} and deletedAt is null)
+    select
+      (select json_group_array(id) from (
+        select id from closings where closing <> 0 order by closing < 0, foldedName, id limit ${limit})),
+      count(*), cast(coalesce(sum(max(closing, 0)), 0) as text), cast(coalesce(sum(min(closing, 0)), 0) as text)
+    from closings where closing <> 0`);
+  const [first, count, toCollect, toPay] = summary!;
+  const ids: string[] = JSON.parse(first);
 
-  // No line is later, so what is open now is what was open then, and the settled lines need not be read.
-  const on = earlierOf(to, today);
-  const statement = statementOfBalances(await balancesNow(db, bookId, on, limit), unnamed, to, today);
-  if (limit < 0) return statement;
-  const { toCollect, toPay } = await owedNow(db, bookId, on);
-  const ageing = Object.fromEntries(AGE_BUCKETS.map((bucket) => [bucket, -toPay.ageing[bucket]])) as Ageing;
+  // With no later line, what is open now is what was open then.
+  const statement = isPast
+    ? balancesStatement(await ledgersUpTo(db, bookId, ids, to), unnamed, to, today)
+    : statementOfBalances(await balancesNow(db, ids, earlierOf(to, today)), unnamed, to, today);
+  if (ids.length === count) return statement;
+
+  const withUnnamed = (named: string, role: string): bigint =>
+    BigInt(named) + sumOf(statement.rows, (row) => (!row.party && row.role === role ? row.closing : 0));
+  const hasAllWhoOwe = statement.rows.some(({ party, closing }) => party && closing < 0n);
   return {
     ...statement,
-    toCollect: { total: toCollect.total, ageing: toCollect.ageing },
-    toPay: { total: -toPay.total, ageing },
+    rows: statement.rows.filter((row) => row.party || (hasAllWhoOwe && row.role === "customer")),
+    toCollect: { ...statement.toCollect, total: withUnnamed(toCollect, "customer") },
+    toPay: { ...statement.toPay, total: withUnnamed(toPay, "supplier") },
+    isCut: true,
   };
 }

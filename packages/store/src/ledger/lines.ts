@@ -1,12 +1,7 @@
 import {
-  byId,
   daysLate,
   groupBy,
-  LAST_DAY,
-  outstandingStatement,
-  type Party,
   searchWords,
-  settleOldestFirst,
   worthOf,
   type Book,
   type Dated,
@@ -79,7 +74,6 @@ export async function listLedger(
     filter.openOnly ? openOfParty(book.id, partyId) : own,
     filter.from && sql`date >= ${filter.from}`,
     filter.to && sql`date <= ${filter.to}`,
-
     ...words,
   );
   const rows = await select(db, LINE_ROW, sql`from ledgerLines ${newestFirst(condition, page)}`);
@@ -120,65 +114,46 @@ export async function listOpen(db: Db, bookId: string, partyId: string, today: D
   }));
 }
 
+export const selectLines = (db: Db, rest: SQL): Promise<LedgerLine[]> => select(db, LINE, rest);
+
 /** Every line of a party, or with null, the open transactions that have no party. */
 export function allLines(db: Db, bookId: string, partyId: string | null): Promise<LedgerLine[]> {
-  return select(db, LINE, sql`from ledgerLines where ${ofParty(bookId, partyId)} order by date, id`);
+  return selectLines(db, sql`from ledgerLines where ${ofParty(bookId, partyId)} order by date, id`);
 }
 
-/** What core's statements are built from: the given parties, or all, by name, each with all of its lines. */
-export async function partyLedgers(
+export const linesOfParties = (bookId: string, partyIds: readonly string[]): SQL =>
+  sql`from ledgerLines where bookId = ${bookId} and partyId in ${listOf(partyIds)}`;
+
+/** The parties by name, each with its own of `lines`. */
+export async function ledgersFrom(
   db: Db,
   bookId: string,
-  partyIds?: readonly string[],
+  partyIds: readonly string[],
+  lines: LedgerLine[],
 ): Promise<PartyLedger[]> {
-  const chosen = (column: SQL): SQL =>
-    allOf(sql`bookId = ${bookId}`, partyIds && sql`${column} in ${listOf(partyIds)}`);
   const parties = await selectRecords(
     db,
     "party",
-    sql`where ${chosen(sql`id`)} and deletedAt is null order by foldedName, id`,
-  );
-  const lines = await select(
-    db,
-    LINE,
-    sql`from ledgerLines where ${chosen(sql`partyId`)} order by partyId, date, id`,
+    sql`where id in ${listOf(partyIds)} and +bookId = ${bookId} and deletedAt is null order by foldedName, id`,
   );
   const linesByParty = groupBy(lines, (line) => line.partyId);
   return parties.map((party) => ({ party, lines: linesByParty.get(party.id) ?? [] }));
 }
 
-export interface LineDetail {
-  line: LineRow;
-  /** The opposite lines that it settled or that settled it, and by how much. */
-  counterparts: { line: LedgerLine; amount: number }[];
+/** What core's statements are built from: the parties by name, each with all of its lines. */
+export async function partyLedgers(
+  db: Db,
+  bookId: string,
+  partyIds: readonly string[],
+): Promise<PartyLedger[]> {
+  const lines = await selectLines(db, sql`${linesOfParties(bookId, partyIds)} order by partyId, date, id`);
+  return ledgersFrom(db, bookId, partyIds, lines);
 }
 
 export async function findLine(db: Db, bookId: string, id: string): Promise<LineRow | null> {
   return (
     (await select(db, LINE_ROW, sql`from ledgerLines where ${withIds(bookId, listOf([id]))}`))[0] ?? null
   );
-}
-
-export async function lineDetail(db: Db, bookId: string, id: string): Promise<LineDetail | null> {
-  const line = await findLine(db, bookId, id);
-  if (!line) return null;
-  const lines = line.partyId ? await allLines(db, bookId, line.partyId) : [];
-  const linesById = byId(lines);
-  const counterparts = settleOldestFirst(lines)
-    .filter(({ gaveId, gotId }) => gaveId === id || gotId === id)
-    .map(({ gaveId, gotId, amount }) => ({ line: linesById.get(gaveId === id ? gotId : gaveId)!, amount }));
-  return { line, counterparts };
-}
-
-/** A party's open lines as they would be without the line `exceptId`, which is being edited. */
-export async function listOpenWithout(
-  db: Db,
-  party: Party,
-  exceptId: string,
-  today: Day,
-): Promise<OpenRow[]> {
-  const lines = (await allLines(db, party.bookId, party.id)).filter(({ id }) => id !== exceptId);
-  return outstandingStatement({ party, lines }, LAST_DAY, today).rows;
 }
 
 export async function countLines(db: Db, bookId: string, partyId: string): Promise<number> {

@@ -1,8 +1,8 @@
-import { ageingTotal, overdueOf, type Ageing, type Day } from "@daybook/core";
+import { AGE_BUCKETS, ageingTotal, overdueOf, type Ageing, type Day } from "@daybook/core";
 import { sql, type SQL } from "drizzle-orm";
 import { openOfParty } from "../caches/lines";
 import type { Db } from "../database/driver";
-import { exact, listOf, select, shapeOf } from "../database/rows";
+import { exact, listOf, select, selectValue, shapeOf } from "../database/rows";
 import { dueTotals } from "../schema/caches";
 import { ageingSums, readAgeing } from "./ageing";
 import type { Side } from "./parties";
@@ -15,6 +15,12 @@ export interface OwedSide {
 
 /** Both sides as positive figures, never netted. */
 export type Owed = Record<Side, OwedSide>;
+
+/** Both sides as one, signed as a balance is. */
+export const netAgeing = ({ toCollect, toPay }: Owed): Ageing =>
+  Object.fromEntries(
+    AGE_BUCKETS.map((bucket) => [bucket, toCollect.ageing[bucket] - toPay.ageing[bucket]]),
+  ) as Ageing;
 
 const BOTH_SIDES = { toCollect: exact("sum(toCollect)"), toPay: exact("sum(toPay)") };
 const TOTALS = shapeOf<Record<Side, bigint> & { bookId: string }>(dueTotals, ["bookId"], BOTH_SIDES);
@@ -41,6 +47,21 @@ export async function owedNow(db: Db, bookId: string, today: Day, partyId?: stri
   return { toCollect: toCollect!, toPay: toPay! };
 }
 
+/**
+ * An expression for the balance, at the end of `day`, of the row of `parties` that a query is at. It counts from
+ * whichever end of these books is nearer.
+ */
+export async function balanceOn(db: Db, bookIds: string[], day: Day): Promise<SQL> {
+  const isEarly = await selectValue<number | null>(
+    db,
+    sql`select sum(iif(date <= ${day}, count, -count)) < 0 from dayTotals where bookId in ${listOf(bookIds)}`,
+  );
+  const sumOver = (dates: SQL): SQL => sql`(select coalesce(sum(gave - got), 0) from ledgerLines
+    where ledgerLines.bookId = parties.bookId and partyId = parties.id and ${dates})`;
+  const counted = isEarly ? sumOver(sql`date <= ${day}`) : sql`balance - ${sumOver(sql`date > ${day}`)}`;
+  return sql`iif(lastDate > ${day}, ${counted}, balance)`;
+}
+
 /** Each book's totals at the end of `day`, or with null as they stand now. */
 export async function owedByBook(
   db: Db,
@@ -48,10 +69,11 @@ export async function owedByBook(
   day: Day | null,
 ): Promise<Map<string, Record<Side, bigint>>> {
   const inBooks = sql`where bookId in ${listOf(bookIds)}`;
-  const lines = sql`from ledgerLines ${inBooks} and date <= ${day}`;
+  // The offset keeps SQLite from working each balance out once for each side.
   const source = day
-    ? asDueTotals(sql`select bookId, sum(gave - got) as open ${lines} and partyId <> '' group by bookId, partyId
-        union all select bookId, gave - got ${lines} and partyId = ''`)
+    ? asDueTotals(sql`select bookId, ${await balanceOn(db, bookIds, day)} as open from parties ${inBooks}
+        union all select bookId, gave - got from ledgerLines ${inBooks} and partyId = '' and date <= ${day}
+        limit -1 offset 0`)
     : sql`dueTotals ${inBooks}`;
   const totals = await select(db, TOTALS, sql`from ${source} group by bookId`);
   const byBook = new Map(bookIds.map((id) => [id, { toCollect: 0n, toPay: 0n }]));

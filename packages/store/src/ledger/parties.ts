@@ -18,15 +18,15 @@ import { parties } from "../schema/records";
 import { PAGE_SIZE } from "../transactions/list";
 import { inBucket } from "./ageing";
 
-interface Standing {
+interface Owing {
   /** Positive when the party owes. */
   balance: bigint;
   /** The earliest due date among its open amounts. */
   oldestDue: Day | null;
 }
 
-export type PartyRow = Pick<Party, "id" | "name" | "role" | "contact" | "archived"> & Standing;
-export type PartyAccount = Party & Standing;
+export type PartyRow = Pick<Party, "id" | "name" | "role" | "contact" | "archived"> & Owing;
+export type PartyAccount = Party & Owing & { lastDate: Day | null };
 
 export const PARTY_STATES = ["owing", "overdue", "advance", "settled", "archived"] as const;
 export const PARTY_SORTS = ["amount", "oldestDue", "latest", "name"] as const;
@@ -45,9 +45,9 @@ export interface PartyFilter {
   sort?: PartySort;
 }
 
-const STANDING = { balance: exact("parties.balance") };
-const ROW = shapeOf<PartyRow>(parties, ["id", "name", "role", "contact", "archived", "oldestDue"], STANDING);
-const ACCOUNT = shapeOf<PartyAccount>(parties, [...fieldsOf("party"), "oldestDue"], STANDING);
+const OWING = { balance: exact("parties.balance") };
+const ROW = shapeOf<PartyRow>(parties, ["id", "name", "role", "contact", "archived", "oldestDue"], OWING);
+const ACCOUNT = shapeOf<PartyAccount>(parties, [...fieldsOf("party"), "oldestDue", "lastDate"], OWING);
 
 const ORDERS: Record<PartySort, SQL> = {
   amount: sql`abs(parties.balance) desc, foldedName`,
@@ -91,7 +91,6 @@ export function listParties(
     !filter.state && !filter.side && !filter.bucket && words.length === 0 && sql`not archived`,
     ...words.map(nameOrPhoneHas),
   );
-
   return select(
     db,
     ROW,
