@@ -1,9 +1,10 @@
 import { billState, may, type BillPayment, type BillStanding } from "@daybook/core";
-import { billHistory, findBill, PAGE_SIZE, undoBillPayment, type Expensed } from "@daybook/store";
-import { useState, type ReactNode } from "react";
+import { billHistory, findBill, undoBillPayment, type Expensed } from "@daybook/store";
+import type { ReactNode } from "react";
 import { Button, IconButton } from "../../components/Button";
-import { Card, Columns, RowGroup } from "../../components/Card";
+import { Card, Columns } from "../../components/Card";
 import { Figure } from "../../components/Figure";
+import { HistoryGroup } from "../../components/HistoryGroup";
 import { RecordScreen } from "../../components/layout/RecordScreen";
 import { Screen } from "../../components/layout/Screen";
 import { dotted, Row } from "../../components/Row";
@@ -28,33 +29,30 @@ const STATE_WORDS = {
 function History({ payments }: { payments: Payment[] }): ReactNode {
   const { t, day } = useTranslator();
   const [book, write, remarkOn] = [useBook(), useWrite(), useExpenseRemark()];
-  const [isWhole, setWhole] = useState(false);
-  const shown = isWhole ? payments : payments.slice(0, PAGE_SIZE);
-  const seeAll = { label: t("common.seeAll"), onPress: () => setWhole(true) };
-  return (
-    <RowGroup title={t("bills.history")} action={shown.length < payments.length ? seeAll : undefined}>
-      {shown.map(({ id, paidOn, forDueDate, amountMinor }, i) => (
-        <Row
-          key={id}
-          title={t("bills.paidOn", { day: day(paidOn) })}
-          subtitle={dotted(t("parties.dueOn", { day: day(forDueDate) }), remarkOn(shown[i]!))}
-          value={book.money(amountMinor)}
-          trailing={
-            may(book.access, "delete", "billPayment") && (
-              <IconButton
-                label={t("bills.undoPayment", { day: day(forDueDate) })}
-                icon="restore"
-                tone="muted"
-                onPress={() =>
-                  write((writer) => undoBillPayment(writer, book.id, id), t("bills.paymentUndone"))
-                }
-              />
-            )
-          }
-        />
-      ))}
-    </RowGroup>
-  );
+  const renderRow = (payment: Payment): ReactNode => {
+    const { id, paidOn, forDueDate, amountMinor } = payment;
+    return (
+      <Row
+        key={id}
+        title={t("bills.paidOn", { day: day(paidOn) })}
+        subtitle={dotted(t("parties.dueOn", { day: day(forDueDate) }), remarkOn(payment))}
+        value={book.money(amountMinor)}
+        trailing={
+          may(book.access, "delete", "billPayment") && (
+            <IconButton
+              label={t("bills.undoPayment", { day: day(forDueDate) })}
+              icon="restore"
+              tone="muted"
+              onPress={() =>
+                write((writer) => undoBillPayment(writer, book.id, id), t("bills.paymentUndone"))
+              }
+            />
+          )
+        }
+      />
+    );
+  };
+  return <HistoryGroup title={t("bills.history")} items={payments} renderRow={renderRow} />;
 }
 
 function BillDetails({ bill, payments }: { bill: BillStanding; payments: Payment[] }): ReactNode {

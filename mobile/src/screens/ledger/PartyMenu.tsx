@@ -1,6 +1,7 @@
 import { magnitude, may } from "@daybook/core";
 import { countLines, type PartyAccount } from "@daybook/store";
-import type { ReactNode } from "react";
+import { useState, type ReactNode } from "react";
+import { IconButton } from "../../components/Button";
 import { MenuSheet } from "../../components/PickerSheet";
 import { useBook } from "../../hooks/useBook";
 import { useRead } from "../../hooks/useRead";
@@ -11,11 +12,11 @@ import { useTranslator } from "../../state/translator";
 
 interface Props {
   party: PartyAccount;
-  onClose: () => void;
+
   onGone: () => void;
 }
 
-export function PartyMenu({ party, onClose, onGone }: Props): ReactNode {
+function Actions({ party, onClose, onGone }: Props & { onClose: () => void }): ReactNode {
   const { t } = useTranslator();
   const [book, write, { push }] = [useBook(), useWrite(), useNavigator()];
   const { id: partyId, name, role, balance, oldestDue, archived } = party;
@@ -99,5 +100,16 @@ export function PartyMenu({ party, onClose, onGone }: Props): ReactNode {
           isUnused && { label: t("common.delete"), icon: "delete", destructive: true, onPress: remove },
       ]}
     />
+  );
+}
+
+export function PartyMenu(props: Props): ReactNode {
+  const { t } = useTranslator();
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton label={t("common.moreActions")} icon="more" onPress={() => setOpen(true)} />
+      {isOpen && <Actions {...props} onClose={() => setOpen(false)} />}
+    </>
   );
 }

@@ -124,7 +124,7 @@ interface ViewProps {
 function PartyView({ detail, lines, Frame, onGone }: ViewProps): ReactNode {
   const { t } = useTranslator();
   const [{ access }, { push }] = [useBook(), useNavigator()];
-  const [isMenuOpen, setMenuOpen] = useState(false);
+
   const { id: partyId, name, role } = detail.party;
   const mayWrite = may(access, "update", "party");
   const isSupplier = role === "supplier";
@@ -140,7 +140,7 @@ function PartyView({ detail, lines, Frame, onGone }: ViewProps): ReactNode {
               icon="edit"
               onPress={() => push("PartyForm", { id: partyId })}
             />
-            <IconButton label={t("common.moreActions")} icon="more" onPress={() => setMenuOpen(true)} />
+            <PartyMenu party={detail.party} onGone={onGone} />
           </>
         )
       }
@@ -165,7 +165,6 @@ function PartyView({ detail, lines, Frame, onGone }: ViewProps): ReactNode {
       }
     >
       <Ledger detail={detail} {...lines} />
-      {isMenuOpen && <PartyMenu party={detail.party} onClose={() => setMenuOpen(false)} onGone={onGone} />}
     </Frame>
   );
 }

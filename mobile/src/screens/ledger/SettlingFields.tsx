@@ -1,5 +1,5 @@
 import { previewPayment, type LedgerEntry, type OpenRow } from "@daybook/core";
-import type { ReactNode } from "react";
+import { useMemo, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { RowGroup } from "../../components/Card";
 import { SelectField } from "../../components/form/ChoiceFields";
@@ -29,8 +29,10 @@ export function SettlingFields({ open, direction, previews = true, tellsOfExcess
   const [book, { peek }] = [useBook(), useAmounts()];
   const [typed, settlesId] = useWatch({ name: ["amountMinor", "settlesId"] });
   const amountMinor = peek(typed);
-  const preview =
-    previews && amountMinor ? previewPayment(open, { direction, amountMinor, settlesId }) : null;
+  const preview = useMemo(
+    () => (previews && amountMinor ? previewPayment(open, { direction, amountMinor, settlesId }) : null),
+    [previews, open, direction, amountMinor, settlesId],
+  );
   const choices = open
     .filter((row) => row.open > 0 === (direction === "got"))
     .map(({ line, open: amount }): Choice<string | null> => ({

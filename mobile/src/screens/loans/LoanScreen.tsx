@@ -2,8 +2,9 @@ import { isLoanOverdue, may } from "@daybook/core";
 import { findLoan, type LoanWithRepayments } from "@daybook/store";
 import type { ReactNode } from "react";
 import { Button, IconButton } from "../../components/Button";
-import { Card, Columns, RowGroup } from "../../components/Card";
+import { Card, Columns } from "../../components/Card";
 import { Figure, ProgressBar } from "../../components/Figure";
+import { HistoryGroup } from "../../components/HistoryGroup";
 import { RecordScreen } from "../../components/layout/RecordScreen";
 import { Screen } from "../../components/layout/Screen";
 import { Notice } from "../../components/Notice";
@@ -63,16 +64,18 @@ function LoanDetails({ loan }: { loan: LoanWithRepayments }): ReactNode {
           <ShareReminder message={message} />
         </>
       )}
-      <RowGroup title={t("loans.repayments")}>
-        {loan.repayments.map((repayment) => (
+      <HistoryGroup
+        title={t("loans.repayments")}
+        items={loan.repayments}
+        renderRow={(repayment) => (
           <Row
             key={repayment.id}
             title={day(repayment.date)}
             value={money(repayment.amountMinor)}
             onPress={mayEdit ? () => navigate("Repayment", { loanId: id, id: repayment.id }) : undefined}
           />
-        ))}
-      </RowGroup>
+        )}
+      />{" "}
     </Screen>
   );
 }

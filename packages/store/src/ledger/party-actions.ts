@@ -11,7 +11,7 @@ import {
 } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import type { Db } from "../database/driver";
-import { getRecord, listRecords } from "../database/records";
+import { getRecord, listRecords, selectRecords } from "../database/records";
 import type { Writer } from "../writing/writer";
 
 export type OpeningBalance = Pick<LedgerEntry, "direction" | "amountMinor" | "date">;
@@ -29,7 +29,7 @@ export async function partyNamed(
 
 export async function findOpening(db: Db, bookId: string, partyId: string): Promise<LedgerEntry | null> {
   const openings = sql`select id from ledgerLines where bookId = ${bookId} and partyId = ${partyId} and kind = 'opening'`;
-  return (await listRecords(db, "ledgerEntry", bookId, sql`id in (${openings})`))[0] ?? null;
+  return (await selectRecords(db, "ledgerEntry", sql`where id in (${openings}) order by id`))[0] ?? null;
 }
 
 /** Saves a party with its opening balance, which is an ordinary ledger entry. Null means that it has none. */
