@@ -1,4 +1,4 @@
-import { Refusal, type Book, type Entity } from "@daybook/core";
+import { ENTITIES, Refusal, type Book, type Entity } from "@daybook/core";
 import type { Db } from "../database/driver";
 import type { Writer } from "../writing/writer";
 import { backupWriter, openBackup } from "./file";
@@ -68,6 +68,7 @@ export async function restoreBackup(
 export async function copyBooks(guest: Db, writer: Writer): Promise<MergeResult> {
   const books = await ownBooks(guest);
   const merge = await Merge.begin(writer, books, null);
-  await eachPage(guest, books, (page) => merge.add(page));
+  // An account takes no Activity, so that is not read.
+  await eachPage(guest, books, (page) => merge.add(page), ENTITIES);
   return merge.finish();
 }

@@ -16,7 +16,7 @@ import { selectRecords, storedRecords } from "../database/records";
 import { listOf } from "../database/rows";
 import { activity } from "../schema/sync";
 import { recordChanges } from "../sync/queue";
-import { putRecords } from "../writing/put";
+import { dropRecords, putRecords } from "../writing/put";
 import { idsInUse } from "../writing/usage";
 import type { Writer } from "../writing/writer";
 import type { Page } from "./pages";
@@ -46,6 +46,8 @@ export class Merge {
   /** The states that records take at the end. */
   private readonly last = new Map<Entity, AnyRecord[]>(ENTITIES.map((entity) => [entity, []]));
   private readonly opened = new Set<string>();
+  /** Books that are new here. They are queued first but stored last, so that their ledgers are derived in one go. */
+  private readonly arriving: AnyRecord[] = [];
 
   private constructor(
     private readonly writer: Writer,
@@ -86,10 +88,19 @@ export class Merge {
       return entity !== "book" && stored.has(record.id) ? [] : asOpen(entity, record);
     });
     await this.put(entity, now, stored);
+    if (entity !== "book") return;
+    const fresh = now.filter(({ id }) => !stored.has(id));
+    this.arriving.push(...fresh);
+    await dropRecords(
+      this.writer.db,
+      "book",
+      fresh.map(({ id }) => id),
+    );
   }
 
   async finish(): Promise<MergeResult> {
     const { db } = this.writer;
+    await putRecords(db, "book", this.arriving.splice(0));
     for (const entity of [...PARENTS].reverse()) {
       const deletedHere = await selectRecords(
         db,
@@ -191,7 +202,7 @@ export class Merge {
     );
     if (!author.userId) return;
     const books = await storedRecords(db, "book", new Set(records.map(({ bookId }) => bookId)));
-    await recordChanges(db, changes, author.userId, byId(books));
+    await recordChanges(db, changes, author.userId, byId([...books, ...(this.arriving as Book[])]));
   }
 
   /** An account's history is the server's, which logs these records as they arrive. A guest's comes with them. */

@@ -62,9 +62,10 @@ export async function eachPage(
   db: Db,
   books: Book[],
   take: (page: Page) => void | Promise<void>,
+  entities = PAGE_ENTITIES,
 ): Promise<void> {
   const bookIds = listOf(books.map(({ id }) => id));
-  for (const entity of PAGE_ENTITIES.filter((name) => name !== "book")) {
+  for (const entity of entities.filter((name) => name !== "book")) {
     for (let after: string | undefined = ""; after !== undefined;) {
       const rest: SQL = sql`where +bookId in ${bookIds} and id > ${after} order by id limit ${PAGE_SIZE}`;
       const page: Page =

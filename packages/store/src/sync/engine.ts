@@ -1,7 +1,8 @@
 import { Refusal } from "@daybook/core";
 import type { Store } from "../store";
 import type { Api } from "./api";
-import { exchangeChanges, type Progress } from "./exchange";
+import type { Progress } from "./calls";
+import { exchangeChanges } from "./exchange";
 import { countNotSaved } from "./not-saved";
 import { countPending } from "./outbox";
 import { signal, type Watched } from "./signal";

@@ -2,7 +2,7 @@ export { serverAddress } from "./address";
 export { openApi, type Api, type Credentials } from "./api";
 export type { Account } from "./connection";
 export { startSync, type Sync, type SyncStatus } from "./engine";
-export type { Progress } from "./exchange";
+export type { Progress } from "./calls";
 export { discardNotSaved, listNotSaved, retryNotSaved, type NotSaved } from "./not-saved";
 export { countPending } from "./outbox";
 export type { Watched } from "./signal";

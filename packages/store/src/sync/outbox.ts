@@ -31,14 +31,13 @@ export async function unqueue(db: Db, changes: Queued[]): Promise<void> {
   await db.run(sql`delete from outbox where seq in ${listOf(changes.map(({ seq }) => seq))}`);
 }
 
-/** The first changes of the queue, as many as fit in one push. */
-export async function nextBatch(db: Db, size: number): Promise<Queued[]> {
-  const lengths = await db.values<[number]>(
-    sql`select length(payload) from outbox order by seq limit ${size}`,
-  );
+/** The first changes of the queue, or the first that follow `after`: as many as fit in one push. */
+export async function nextBatch(db: Db, size: number, after?: Queued): Promise<Queued[]> {
+  const inOrder = sql`${after && sql`where seq > ${after.seq}`} order by seq`;
+  const lengths = await db.values<[number]>(sql`select length(payload) from outbox ${inOrder} limit ${size}`);
   let characters = 0;
   const count = lengths.filter(([length]) => (characters += length) <= BATCH_CHARACTERS).length;
-  return selectQueued(db, sql`order by seq limit ${Math.max(1, count)}`);
+  return selectQueued(db, sql`${inOrder} limit ${Math.max(1, count)}`);
 }
 
 /** What a member holds of a party without the ledger right. The blanks are not theirs to send. */
