@@ -1,6 +1,6 @@
 import { personalBookId } from "@daybook/core";
 import { createBook, holdsAmounts, listBooks, listRecords, type Db, type Store } from "@daybook/store";
-import { copyBooks } from "@daybook/store/backup";
+import { copyBooks, type OnProgress } from "@daybook/store/backup";
 import { useAccounts } from "../state/accounts";
 import { useSettings } from "../state/settings";
 import { storeOf } from "../state/stores";
@@ -27,17 +27,17 @@ export async function booksToUpload(): Promise<string[]> {
   return (await storeOf(formerUserId())).read(namesOfBooksInUse);
 }
 
-async function upload(store: Store): Promise<void> {
+/** Brings the books that were open before into the account, from where they sync. */
+export async function uploadBooks(store: Store, onProgress: OnProgress): Promise<void> {
   const userId = formerUserId();
   const former = await storeOf(userId);
-  await former.read((db) => store.write((writer) => copyBooks(db, writer)));
+  await former.read((db) => store.write((writer) => copyBooks(db, writer, onProgress)));
   // Left in place, the books would still show after a sign-out that keeps no copy.
   if (userId === null || (await countUnsent(userId)) === 0) await eraseCopy(userId);
 }
 
 /** Makes the account ready for use. Its store must have synced, so that it is known what the account holds. */
-export async function settleIn(store: Store, { uploading }: { uploading: boolean }): Promise<void> {
-  if (uploading) await upload(store);
+export async function settleIn(store: Store): Promise<void> {
   await store.write(async (writer) => {
     if ((await listBooks(writer.db)).some(({ kind, sample }) => kind === "personal" && !sample)) return;
     await createBook(writer, {

@@ -1,6 +1,7 @@
 import { Mutex } from "async-mutex";
 import { connect, explainFailure, inTransaction, type Db, type Driver } from "./database/driver";
 import { migrate } from "./database/migrate";
+import { writeBehind } from "./database/write-behind";
 import { Writer, type Author } from "./writing/writer";
 
 /** One account's database, or the guest's. Queries and actions are plain functions that it runs. */
@@ -20,11 +21,8 @@ const LONGEST_RUN = 25;
 
 export async function openStore(connection: Driver, options: Partial<Author> = {}): Promise<Store> {
   const author: Author = { userId: null, presetName: (preset) => preset, now: () => new Date(), ...options };
-  let statementsRun = 0;
-  const db = connect({
-    ...connection,
-    run: (statement, params) => (statementsRun++, connection.run(statement, params)),
-  });
+  const { driver, finish } = writeBehind(connection);
+  const db = connect(driver);
   const listeners = new Set<() => void>();
   // SQLite transactions belong to the connection, so anything else that ran meanwhile would join them.
   const mutex = new Mutex();
@@ -55,12 +53,14 @@ export async function openStore(connection: Driver, options: Partial<Author> = {
     read: (work) => alone(() => work(db)),
     async write(work) {
       const result = await alone(() => {
-        statementsRun = 0;
         clearTimeout(resting);
-        return inTransaction(connection, async () => ({
-          value: await work(new Writer(db, author)),
-          wrote: statementsRun > 0,
-        })).finally(checkpointLater);
+        return inTransaction(connection, async () => {
+          try {
+            return { value: await work(new Writer(db, author)), wrote: await finish() };
+          } finally {
+            await finish();
+          }
+        }).finally(checkpointLater);
       });
       if (result.wrote) for (const listener of listeners) listener();
       return result.value;

@@ -3,15 +3,17 @@ import { useQuery } from "@tanstack/react-query";
 import { useEffect, useEffectEvent, useState, type ReactNode } from "react";
 import { View } from "react-native";
 import { countUnsent, leaveAccount } from "../../api/account";
-import { booksToUpload, settleIn } from "../../api/arrival";
+import { booksToUpload, settleIn, uploadBooks } from "../../api/arrival";
 import { syncNow, syncSoon, useSyncStatus } from "../../api/sync";
 import { Button } from "../../components/Button";
 import { RowGroup } from "../../components/Card";
+import { ProgressBar } from "../../components/Figure";
 import { Body, Header, Page } from "../../components/layout/Screen";
 import { Loaded, Spinner } from "../../components/Loaded";
 import { Notice } from "../../components/Notice";
 import { Row } from "../../components/Row";
 import { Text } from "../../components/Text";
+import { useFileJob } from "../../hooks/useFileJob";
 import { useStore } from "../../hooks/useStore";
 import { useTask } from "../../hooks/useTask";
 import { useSettings } from "../../state/settings";
@@ -45,8 +47,15 @@ function Fetching({ failure }: { failure: string | null | undefined }): ReactNod
 function UploadChoice({ names }: { names: string[] }): ReactNode {
   const { t } = useTranslator();
   const store = useStore();
-  const upload = useTask(() => settleIn(store, { uploading: true }));
-  const keep = useTask(() => settleIn(store, { uploading: false }));
+  const { progress, failure, run } = useFileJob();
+  const isUploading = progress !== null;
+  const upload = (): void =>
+    run(async (report) => {
+      await report(0);
+      await uploadBooks(store, report);
+      await settleIn(store);
+    });
+  const keep = useTask(() => settleIn(store));
   const hasChoice = names.length > 0;
   const goOn = useEffectEvent(keep.onPress);
   useEffect(() => void (hasChoice || goOn()), [hasChoice]);
@@ -59,11 +68,19 @@ function UploadChoice({ names }: { names: string[] }): ReactNode {
           <Row key={i} icon="book" title={name} />
         ))}
       </RowGroup>
-      <Button label={t("account.upload")} icon="cloud" disabled={keep.busy} {...upload} />
+      <Button
+        label={t("account.upload")}
+        icon="cloud"
+        disabled={keep.busy}
+        busy={isUploading}
+        onPress={upload}
+      />
+      {isUploading && <ProgressBar label={t("account.upload")} fraction={progress} />}
+      {failure && <Notice tone="negative" text={failure} />}
       <Text look="small" tone="muted">
         {t("account.uploadHint")}
       </Text>
-      <Button label={t("account.keepSeparate")} variant="secondary" disabled={upload.busy} {...keep} />
+      <Button label={t("account.keepSeparate")} variant="secondary" disabled={isUploading} {...keep} />
       <Text look="small" tone="muted">
         {t("account.keepSeparateHint")}
       </Text>

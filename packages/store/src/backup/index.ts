@@ -1,9 +1,12 @@
 import { ENTITIES, Refusal, type Book, type Entity } from "@daybook/core";
+import { sql } from "drizzle-orm";
 import type { Db } from "../database/driver";
+import { selectValue } from "../database/rows";
+import { TABLES } from "../schema/records";
 import type { Writer } from "../writing/writer";
 import { backupWriter, openBackup } from "./file";
 import { Merge, type MergeResult } from "./merge";
-import { eachPage, ownBooks } from "./pages";
+import { eachPage, ownBooks, type Page } from "./pages";
 
 export type { MergeResult } from "./merge";
 
@@ -65,10 +68,17 @@ export async function restoreBackup(
 }
 
 /** Brings the guest's books into an account, as restoring their backup would. */
-export async function copyBooks(guest: Db, writer: Writer): Promise<MergeResult> {
+export async function copyBooks(guest: Db, writer: Writer, onProgress?: OnProgress): Promise<MergeResult> {
   const books = await ownBooks(guest);
   const merge = await Merge.begin(writer, books, null);
+  const counts = ENTITIES.map((entity) => sql`(select count(*) from ${TABLES[entity]})`);
+  const total = (await selectValue<number>(guest, sql`select ${sql.join(counts, sql.raw(" + "))}`))!;
+  let done = 0;
+  async function take(page: Page): Promise<void> {
+    await merge.add(page);
+    await onProgress?.((done += page.records.length) / total);
+  }
   // An account takes no Activity, so that is not read.
-  await eachPage(guest, books, (page) => merge.add(page), ENTITIES);
+  await eachPage(guest, books, take, ENTITIES);
   return merge.finish();
 }

@@ -46,6 +46,8 @@ export class Merge {
   /** The states that records take at the end. */
   private readonly last = new Map<Entity, AnyRecord[]>(ENTITIES.map((entity) => [entity, []]));
   private readonly opened = new Set<string>();
+  /** Each book as it stands here. */
+  private readonly books = new Map<string, Book>();
   /** Books that are new here. They are queued first but stored last, so that their ledgers are derived in one go. */
   private readonly arriving: AnyRecord[] = [];
 
@@ -80,7 +82,8 @@ export class Merge {
     const taken = records.flatMap(
       (record) => this.versionToTake(entity, record, stored.get(record.id)) ?? [],
     );
-    if (entity !== "book") await this.openBooks(new Set(taken.map(({ bookId }) => bookId)));
+    if (entity === "book") for (const book of stored.values()) this.books.set(book.id, book as Book);
+    else await this.openBooks(new Set(taken.map(({ bookId }) => bookId)));
     const now = taken.flatMap((record) => {
       if (entity === "book") this.opened.add(record.id);
       if (entity !== "book" && !(record.deletedAt && PARENTS.includes(entity))) return record;
@@ -194,15 +197,14 @@ export class Merge {
         ({ before, after }) =>
           !before || before.updatedAt !== after.updatedAt || changedFields(entity, before, after).length > 0,
       );
+    if (entity === "book") for (const book of records as Book[]) this.books.set(book.id, book);
     await putRecords(
       db,
       entity,
       changes.map(({ after }) => after),
       changes.flatMap(({ before }) => before ?? []),
     );
-    if (!author.userId) return;
-    const books = await storedRecords(db, "book", new Set(records.map(({ bookId }) => bookId)));
-    await recordChanges(db, changes, author.userId, byId([...books, ...(this.arriving as Book[])]));
+    if (author.userId) await recordChanges(db, changes, author.userId, this.books);
   }
 
   /** An account's history is the server's, which logs these records as they arrive. A guest's comes with them. */

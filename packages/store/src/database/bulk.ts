@@ -1,7 +1,7 @@
 import { chunks } from "@daybook/core";
 import { getTableName } from "drizzle-orm";
 import { getTableConfig, type SQLiteTable } from "drizzle-orm/sqlite-core";
-import { meanwhile, type Db } from "./driver";
+import type { Db } from "./driver";
 
 // Writes many rows with one statement. All of them must have the fields of the first.
 
@@ -35,39 +35,30 @@ interface Parts {
  * The rows travel as JSON, which is far quicker than binding each value. A value that they all share is bound once,
  * unless its field is among `unshared`.
  */
-function statementOver(
-  rows: Row[],
-  unshared: string[],
-  textOf: (parts: Parts) => string,
-): [text: string, params: unknown[]] {
-  const first = rows[0]!;
-  const varying = Object.keys(first).filter(
-    (field) => unshared.includes(field) || rows.some((row) => row[field] !== first[field]),
-  );
-  const params: unknown[] = [];
-  const bound = (value: unknown): string => (params.push(asParam(value)), "?");
-  const text = textOf({
-    valueOf: (field) => (varying.includes(field) ? `value->>${varying.indexOf(field)}` : bound(first[field])),
-    // Without the offset, SQLite would fold this query into the other and parse each row once for each column.
-    given: () =>
-      rows.length === 1 && varying.length === 0
-        ? "(select 1)"
-        : `(select jsonb(value) as value from json_each(${bound(rows.map((row) => varying.map((field) => row[field])))}) limit -1 offset 0)`,
-  });
-  return [text, params];
-}
-
 async function runOverRows(
   db: Db,
   rows: readonly object[],
   unshared: string[],
-  textOf: (parts: Parts) => string,
+  statementOf: (parts: Parts) => string,
 ): Promise<void> {
-  const [first, ...rest] = chunks(rows as Row[], ROWS_PER_STATEMENT);
-  let running = db.driver.run(...statementOver(first!, unshared, textOf));
-  for (const chunk of rest)
-    running = db.driver.run(...(await meanwhile(running, () => statementOver(chunk, unshared, textOf))));
-  await running;
+  for (const chunk of chunks(rows as Row[], ROWS_PER_STATEMENT)) {
+    const first = chunk[0]!;
+    const varying = Object.keys(first).filter(
+      (field) => unshared.includes(field) || chunk.some((row) => row[field] !== first[field]),
+    );
+    const params: unknown[] = [];
+    const bound = (value: unknown): string => (params.push(asParam(value)), "?");
+    const text = statementOf({
+      valueOf: (field) =>
+        varying.includes(field) ? `value->>${varying.indexOf(field)}` : bound(first[field]),
+      // Without the offset, SQLite would fold this query into the other and parse each row once for each column.
+      given: () =>
+        chunk.length === 1 && varying.length === 0
+          ? "(select 1)"
+          : `(select jsonb(value) as value from json_each(${bound(chunk.map((row) => varying.map((field) => row[field])))}) limit -1 offset 0)`,
+    });
+    await db.driver.run(text, params);
+  }
 }
 
 /** A stored row with the same key has the fields replaced or added to, and keeps its others. */

@@ -53,12 +53,3 @@ export async function inTransaction<T>(driver: Driver, work: () => Promise<T>): 
     throw error;
   }
 }
-
-/** Does `work` while SQLite, on its own thread, runs `statement`. Even if `work` throws, nothing is left running. */
-export async function meanwhile<T>(statement: Promise<unknown>, work: () => T): Promise<T> {
-  try {
-    return work();
-  } finally {
-    await statement;
-  }
-}

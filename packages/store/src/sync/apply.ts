@@ -12,7 +12,7 @@ import {
 } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import { insertRows, updateRows } from "../database/bulk";
-import { meanwhile, type Db } from "../database/driver";
+import type { Db } from "../database/driver";
 import { listOf } from "../database/rows";
 import { TABLES } from "../schema/records";
 import { activity, bookAccess } from "../schema/sync";
@@ -32,19 +32,6 @@ function rowOf({ entity, payload, version }: SyncedRecord): AnyRecord & { versio
   }
 }
 
-function lineRowOf({
-  id,
-  bookId,
-  userId,
-  action,
-  entity,
-  entityId,
-  at,
-  details,
-}: News["activity"][number]): object {
-  return { id, bookId, userId, action, entity, entityId, at, details };
-}
-
 async function applyNews(db: Db, { records, removed, activity: lines, cursor }: News): Promise<void> {
   const pending = await pendingAmong(
     db,
@@ -55,20 +42,20 @@ async function applyNews(db: Db, { records, removed, activity: lines, cursor }: 
       items.filter(({ id }) => !pending.has(id)),
       ({ entity }) => entity,
     );
-  const logging = insertRows(db, activity, lines.map(lineRowOf), "replace");
-  const arrived = await meanwhile(logging, () =>
-    [...byEntity(records)].map(([entity, group]) => ({ entity, rows: group.map(rowOf) })),
-  );
+  await saveCursor(db, cursor);
+  const rows = lines.map(({ id, bookId, userId, action, entity, entityId, at, details }) => {
+    return { id, bookId, userId, action, entity, entityId, at, details };
+  });
+  await insertRows(db, activity, rows, "replace");
   // Books go last, as the ledgers of a new one are then derived in one go.
-  arrived.sort((a, b) => Number(a.entity === "book") - Number(b.entity === "book"));
-  for (const { entity, rows } of arrived) await putRecords(db, entity, rows);
+  const groups = [...byEntity(records)].sort(([a], [b]) => Number(a === "book") - Number(b === "book"));
+  for (const [entity, group] of groups) await putRecords(db, entity, group.map(rowOf));
   for (const [entity, group] of byEntity(removed))
     await dropRecords(
       db,
       entity,
       group.map(({ id }) => id),
     );
-  await saveCursor(db, cursor);
 }
 
 /** Clears the changes that the answer names, and no others: the user may have made more meanwhile. */
