@@ -11,7 +11,7 @@ import {
   updateBook,
 } from "@daybook/store";
 import { copyBooks } from "@daybook/store/backup";
-import { retryNotSaved } from "@daybook/store/sync";
+import { retryNotSaved, startSync } from "@daybook/store/sync";
 import { afterAll, afterEach, describe, expect, test } from "vitest";
 import { testShop, testStore, TODAY } from "../../packages/store/src/testing";
 import { device } from "./testing/device";
@@ -232,5 +232,26 @@ describe("two phones of one account", () => {
     expect(await b.records()).toEqual(await a.records());
     expect(seen.flat()).toContainEqual({ direction: "up", done: 1_000, total: 2_514 });
     expect(seen.flat()).toContainEqual({ direction: "down", done: 1_000, total: 2_514 });
+  });
+
+  test("a queue of many batches survives a lost reply, and its ledgers are right on the other phone", async () => {
+    const { a, b, shop, book, meet } = await twoPhones();
+    const amina = await shop.party("Amina");
+    const sales = [];
+    for (let i = 0; i < 9; i++)
+      sales.push(await shop.record("sale", 100, { partyId: amina.id, paidMinor: 0 }));
+    await a.edit("transaction", sales[8], { amountMinor: 150 });
+    await shop.entry(amina, "got", 420);
+    await a.slots.retry.write(JSON.stringify({ batchSize: 3 }));
+    await a.engine.stop();
+    a.engine = await startSync({ store: a.store, api: a.api, retry: a.slots.retry, automatic: false });
+
+    server.fail("lostReply", { after: 2, times: 1 });
+    expect(await a.sync()).toMatchObject({ state: "pending", failure: "offline" });
+    await meet();
+    expect(await b.records()).toEqual(await a.records());
+    expect((await b.activity(book)).filter(({ details }) => details.loser)).toEqual([]);
+    expect(await b.store.read((db) => findParty(db, book.id, amina.id))).toMatchObject({ balance: 530n });
+    expect(await b.store.read((db) => findTransaction(db, book.id, sales[4].id))).toMatchObject({ open: 80 });
   });
 });
