@@ -1,12 +1,12 @@
-import { newId, Refusal, RIGHTS, viewOf } from "@daybook/core";
+import { balanceOf, lineOf, newId, Refusal, RIGHTS, viewOf } from "@daybook/core";
 import { example } from "@daybook/core/testing";
 import { restoreBackup, scratchPaths, testApp, writeBackup } from "@daybook/server/testing";
-import { listBooks } from "@daybook/store";
+import { listBooks, listParties } from "@daybook/store";
 import { listMembers } from "@daybook/store/sync";
 import axios from "axios";
 import fc from "fast-check";
 import { afterAll, expect, test } from "vitest";
-import { testShop } from "../../packages/store/src/testing";
+import { testShop, TODAY } from "../../packages/store/src/testing";
 import { device, hire } from "./testing/device";
 
 // Two phones of an owner and one of a staff member. Every version of a record gets a note of its own, so that at
@@ -176,6 +176,10 @@ async function checkEnd(world) {
 
   const live = new Set(truth.flatMap(({ id, deletedAt }) => (deletedAt ? [] : id)));
   expect(truth.filter(({ id, partyId }) => live.has(id) && partyId && !live.has(partyId))).toEqual([]);
+  const lines = truth.filter(({ id, partyId }) => live.has(id) && partyId).map(lineOf);
+  for (const phone of [phones[0], phones[1], newcomer])
+    for (const { id, balance } of await phone.store.read((db) => listParties(db, book.id, {}, TODAY)))
+      expect(balance).toBe(balanceOf(lines.filter(({ partyId }) => partyId === id)));
   const accounted = await accountedFor(world, phones, phones);
   expect([...notes.keys()].filter((note) => !accounted.has(note) && !excused.has(note))).toEqual([]);
   expect(
@@ -190,7 +194,7 @@ test.each(runs)(
   "run %# ends with equal data, and every entry present, a loser, or Not saved",
   async ({ plan }) => {
     const world = await openWorld();
-    for (const step of plan) await take(world, step);
+    for (const step of [{ kind: "add", who: 0, pick: 0, entity: "party" }, ...plan]) await take(world, step);
     expect(world.notes.size).toBeGreaterThan(0);
     await checkEnd(world);
   },

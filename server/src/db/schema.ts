@@ -146,7 +146,8 @@ export const activity = pgTable(
     entityId: uuid().notNull(),
     /** False if the change lost its conflict. */
     applied: boolean().notNull(),
-    action: text().$type<Operation>().notNull(),
+    /** `none` is no line to read. It only keeps the id of a change that the one of this version overtook. */
+    action: text().$type<Operation | "none">().notNull(),
     entity: text().$type<Entity>().notNull(),
     at: text().notNull(),
     details: json().$type<ActivityDetails>().notNull(),

@@ -92,6 +92,14 @@ export async function applyChanges(
   /** Records, and lines, that are not as the device has them. */
   const doubted = new Map<string, Pick<WireChange, "entity">>();
   const lines: Line[] = [];
+  /** By record, the changes so far that were refused or changed nothing. */
+  const idle = new Map<string, WireChange[]>();
+
+  function passOver(sent: WireChange): void {
+    doubted.set(sent.id, sent);
+    if (!idle.has(sent.id)) idle.set(sent.id, []);
+    idle.get(sent.id)!.push(sent);
+  }
 
   function take(sent: WireChange): void {
     const { id, changeId } = sent;
@@ -103,6 +111,7 @@ export async function applyChanges(
       accepted.push({
         changeId,
         version: earlier.applied ? earlier.version : batch.records.get(id)!.version,
+        unchanged: earlier.action === "none" || undefined,
       });
       doubted.set(id, sent);
       return;
@@ -114,11 +123,14 @@ export async function applyChanges(
     const verdict = judge(sent, evidence);
     if (verdict.outcome === "unchanged") {
       accepted.push({ changeId, version: batch.records.get(id)!.version, unchanged: true });
-      doubted.set(id, sent);
-      return;
+      return passOver(sent);
     }
     const line = batch.log(lineId, verdict.change, verdict.outcome === "applied", verdict.loser);
     known.set(lineId, line);
+    for (const overtaken of idle.get(id)?.splice(0) ?? []) {
+      const keptId = lineIds.get(overtaken)!;
+      if (!known.has(keptId)) known.set(keptId, batch.logOvertaken(keptId, line));
+    }
     if (line.applied) {
       batch.put(verdict.change, line.version, evidence.writer);
       changed.set(id, { id, knownUpTo: (sent.carried && sent.baseVersion) || 0 });
@@ -138,7 +150,7 @@ export async function applyChanges(
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       rejected.push(rejectionOf(isReadable(change) ? change : change.unreadable, error));
-      if (isReadable(change)) doubted.set(change.id, change);
+      if (isReadable(change)) passOver(change);
     }
   }
 

@@ -21,6 +21,9 @@ export interface Line extends Activity {
   applied: boolean;
 }
 
+/** A row of the activity table. */
+export type StoredLine = Omit<Line, "action"> & { action: Line["action"] | "none" };
+
 const AMOUNT_FIELDS = [
   ...new Set(ENTITIES.flatMap((entity) => traitsOf(entity).amount ?? [])),
   "creditLimitMinor",
@@ -38,7 +41,7 @@ export class Batch {
   readonly counters = new Map<string, Counters>();
   private readonly inDatabase = new Set<string>();
   private unwritten = new Set<string>();
-  private unwrittenLines: Line[] = [];
+  private unwrittenLines: StoredLine[] = [];
 
   constructor(
     private readonly tx: Db,
@@ -94,6 +97,16 @@ export class Batch {
     };
     this.unwrittenLines.push(line);
     return line;
+  }
+
+  /**
+   * Keeps the id of a change that had no effect, once the change of `line` has followed it. If it came again it
+   * would be judged against that later state, and undo it.
+   */
+  logOvertaken(id: string, line: Line): StoredLine {
+    const kept: StoredLine = { ...line, id, action: "none", applied: false, details: { subject: {} } };
+    this.unwrittenLines.push(kept);
+    return kept;
   }
 
   /** Makes a logged change the record's state. */

@@ -10,14 +10,14 @@ import {
 } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import { given, listOf, rowsOf, uuids, type Db } from "../db/database";
-import { Batch, type Line } from "./batch";
+import { Batch, type StoredLine } from "./batch";
 import { claimedBookId, type StoredRecord } from "./judge";
 import { RECORDS_BY_ID } from "./rows";
 import { bookIdsOf, standingRows, standingsFrom, type StandingRow, type Standings } from "./standings";
 
 // What a push locks and reads before its changes are judged, as a rule in one round trip however many they are.
 
-type KnownLine = Pick<Line, "id" | "entityId" | "userId" | "version" | "applied">;
+type KnownLine = Pick<StoredLine, "id" | "entityId" | "userId" | "version" | "applied" | "action">;
 
 export interface Prepared {
   /** The ids of the new books that the user has been given. */
@@ -72,7 +72,7 @@ const LOCK_BOOKS = sql`
 const READ_UNDER_LOCK = sql`
   select ${listOf(standingRows(given("userId")))} as books, ${listOf(RECORDS_BY_ID)} as records,
     ${listOf(sql`
-      select id, entity_id as "entityId", user_id as "userId", version, applied
+      select id, entity_id as "entityId", user_id as "userId", version, applied, action
       from activity where id = any(${given("lineIds")}::uuid[])`)} as lines`;
 
 export async function prepare(tx: Db, user: User, changes: WireChange[], now: Date): Promise<Prepared> {

@@ -142,6 +142,30 @@ test("a change that is sent twice, in one push or in two, is applied once", asyn
   ]);
 });
 
+test.each([
+  ["changed nothing", 10],
+  ["was refused", 11],
+])("a change that %s does not undo the next one when it is sent again", async (_, amountMinor) => {
+  const { owner, book, bookId, stored } = await shop();
+  const sale = await owner.add("transaction", { bookId, amountMinor: 10, date: "2026-01-05" });
+  const update = (entity, record) => wire(entity, record, { op: "update" });
+  if (amountMinor !== 10) await owner.push(update("book", { ...book, closedThrough: "2026-01-31" }));
+  const first = update("transaction", { ...sale, amountMinor });
+  const rest = [update("book", book), update("transaction", { ...sale, amountMinor: 12 })];
+  await owner.push(first, ...rest);
+  const lines = (await owner.call("GET", `/books/${bookId}/activity`)).activity;
+
+  // After a lost reply, a device may send a smaller batch.
+  expect((await owner.push(first)).accepted).toMatchObject([{ unchanged: true }]);
+  await owner.push(...rest);
+  expect(await stored(sale)).toMatchObject({ amountMinor: 12 });
+  expect((await owner.call("GET", `/books/${bookId}/activity`)).activity).toEqual(lines);
+  expect(lines.filter(({ entityId }) => entityId === sale.id).map(({ action }) => action)).toEqual([
+    "update",
+    "create",
+  ]);
+});
+
 test("a payment brings back its deleted bill, and the bill its category", async () => {
   const { owner, bookId, stored } = await shop();
   const category = await owner.add("category", { bookId });

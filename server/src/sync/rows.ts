@@ -1,7 +1,7 @@
 import { byId } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import { given, rowsOf, type Db } from "../db/database";
-import type { Line } from "./batch";
+import type { StoredLine } from "./batch";
 import type { StoredRecord } from "./judge";
 import type { Counters } from "./standings";
 
@@ -43,7 +43,7 @@ const UPDATE_RECORDS = sql`
 const keyedById = (rows: { id: string }[]): string => JSON.stringify(Object.fromEntries(byId(rows)));
 
 /** Stores lines of Activity, and the counters of their books. */
-export const insertLines = (tx: Db, lines: Line[], counters: Counters[]): Promise<unknown> =>
+export const insertLines = (tx: Db, lines: StoredLine[], counters: Counters[]): Promise<unknown> =>
   rowsOf(tx, INSERT_LINES, {
     lines: JSON.stringify(lines),
     counters: keyedById(counters),

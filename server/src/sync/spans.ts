@@ -40,7 +40,7 @@ export const ACTIVITY_COLUMNS = sql.raw(
 
 /** The lines of Activity that a user may read. The policy says the same, but in a way that no index serves. */
 export const linesFor = (userId: string, book: Standing): SQL =>
-  sql`book_id = ${book.id} ${sql`and by_staff and user_id = ${userId}`.if(book.access.role === "staff")}`;
+  sql`book_id = ${book.id} and action <> 'none' ${sql`and by_staff and user_id = ${userId}`.if(book.access.role === "staff")}`;
 
 /** The versions after `from` that concern a user, or at least the first `count` of them. */
 function versionsFor(userId: string, book: Standing, from: number, count: number): SQL {
