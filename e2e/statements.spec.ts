@@ -207,23 +207,51 @@ test("the book's balances age each party's open amounts", async ({ app }) => {
   expect(pdfPages((await fileFrom(app, "Share PDF")).bytes)[0]).toContain("Ana – 90.00 – – – 90.00");
 });
 
-test("the balances of many parties are whole in the file, and in the preview as it is scrolled", async ({
-  app,
-  page,
-}) => {
+async function importLedger(app, rows) {
   await app.more("Import");
-  const rows = Array.from({ length: 100 }, (_, i) => `2026-01-05,Party ${100 + i},10,`);
   await pickFile(app, "Choose a file", {
     name: "ledger.csv",
     content: `Date,Party,Gave,Got\n${rows.join("\n")}`,
   });
   await app.tap("Preview");
-  await app.tap("Import 100 rows");
+  await app.tap(`Import ${rows.length} rows`);
   await app.button("Import another file").waitFor();
   await app.tap("Back");
+}
+
+async function scrollDownTo(app, text) {
+  await app.page.mouse.move(200, 400);
+  await expect.poll(async () => (await app.page.mouse.wheel(0, 20_000), app.text(text).count())).toBe(1);
+}
+
+test("the balances of many parties are whole in the file, and in the preview as it is scrolled", async ({
+  app,
+}) => {
+  const rows = Array.from({ length: 100 }, (_, i) => `2026-01-05,Party ${100 + i},10,`);
+  await importLedger(app, [...rows, "2026-04-01,Party 199,,4"]);
   await app.more("Balances");
+  await app.text("$996.00").waitFor();
+  await app.tap("Today");
+  await app.choose("End of last month");
   await app.text("$1,000.00").waitFor();
   expect((await fileFrom(app, "Export CSV")).bytes.toString()).toContain("Party 199,10.00");
-  await app.text("Party 100").hover();
-  await expect.poll(async () => (await page.mouse.wheel(0, 20_000), app.text("Party 199").count())).toBe(1);
+  await scrollDownTo(app, "Total");
+  await expect(app.text("Party 199")).toBeVisible();
+  await expect(app.text("1,000.00")).toHaveCount(2);
+});
+
+test("a long statement is whole in the file, and in the preview as it is scrolled", async ({ app }) => {
+  const days = Array.from({ length: 80 }, (_, i) =>
+    new Date(Date.UTC(2026, 0, 1 + i)).toISOString().slice(0, 10),
+  );
+  await importLedger(
+    app,
+    days.map((day) => `${day},Ana,10,`),
+  );
+  await app.openParty("Ana");
+  await app.tap(SHARE);
+  await app.text("Amount due to Corner Bakery").waitFor();
+  expect((await fileFrom(app, "Export CSV")).bytes.toString()).toMatch(/2026-03-21.*800\.00/);
+  await scrollDownTo(app, "Closing balance");
+  await scrollDownTo(app, "Over 90");
 });
