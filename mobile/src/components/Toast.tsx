@@ -16,7 +16,7 @@ const LIFT = 144;
 const dismiss = (): void => showToast(null);
 
 function ToastBar({ toast }: { toast: Toast }): ReactNode {
-  const { message, isError, action } = toast;
+  const { message, isError, isReminder, action } = toast;
   const { drag, style } = useDragAway(dismiss);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -31,7 +31,10 @@ function ToastBar({ toast }: { toast: Toast }): ReactNode {
           role={isError ? "alert" : "status"}
           className="min-h-12 flex-row items-center gap-3 rounded-xl border border-edge bg-bar-raised px-4"
         >
-          <Icon name={isError ? "warning" : "check"} tone={isError ? "barAccent" : "onBarMuted"} />
+          <Icon
+            name={isError ? "warning" : isReminder ? "reminder" : "check"}
+            tone={isError ? "barAccent" : "onBarMuted"}
+          />
           <Text tone="onBar" className="shrink py-3">
             {message}
           </Text>

@@ -42,7 +42,7 @@ function showNextDue(onTap: (id: string) => void): void {
   const run = (): void => onTap(due.id);
   if (isGranted()) notifySystem(due, run);
   const label = useTranslator.getState().t("alerts.open");
-  showToast({ message: `${due.title} · ${due.body}`, action: { label, run } });
+  showToast({ message: `${due.title} · ${due.body}`, isReminder: true, action: { label, run } });
 }
 
 export const push: PushService = {

@@ -4,6 +4,8 @@ import { useTranslator } from "./translator";
 export interface Toast {
   message: string;
   isError?: boolean;
+  /** It tells of something due, and not of something done. */
+  isReminder?: boolean;
   action?: { label: string; run: () => void };
 }
 
