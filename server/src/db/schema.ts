@@ -132,7 +132,7 @@ export const records = pgTable(
   ],
 );
 
-/** One line for each version of a book. Its id is the change's, which is how a repeated change is known. */
+/** One line for each version of a book, besides those whose action is `none`. Its id is the change's, which is how a repeated change is known. */
 export const activity = pgTable(
   "activity",
   {
@@ -146,7 +146,7 @@ export const activity = pgTable(
     entityId: uuid().notNull(),
     /** False if the change lost its conflict. */
     applied: boolean().notNull(),
-    /** `none` is no line to read. It only keeps the id of a change that the one of this version overtook. */
+    /** `none` is no line to read. It only keeps the answer to a change that the one of this version overtook. */
     action: text().$type<Operation | "none">().notNull(),
     entity: text().$type<Entity>().notNull(),
     at: text().notNull(),

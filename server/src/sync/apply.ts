@@ -93,12 +93,12 @@ export async function applyChanges(
   const doubted = new Map<string, Pick<WireChange, "entity">>();
   const lines: Line[] = [];
   /** By record, the changes so far that were refused or changed nothing. */
-  const idle = new Map<string, WireChange[]>();
+  const idle = new Map<string, { lineId: string; refusal?: Refusal }[]>();
 
-  function passOver(sent: WireChange): void {
+  function passOver(sent: WireChange, refusal?: Refusal): void {
     doubted.set(sent.id, sent);
     if (!idle.has(sent.id)) idle.set(sent.id, []);
-    idle.get(sent.id)!.push(sent);
+    idle.get(sent.id)!.push({ lineId: lineIds.get(sent)!, refusal });
   }
 
   function take(sent: WireChange): void {
@@ -108,6 +108,8 @@ export async function applyChanges(
     if (earlier) {
       if (earlier.entityId !== id || earlier.userId !== user.id)
         throw new Refusal("invalidValue", {}, "changeId");
+      const { refusal } = earlier.details;
+      if (refusal) throw new Refusal(refusal.code, refusal.values, refusal.field);
       accepted.push({
         changeId,
         version: earlier.applied ? earlier.version : batch.records.get(id)!.version,
@@ -126,11 +128,9 @@ export async function applyChanges(
       return passOver(sent);
     }
     const line = batch.log(lineId, verdict.change, verdict.outcome === "applied", verdict.loser);
-    known.set(lineId, line);
-    for (const overtaken of idle.get(id)?.splice(0) ?? []) {
-      const keptId = lineIds.get(overtaken)!;
-      if (!known.has(keptId)) known.set(keptId, batch.logOvertaken(keptId, line));
-    }
+    known.set(lineId, { ...line, details: {} });
+    for (const { lineId: keptId, refusal } of idle.get(id)?.splice(0) ?? [])
+      if (!known.has(keptId)) known.set(keptId, batch.logOvertaken(keptId, line, refusal));
     if (line.applied) {
       batch.put(verdict.change, line.version, evidence.writer);
       changed.set(id, { id, knownUpTo: (sent.carried && sent.baseVersion) || 0 });
@@ -150,7 +150,7 @@ export async function applyChanges(
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       rejected.push(rejectionOf(isReadable(change) ? change : change.unreadable, error));
-      if (isReadable(change)) passOver(change);
+      if (isReadable(change)) passOver(change, error);
     }
   }
 

@@ -7,6 +7,7 @@ import {
   type Activity,
   type AnyRecord,
   type Change,
+  type Refusal,
 } from "@daybook/core";
 import { actAs, type Db } from "../db/database";
 import { startingVersion } from "./history";
@@ -22,7 +23,10 @@ export interface Line extends Activity {
 }
 
 /** A row of the activity table. */
-export type StoredLine = Omit<Line, "action"> & { action: Line["action"] | "none" };
+export interface StoredLine extends Omit<Line, "action"> {
+  action: Line["action"] | "none";
+  details: Line["details"] & { refusal?: Pick<Refusal, "code" | "values" | "field"> };
+}
 
 const AMOUNT_FIELDS = [
   ...new Set(ENTITIES.flatMap((entity) => traitsOf(entity).amount ?? [])),
@@ -100,11 +104,18 @@ export class Batch {
   }
 
   /**
-   * Keeps the id of a change that had no effect, once the change of `line` has followed it. If it came again it
+   * Keeps the answer to a change that had no effect, once the change of `line` has followed it. If it came again it
    * would be judged against that later state, and undo it.
    */
-  logOvertaken(id: string, line: Line): StoredLine {
-    const kept: StoredLine = { ...line, id, action: "none", applied: false, details: { subject: {} } };
+  logOvertaken(id: string, line: Line, refused: Refusal | undefined): StoredLine {
+    const refusal = refused && { code: refused.code, values: refused.values, field: refused.field };
+    const kept: StoredLine = {
+      ...line,
+      id,
+      action: "none",
+      applied: false,
+      details: { subject: {}, refusal },
+    };
     this.unwrittenLines.push(kept);
     return kept;
   }

@@ -17,7 +17,9 @@ import { bookIdsOf, standingRows, standingsFrom, type StandingRow, type Standing
 
 // What a push locks and reads before its changes are judged, as a rule in one round trip however many they are.
 
-type KnownLine = Pick<StoredLine, "id" | "entityId" | "userId" | "version" | "applied" | "action">;
+type KnownLine = Pick<StoredLine, "id" | "entityId" | "userId" | "version" | "applied" | "action"> & {
+  details: Pick<StoredLine["details"], "refusal">;
+};
 
 export interface Prepared {
   /** The ids of the new books that the user has been given. */
@@ -72,7 +74,8 @@ const LOCK_BOOKS = sql`
 const READ_UNDER_LOCK = sql`
   select ${listOf(standingRows(given("userId")))} as books, ${listOf(RECORDS_BY_ID)} as records,
     ${listOf(sql`
-      select id, entity_id as "entityId", user_id as "userId", version, applied, action
+      select id, entity_id as "entityId", user_id as "userId", version, applied, action,
+        case when action = 'none' then details else '{}' end as details
       from activity where id = any(${given("lineIds")}::uuid[])`)} as lines`;
 
 export async function prepare(tx: Db, user: User, changes: WireChange[], now: Date): Promise<Prepared> {

@@ -152,11 +152,16 @@ test.each([
   if (amountMinor !== 10) await owner.push(update("book", { ...book, closedThrough: "2026-01-31" }));
   const first = update("transaction", { ...sale, amountMinor });
   const rest = [update("book", book), update("transaction", { ...sale, amountMinor: 12 })];
-  await owner.push(first, ...rest);
+  const { accepted, rejected } = await owner.push(first, ...rest);
   const lines = (await owner.call("GET", `/books/${bookId}/activity`)).activity;
 
   // After a lost reply, a device may send a smaller batch.
-  expect((await owner.push(first)).accepted).toMatchObject([{ unchanged: true }]);
+  const again = await owner.push(first);
+  expect(again.rejected).toEqual(rejected);
+  expect(again.accepted.map(({ unchanged }) => unchanged)).toEqual(
+    accepted.slice(0, -2).map(({ unchanged }) => unchanged),
+  );
+  expect(rejected).toHaveLength(amountMinor - 10);
   await owner.push(...rest);
   expect(await stored(sale)).toMatchObject({ amountMinor: 12 });
   expect((await owner.call("GET", `/books/${bookId}/activity`)).activity).toEqual(lines);

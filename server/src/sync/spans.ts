@@ -38,7 +38,7 @@ export const ACTIVITY_COLUMNS = sql.raw(
   `id, book_id as "bookId", user_id as "userId", action, entity, entity_id as "entityId", at, details`,
 );
 
-/** The lines of Activity that a user may read. The policy says the same, but in a way that no index serves. */
+/** The lines of Activity that a user may read. The policy limits staff too, but in a way that no index serves. */
 export const linesFor = (userId: string, book: Standing): SQL =>
   sql`book_id = ${book.id} and action <> 'none' ${sql`and by_staff and user_id = ${userId}`.if(book.access.role === "staff")}`;
 
