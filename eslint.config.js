@@ -42,7 +42,18 @@ export default defineConfig(
   {
     files: ["mobile/**/*.{ts,tsx}"],
     plugins: { "react-hooks": reactHooks },
-    rules: { "react-hooks/rules-of-hooks": "error", "react-hooks/exhaustive-deps": "error" },
+    rules: {
+      "react-hooks/rules-of-hooks": "error",
+      "react-hooks/exhaustive-deps": "error",
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            'JSXElement[openingElement.name.name!="Text"] > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type="Literal"])',
+          message: "A browser draws text outside <Text>, but a phone does not.",
+        },
+      ],
+    },
   },
   importsOf("packages/core", [], [...UI, "node:*"]),
   importsOf("packages/i18n", ["core"], [...UI, "node:*"]),

@@ -75,7 +75,7 @@ function LoanDetails({ loan }: { loan: LoanWithRepayments }): ReactNode {
             onPress={mayEdit ? () => navigate("Repayment", { loanId: id, id: repayment.id }) : undefined}
           />
         )}
-      />{" "}
+      />
     </Screen>
   );
 }
