@@ -1,6 +1,5 @@
 import { localDay, type Party, type PartyNotice } from "@daybook/core";
 import type { Translator } from "@daybook/i18n";
-
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
 import { FormProvider } from "react-hook-form";

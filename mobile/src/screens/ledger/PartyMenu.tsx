@@ -12,7 +12,6 @@ import { useTranslator } from "../../state/translator";
 
 interface Props {
   party: PartyAccount;
-
   onGone: () => void;
 }
 

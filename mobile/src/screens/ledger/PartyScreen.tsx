@@ -124,7 +124,6 @@ interface ViewProps {
 function PartyView({ detail, lines, Frame, onGone }: ViewProps): ReactNode {
   const { t } = useTranslator();
   const [{ access }, { push }] = [useBook(), useNavigator()];
-
   const { id: partyId, name, role } = detail.party;
   const mayWrite = may(access, "update", "party");
   const isSupplier = role === "supplier";

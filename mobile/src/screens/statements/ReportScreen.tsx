@@ -6,7 +6,7 @@ import { Loaded } from "../../components/Loaded";
 import { Notice } from "../../components/Notice";
 import type { Query } from "../../hooks/useRead";
 import { useTranslator } from "../../state/translator";
-import type { Format, Paperwork } from "./paperwork";
+import type { Paperwork } from "./paperwork";
 import { ReportPreview } from "./ReportPreview";
 import { ShareButtons } from "./ShareButtons";
 import { useJob } from "./useJob";
@@ -22,7 +22,6 @@ interface ReportScreenProps {
   /** Why the present choices give no document. */
   refusal: Refusal | undefined;
   pdfLabel?: string;
-  onShared?: (format: Format) => unknown;
   /** The controls. */
   children: ReactNode;
 }
@@ -35,8 +34,8 @@ export function ReportScreen({
   whole,
   onMore,
   refusal,
+  pdfLabel,
   children,
-  ...sharing
 }: ReportScreenProps): ReactNode {
   const { t, explain } = useTranslator();
   const job = useJob<"print">();
@@ -50,7 +49,7 @@ export function ReportScreen({
       title={title}
       scrolls={false}
       actions={report && <IconButton label={t("statements.print")} icon="print" onPress={print} />}
-      footer={<ShareButtons paperwork={paperwork && whole} {...sharing} />}
+      footer={<ShareButtons paperwork={paperwork && whole} pdfLabel={pdfLabel} />}
     >
       <ReportPreview
         report={report}

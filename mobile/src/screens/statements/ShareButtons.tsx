@@ -11,11 +11,10 @@ interface ShareButtonsProps {
   pdfLabel?: string;
   /** For a screen whose main action is another. */
   quiet?: boolean;
-  onShared?: (format: Format) => unknown;
 }
 
 /** A document's three files, a tap each. */
-export function ShareButtons({ paperwork, pdfLabel, quiet, onShared }: ShareButtonsProps): ReactNode {
+export function ShareButtons({ paperwork, pdfLabel, quiet }: ShareButtonsProps): ReactNode {
   const { t } = useTranslator();
   const job = useJob<Format>();
   const sharing = (format: Format): { busy: boolean; disabled: boolean; onPress: () => void } => ({
@@ -23,8 +22,9 @@ export function ShareButtons({ paperwork, pdfLabel, quiet, onShared }: ShareButt
     disabled: !paperwork || (job.running !== null && job.running !== format),
     onPress: () =>
       void job.run(format, async (progress) => {
-        await sharePaperwork(await paperwork!(), format, progress);
-        await onShared?.(format);
+        const made = await paperwork!();
+        await sharePaperwork(made, format, progress);
+        await made.onShared?.(format);
       }),
   });
   return (

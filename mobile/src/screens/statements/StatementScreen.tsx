@@ -1,7 +1,7 @@
 import { may, type Language, type PartyLedger, type PartyStatement } from "@daybook/core";
 import type { Translator } from "@daybook/i18n";
 import { partyStatement, type Db } from "@daybook/store";
-import { useCallback, useMemo, useRef, useState, type ReactNode } from "react";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { LANGUAGE_CHOICES } from "../../components/form/locale-choices";
 import { useBook } from "../../hooks/useBook";
 import { useRead } from "../../hooks/useRead";
@@ -17,6 +17,8 @@ import { statementPaperwork } from "./statementPaperwork";
 import { usePreviewLimit } from "./usePreviewLimit";
 
 interface Answer {
+  /** The choices that it answers, so that it is never shown under others. */
+  asked: string;
   statement: PartyStatement;
   translator: Translator;
 }
@@ -29,33 +31,38 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
   const [paper] = usePaper();
   const [picked, setPicked] = useState<Language>();
 
-  const { span, kind, from, to, notes } = choices;
-  const [limit, raiseLimit] = usePreviewLimit([span, kind, from, to]);
+  const { notes, ...chosen } = choices;
+  const asked = JSON.stringify([chosen, book.yearStartMonth, today]);
+  const [limit, raiseLimit] = usePreviewLimit(asked);
   const { refusal } = attempt(() => checkChoices(choices));
 
   async function read(db: Db, rows?: number): Promise<Answer> {
     const statementOf = (ledger: PartyLedger): PartyStatement => statementFor(ledger, choices, book, today);
     const statement = await partyStatement(db, book.id, partyId, statementOf, rows);
-    return { statement, translator: await translatorFor(picked ?? statement.party.language ?? appLanguage) };
+    return {
+      asked,
+      statement,
+      translator: await translatorFor(picked ?? statement.party.language ?? appLanguage),
+    };
   }
-  const query = useRead(
-    [partyId, span, kind, from, to, limit, picked, appLanguage, today],
-    (db) => read(db, limit),
-    { keepPrevious: true, enabled: !refusal },
-  );
-  const { data } = query;
+  const query = useRead([partyId, asked, limit, picked, appLanguage], (db) => read(db, limit), {
+    keepPrevious: true,
+    enabled: !refusal,
+  });
+  const shown = query.data?.asked === asked ? query.data : undefined;
   const paperworkOf = useCallback(
     ({ statement, translator }: Answer) =>
       statementPaperwork(statement, { book, translator, today, notes }, paper),
     [book, today, notes, paper],
   );
-  const paperwork = useMemo(() => data && paperworkOf(data), [data, paperworkOf]);
+  const paperwork = useMemo(() => shown && paperworkOf(shown), [shown, paperworkOf]);
 
-  const sent = useRef<PartyStatement>(null);
   async function whole(): Promise<Paperwork> {
     const answer = await store.read(read);
-    sent.current = answer.statement;
-    return paperworkOf(answer);
+    return {
+      ...paperworkOf(answer),
+      onShared: (format) => format === "pdf" && noteStatements([answer.statement]),
+    };
   }
 
   const chooseLanguage = (language: Language): void => {
@@ -67,19 +74,18 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
   return (
     <ReportScreen
       title={t("statements.title")}
-      query={query}
-      paperwork={refusal ? undefined : paperwork}
+      query={{ ...query, data: shown }}
+      paperwork={paperwork}
       whole={whole}
-      onMore={data && "isCut" in data.statement ? () => query.isCurrent && raiseLimit() : undefined}
+      onMore={shown && "isCut" in shown.statement ? () => query.isCurrent && raiseLimit() : undefined}
       refusal={refusal}
       pdfLabel={t("statements.shareStatement")}
-      onShared={(format) => format === "pdf" && noteStatements([sent.current!])}
     >
       <StatementControls choices={choices} onChange={choose}>
         <ChoiceChip
           title={t("fields.language")}
           choices={LANGUAGE_CHOICES}
-          value={data?.translator.language ?? appLanguage}
+          value={query.data?.translator.language ?? appLanguage}
           onChange={chooseLanguage}
         />
       </StatementControls>

@@ -17,6 +17,7 @@ export interface Paperwork {
   report: () => Report;
   /** A CSV holds the first. */
   sheets: () => [Sheet, ...Sheet[]];
+  onShared?: (format: Format) => unknown;
 }
 
 /** Opens the share sheet once the whole file is made. */
