@@ -4,7 +4,6 @@ import { companionsOf, openFile, readImport } from "@daybook/documents/import";
 import { workbookOf } from "@daybook/documents/xlsx";
 import { english, loadTranslator } from "@daybook/i18n";
 import { listRecords, partyLedgers, recordsToExport, saveCategory, updateBook } from "@daybook/store";
-
 import { previewImport, saveImport, undoImport } from "@daybook/store/import";
 import { testShop, TODAY } from "@daybook/store/testing";
 import fc from "fast-check";

@@ -42,7 +42,6 @@ export function reminderText(statement: Standing, book: Book, translator: Transl
   const { closing, oldestDue } = statement;
   if (closing <= 0n) return letter([balance("messages.reminder")]);
   const overdue = overdueOf(statement.ageing);
-
   const late = overdue === closing ? "messages.allOverdue" : "messages.overdue";
   return letter(
     [

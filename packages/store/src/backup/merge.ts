@@ -16,7 +16,7 @@ import { selectRecords, storedRecords } from "../database/records";
 import { listOf } from "../database/rows";
 import { activity } from "../schema/sync";
 import { recordChanges } from "../sync/queue";
-import { dropRecords, putRecords } from "../writing/put";
+import { putRecords } from "../writing/put";
 import { idsInUse } from "../writing/usage";
 import type { Writer } from "../writing/writer";
 import type { Page } from "./pages";
@@ -91,14 +91,6 @@ export class Merge {
       return entity !== "book" && stored.has(record.id) ? [] : asOpen(entity, record);
     });
     await this.put(entity, now, stored);
-    if (entity !== "book") return;
-    const fresh = now.filter(({ id }) => !stored.has(id));
-    this.arriving.push(...fresh);
-    await dropRecords(
-      this.writer.db,
-      "book",
-      fresh.map(({ id }) => id),
-    );
   }
 
   async finish(): Promise<MergeResult> {
@@ -198,10 +190,12 @@ export class Merge {
           !before || before.updatedAt !== after.updatedAt || changedFields(entity, before, after).length > 0,
       );
     if (entity === "book") for (const book of records as Book[]) this.books.set(book.id, book);
+    const isNewBook = ({ before }: Change): boolean => entity === "book" && !before;
+    this.arriving.push(...changes.filter(isNewBook).map(({ after }) => after));
     await putRecords(
       db,
       entity,
-      changes.map(({ after }) => after),
+      changes.filter((change) => !isNewBook(change)).map(({ after }) => after),
       changes.flatMap(({ before }) => before ?? []),
     );
     if (author.userId) await recordChanges(db, changes, author.userId, this.books);

@@ -8,7 +8,6 @@ import {
   type Standing,
 } from "@daybook/core";
 import type { Db } from "../database/driver";
-
 import { isStandIn, outlinesOf, withDays, withLinkedLines, withOpenLines } from "./outline";
 import { netAgeing, owedNow } from "./owed";
 import { findParty } from "./parties";

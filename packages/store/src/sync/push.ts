@@ -24,7 +24,7 @@ function send(
 ): Promise<AxiosResponse> {
   const request = { method: "post", url: "/sync/push", data: { deviceId, since, changes: parcel.changes } };
   const response = pacedCall(exchange, request, () => parcel.isFull);
-  // It may fail before it is awaited, or be left unread.
+  // It may fail before it is awaited.
   response.catch(() => undefined);
   return response;
 }
@@ -60,7 +60,12 @@ export async function pushBatches(
     if (answer.accepted.length + answer.rejected.length !== batch.length) throw new Refusal("notDaybook");
     const goesOn: boolean = canFollow(parcel, next) && !exchange.isStopped();
     asked = goesOn ? send(exchange, { ...first.state, cursor: answer.cursor }, next) : undefined;
-    await store.write(({ db }) => applyPushAnswer(db, batch, answer));
+    await store
+      .write(({ db }) => applyPushAnswer(db, batch, answer))
+      .catch(async (error: unknown) => {
+        await asked?.catch(() => undefined);
+        throw error;
+      });
     await sent(batch.length);
     parcel = next;
   }
