@@ -46,7 +46,7 @@ import { useTranslator } from "../../state/translator";
 import { PartyItem } from "../parties/PartyItem";
 import { ClosedNotice } from "./ClosedNotice";
 import { checkDueDate } from "./due-date";
-import { SettlementCard } from "./SettlementCard";
+import { SettlementCard, WithSettlement } from "./SettlementCard";
 import { SettlingFields } from "./SettlingFields";
 import { useCreditCheck } from "./useCreditCheck";
 
@@ -193,7 +193,7 @@ function EntryForm({ params, ...loaded }: Loaded & { params: EntryParams }): Rea
         large
         autoFocus={!stored && Boolean(party)}
       />
-      {stored && <SettlementCard lineId={stored.id} />}
+      <SettlementCard />
       {open && (
         <SettlingFields
           open={open}
@@ -218,8 +218,7 @@ function EntryForm({ params, ...loaded }: Loaded & { params: EntryParams }): Rea
   );
 }
 
-/** Adds or edits a payment, a refund, an opening balance, or a plain "You gave" or "You got". */
-export function EntryScreen(params: EntryParams): ReactNode {
+function EntryLoader({ params }: { params: EntryParams }): ReactNode {
   const book = useBook();
   const query = useRead([params], async (db): Promise<Loaded | null> => {
     const stored = params.id ? await findRecord(db, "ledgerEntry", book.id, params.id) : null;
@@ -235,5 +234,14 @@ export function EntryScreen(params: EntryParams): ReactNode {
     <RecordScreen query={query} holds>
       {(loaded) => <EntryForm params={params} {...loaded} />}
     </RecordScreen>
+  );
+}
+
+/** Adds or edits a payment, a refund, an opening balance, or a plain "You gave" or "You got". */
+export function EntryScreen(params: EntryParams): ReactNode {
+  return (
+    <WithSettlement lineId={params.id}>
+      <EntryLoader params={params} />
+    </WithSettlement>
   );
 }

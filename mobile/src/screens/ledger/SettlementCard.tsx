@@ -1,6 +1,6 @@
 import { faceValueOf, may, paymentStatus, worthOf } from "@daybook/core";
-import { lineDetail } from "@daybook/store";
-import type { ReactNode } from "react";
+import { lineDetail, type LineDetail } from "@daybook/store";
+import { createContext, useContext, type ReactNode } from "react";
 import { View } from "react-native";
 import { Button } from "../../components/Button";
 import { RowGroup } from "../../components/Card";
@@ -15,14 +15,29 @@ import { useOpenLine } from "./LedgerItem";
 
 export const MOST_LINES_LISTED = 8;
 
+const DetailContext = createContext<LineDetail | null | undefined>(undefined);
+
+/** Goes around a form's screen, so that the line of its `SettlementCard` is read while the form is drawn. */
+export function WithSettlement({
+  lineId,
+  children,
+}: {
+  lineId: string | undefined;
+  children: ReactNode;
+}): ReactNode {
+  const book = useBook();
+  const { data } = useRead([lineId], (db) => lineDetail(db, book.id, lineId!), {
+    enabled: lineId !== undefined && seesLedgers(book),
+  });
+  return <DetailContext value={data}>{children}</DetailContext>;
+}
+
 /** What is still open of a line, and what it settled or what settled it. Nothing for one paid on the spot. */
-export function SettlementCard({ lineId }: { lineId: string }): ReactNode {
+export function SettlementCard(): ReactNode {
   const translator = useTranslator();
   const { t, day } = translator;
   const [book, { push }, openLine] = [useBook(), useNavigator(), useOpenLine()];
-  const detail = useRead([lineId], (db) => lineDetail(db, book.id, lineId), {
-    enabled: seesLedgers(book),
-  }).data;
+  const detail = useContext(DetailContext);
   if (!detail || worthOf(detail.line) === 0) return null;
   const { line, counterparts } = detail;
   const isTransaction = line.source === "transaction";

@@ -26,7 +26,7 @@ import { useTranslator } from "../../state/translator";
 import { ClosedNotice } from "../ledger/ClosedNotice";
 import { checkDueDate } from "../ledger/due-date";
 import { useCreditCheck } from "../ledger/useCreditCheck";
-import { SettlementCard } from "../ledger/SettlementCard";
+import { SettlementCard, WithSettlement } from "../ledger/SettlementCard";
 import { draftOf, usualCategoryId, valuesOf, type TransactionValues } from "./transaction-values";
 import { TransactionActions } from "./TransactionActions";
 import { TransactionFields } from "./TransactionFields";
@@ -118,13 +118,13 @@ function TransactionForm({ params, source, recent }: FormProps): ReactNode {
     >
       {!mayEdit && <Notice icon="lock" text={t("errors.notAllowed")} />}
       {stored && <ClosedNotice date={stored.date} />}
-      {stored && <SettlementCard lineId={stored.id} />}
+      <SettlementCard />
       <TransactionFields stored={stored} recent={recent} />
     </FormScreen>
   );
 }
 
-export function TransactionScreen(params: TransactionParams): ReactNode {
+function TransactionLoader({ params }: { params: TransactionParams }): ReactNode {
   const [book, today] = [useBook(), useToday()];
   const sourceId = params.id ?? params.copyOf;
   const query = useRead([sourceId], async (db) => {
@@ -137,5 +137,13 @@ export function TransactionScreen(params: TransactionParams): ReactNode {
     <RecordScreen query={query} holds>
       {(loaded) => <TransactionForm params={params} {...loaded} />}
     </RecordScreen>
+  );
+}
+
+export function TransactionScreen(params: TransactionParams): ReactNode {
+  return (
+    <WithSettlement lineId={params.id}>
+      <TransactionLoader params={params} />
+    </WithSettlement>
   );
 }
