@@ -82,3 +82,6 @@ export async function newsOf<T>(exchange: Exchange, response: AxiosResponse): Pr
   if (!isNews(response)) throw refusalOf(response);
   return response.data;
 }
+
+export const pause = (ms: number): Promise<undefined> =>
+  new Promise((resolve) => setTimeout(() => resolve(undefined), ms));

@@ -2,7 +2,7 @@ import type { PullAnswer } from "@daybook/core";
 import type { AxiosResponse } from "axios";
 import type { Db } from "../database/driver";
 import { applyPullAnswer } from "./apply";
-import { isNews, newsOf, pacedCall, type Exchange } from "./calls";
+import { isNews, newsOf, pacedCall, pause, type Exchange } from "./calls";
 import { readState } from "./state";
 
 const ARRIVING_MS = 100;
@@ -19,9 +19,6 @@ function askForPage(
   response.catch(() => undefined);
   return { limit, response };
 }
-
-const pause = (ms: number): Promise<undefined> =>
-  new Promise((resolve) => setTimeout(() => resolve(undefined), ms));
 
 /** Whether it got to the last page. Each page is asked for before the last is stored, so both ends work at once. */
 export async function pullPages(exchange: Exchange): Promise<boolean> {

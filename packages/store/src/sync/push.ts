@@ -2,9 +2,12 @@ import { Refusal, type PushAnswer, type WireChange } from "@daybook/core";
 import type { AxiosResponse } from "axios";
 import type { Db } from "../database/driver";
 import { applyPushAnswer } from "./apply";
-import { newsOf, pacedCall, SMALLEST_BATCH, type Exchange } from "./calls";
+import { newsOf, pacedCall, pause, SMALLEST_BATCH, type Exchange } from "./calls";
 import { nextBatch, wireChangesOf, type Queued } from "./outbox";
 import { readState, type SyncState } from "./state";
+
+/** Lets a large request leave before the device turns to other work. */
+const LEAVING_MS = 30;
 
 interface Parcel {
   batch: Queued[];
@@ -60,6 +63,7 @@ export async function pushBatches(
     if (answer.accepted.length + answer.rejected.length !== batch.length) throw new Refusal("notDaybook");
     const goesOn: boolean = canFollow(parcel, next) && !exchange.isStopped();
     asked = goesOn ? send(exchange, { ...first.state, cursor: answer.cursor }, next) : undefined;
+    if (asked) await pause(LEAVING_MS);
     await store
       .write(({ db }) => applyPushAnswer(db, batch, answer))
       .catch(async (error: unknown) => {
