@@ -1,6 +1,6 @@
 import { statementPeriod, type BalancesStatement } from "@daybook/core";
 import { balancesReport, balancesSheet, nameParts } from "@daybook/documents";
-import { bookBalances } from "@daybook/store";
+import { bookBalances, owedByBook } from "@daybook/store";
 import { useCallback, useMemo, type ReactNode } from "react";
 import { ChipRow } from "../../components/Chip";
 import { useBook } from "../../hooks/useBook";
@@ -34,6 +34,11 @@ export function BalancesScreen(): ReactNode {
     }),
     { keepPrevious: true },
   );
+  const answer = query.data?.day === day ? query.data : undefined;
+  const shown = refusal ? undefined : answer?.statement;
+  // A past day's totals take a pass over the book, so the first rows do not wait for them.
+  const totals = useRead([day], (db) => owedByBook(db, [book.id], day));
+  const owed = totals.data?.get(book.id);
   const paperworkOf = useCallback(
     (statement: BalancesStatement): Paperwork => {
       const issue = { book, translator, today };
@@ -41,14 +46,12 @@ export function BalancesScreen(): ReactNode {
         name: nameParts(book, title, statement),
         direction: translator.direction,
         paper,
-        report: () => balancesReport(statement, issue),
+        report: () => balancesReport(statement, issue, owed),
         sheets: () => [balancesSheet(statement, issue)],
       };
     },
-    [book, translator, today, title, paper],
+    [book, translator, today, title, paper, owed],
   );
-  const answer = query.data?.day === day ? query.data : undefined;
-  const shown = refusal ? undefined : answer?.statement;
   const paperwork = useMemo(() => shown && paperworkOf(shown), [shown, paperworkOf]);
   const whole = (): Promise<Paperwork> =>
     store.read((db) => bookBalances(db, book.id, day, today)).then(paperworkOf);
@@ -56,7 +59,7 @@ export function BalancesScreen(): ReactNode {
   return (
     <ReportScreen
       title={title}
-      query={{ ...query, data: answer }}
+      query={totals.error ? totals : { ...query, data: answer }}
       paperwork={paperwork}
       whole={whole}
       onMore={shown?.isCut && (() => query.isCurrent && raiseLimit())}

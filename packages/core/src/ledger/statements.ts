@@ -74,7 +74,7 @@ export interface BalancesStatement {
   /** The sum of the positive balances, and of the negative ones, never netted. `toPay` is negative. */
   toCollect: { total: bigint; ageing: Ageing };
   toPay: { total: bigint; ageing: Ageing };
-  /** For a preview: only the first rows are here, those who owe first. The totals are of all, the ageing of these. */
+  /** For a preview: only the first rows are here, those who owe first. Only a side that is whole has its true total. */
   isCut?: true;
 }
 

@@ -6,8 +6,15 @@ import type { Report, ReportRow } from "./model";
 export const balanceName = (row: BalanceRow, { t }: Translator): string =>
   row.party ? row.party.name : t(`unnamed.${row.role}`);
 
-/** The book's balances. What is to collect and what is to pay stand apart, so no figure needs a sign. */
-export function balancesReport(statement: BalancesStatement, issue: Issue): Report {
+/**
+ * The book's balances. What is to collect and what is to pay stand apart, so no figure needs a sign.
+ * A cut statement's two totals are left open until the caller gives them as `owed`.
+ */
+export function balancesReport(
+  statement: BalancesStatement,
+  issue: Issue,
+  owed?: Record<"toCollect" | "toPay", bigint>,
+): Report {
   const { book, translator } = issue;
   const { t } = translator;
   const bare = (amount: bigint): string => translator.money(magnitude(amount), book.currency, { bare: true });
@@ -28,10 +35,13 @@ export function balancesReport(statement: BalancesStatement, issue: Issue): Repo
   };
   return {
     ...letterhead(issue, t("documents.titles.balances"), statement),
-    summary: (["toPay", "toCollect"] as const).map((side) => ({
-      label: t(`figures.${side}`),
-      text: translator.money(magnitude(statement[side].total), book.currency),
-    })),
+    summary: (["toPay", "toCollect"] as const).map((side) => {
+      const total = statement.isCut ? owed?.[side] : magnitude(statement[side].total);
+      return {
+        label: t(`figures.${side}`),
+        text: total === undefined ? "…" : translator.money(total, book.currency),
+      };
+    }),
     columns: [
       { title: t("fields.party"), type: "details" },
       ...AGE_BUCKETS.map((bucket) => ({ title: t(`ageing.${bucket}`), type: "figure" as const })),

@@ -186,6 +186,7 @@ test("a cut statement ends on its last line, with no total or ageing under it", 
   expect(party.rows.map(({ style }) => style)).toEqual(["line", "line"]);
   expect(book.rows.map(({ style }) => style)).toEqual(["heading", "line"]);
   expect(party.ageing).toBeNull();
+  expect(book.summary.map(({ text }) => text)).toEqual(["…", "…"]);
 });
 
 test("a reminder names what is due, what is late and how to pay; a receipt names what is left", () => {

@@ -4,13 +4,12 @@ import {
   earlierOf,
   laterOf,
   statementOfBalances,
-  sumOf,
   type BalancesStatement,
   type Day,
   type PartyBalance,
   type PartyLedger,
 } from "@daybook/core";
-import { sql } from "drizzle-orm";
+import { sql, type SQL } from "drizzle-orm";
 import { OPEN_OF_THIS_PARTY } from "../caches/lines";
 import type { Db } from "../database/driver";
 import { listOf, selectValue } from "../database/rows";
@@ -33,6 +32,18 @@ async function balancesNow(db: Db, partyIds: string[], on: Day): Promise<PartyBa
   });
 }
 
+/** The first `count` parties whose `closing` is not zero: by name those who owe, then those who are owed. */
+async function partiesOwing(db: Db, bookId: string, closing: SQL, count: number): Promise<string[]> {
+  let ids: string[] = [];
+  for (const side of [sql`> 0`, sql`< 0`]) {
+    const rows = await db.values<[string]>(sql`select id from parties
+      where bookId = ${bookId} and deletedAt is null and ${closing} ${side}
+      order by foldedName, id limit ${count === Infinity ? -1 : count - ids.length}`);
+    ids = ids.concat(rows.flat());
+  }
+  return ids;
+}
+
 /** Enough of each ledger to age it at the end of `day`. */
 async function ledgersUpTo(db: Db, bookId: string, partyIds: string[], day: Day): Promise<PartyLedger[]> {
   if (partyIds.length > MOST_OUTLINES) return partyLedgers(db, bookId, partyIds);
@@ -42,14 +53,14 @@ async function ledgersUpTo(db: Db, bookId: string, partyIds: string[], day: Day)
 
 /**
  * The book's balances on `day`. With null: today, or the last line's day if later, as the screens show them.
- * With a `limit`, it is cut after that many parties, counting first those who owe.
+ * With a `limit`, it is cut after that many parties, counting first those who owe. `owedByBook` then has the totals.
  */
 export async function bookBalances(
   db: Db,
   bookId: string,
   day: Day | null,
   today: Day,
-  limit = -1,
+  limit = Infinity,
 ): Promise<BalancesStatement> {
   const unnamed = await allLines(db, bookId, null);
   const lastNamed = await selectValue<Day | null>(
@@ -59,31 +70,16 @@ export async function bookBalances(
   const to = day ?? [lastNamed ?? "", unnamed.at(-1)?.date ?? ""].reduce(laterOf, today);
   const isPast = to < (lastNamed ?? "");
   const closing = isPast ? await balanceOn(db, [bookId], to) : sql`balance`;
-  const [summary] = await db.values<[first: string, count: number, toCollect: string, toPay: string]>(sql`
-    with closings as materialized (
-      select id, foldedName, ${closing} as closing from parties where +bookId = ${bookId} and deletedAt is null)
-    select
-      (select json_group_array(id) from (
-        select id from closings where closing <> 0 order by closing < 0, foldedName, id limit ${limit})),
-      count(*), cast(coalesce(sum(max(closing, 0)), 0) as text), cast(coalesce(sum(min(closing, 0)), 0) as text)
-    from closings where closing <> 0`);
-  const [first, count, toCollect, toPay] = summary!;
-  const ids: string[] = JSON.parse(first);
+  const found = await partiesOwing(db, bookId, closing, limit + 1);
+  const ids = found.slice(0, limit);
 
   // With no later line, what is open now is what was open then.
   const statement = isPast
     ? balancesStatement(await ledgersUpTo(db, bookId, ids, to), unnamed, to, today)
     : statementOfBalances(await balancesNow(db, ids, earlierOf(to, today)), unnamed, to, today);
-  if (ids.length === count) return statement;
+  if (found.length <= limit) return statement;
 
-  const withUnnamed = (named: string, role: string): bigint =>
-    BigInt(named) + sumOf(statement.rows, (row) => (!row.party && row.role === role ? row.closing : 0));
   const hasAllWhoOwe = statement.rows.some(({ party, closing }) => party && closing < 0n);
-  return {
-    ...statement,
-    rows: statement.rows.filter((row) => row.party || (hasAllWhoOwe && row.role === "customer")),
-    toCollect: { ...statement.toCollect, total: withUnnamed(toCollect, "customer") },
-    toPay: { ...statement.toPay, total: withUnnamed(toPay, "supplier") },
-    isCut: true,
-  };
+  const rows = statement.rows.filter((row) => row.party || (hasAllWhoOwe && row.role === "customer"));
+  return { ...statement, rows, isCut: true };
 }

@@ -18,6 +18,7 @@ import {
   bookBalances,
   lineDetail,
   listOpenWithout,
+  owedByBook,
   partyLedgers,
   partyStatement,
   standingOf,
@@ -135,7 +136,10 @@ test("the book's balances on any day equal those made from every line, and cut o
       expect(first.isCut).toBe(named > limit || undefined);
       expect(first.rows.filter(({ party }) => party)).toHaveLength(Math.min(named, limit));
       expect(asPrinted(whole).slice(0, first.rows.length)).toMatchObject(asPrinted(first));
-      expect([first.toCollect.total, first.toPay.total]).toEqual([whole.toCollect.total, whole.toPay.total]);
+      expect((await owedByBook(db, [bookId], on)).get(bookId)).toEqual({
+        toCollect: whole.toCollect.total,
+        toPay: -whole.toPay.total,
+      });
     },
   ));
 
