@@ -3,7 +3,6 @@ import { directionOf } from "@daybook/i18n";
 import type { ReactElement, ReactNode } from "react";
 import { Image, View } from "react-native";
 import { List } from "../../components/List";
-import { Spinner } from "../../components/Loaded";
 import { Text } from "../../components/Text";
 import { directionProps } from "../../platform/direction";
 import { useTranslator } from "../../state/translator";
@@ -194,7 +193,7 @@ export function ReportPreview({
           {report && <Head report={report} />}
         </>
       }
-      ListFooterComponent={report && (onMore ? <Spinner /> : <Tail report={report} />)}
+      ListFooterComponent={report && !onMore ? <Tail report={report} /> : null}
     />
   );
 }
