@@ -7,7 +7,7 @@ export const PASSWORD = "correct horse battery";
 export const newEmail = (name) => `${name}-${randomUUID().slice(0, 8)}@example.com`;
 
 /** The app on one device, with what its user does about their account. */
-class Device extends App {
+export class Device extends App {
   setOffline(isOffline) {
     return this.page.context().setOffline(isOffline);
   }
