@@ -1,7 +1,6 @@
 import { may } from "@daybook/core";
 import { reminderText } from "@daybook/documents";
 import {
-  findParty,
   lastNotice,
   lastNotices,
   listParties,
@@ -34,20 +33,19 @@ function Reminder({ partyId }: { partyId: string }): ReactNode {
   const translator = useTranslator();
   const [book, today, write] = [useBook(), useToday(), useWrite()];
   const query = useRead([partyId], async (db) => ({
-    party: await findParty(db, book.id, partyId),
     statement: await standingOf(db, book.id, partyId, today),
     last: await lastNotice(db, book.id, partyId, "reminder"),
   }));
   return (
     <Loaded query={query}>
-      {({ party, statement, last }) =>
-        party && statement ? (
+      {({ statement, last }) =>
+        statement ? (
           <>
             <RowGroup>
-              <PartyItem party={party} subtitle={remindedWords(translator, last)} />
+              <PartyItem party={statement.party} subtitle={remindedWords(translator, last)} />
             </RowGroup>
             <Composer
-              party={party}
+              party={statement.party}
               write={(inTheirLanguage) => reminderText(statement, book, inTheirLanguage)}
               onSent={() =>
                 may(book.access, "create", "partyNotice") &&

@@ -3,6 +3,7 @@ import {
   LAST_DAY,
   outstandingStatement,
   settleOldestFirst,
+  worthOf,
   type Dated,
   type Day,
   type LedgerLine,
@@ -29,7 +30,7 @@ function counterpartsIn({ lines }: PartyLedger, id: string): LineDetail["counter
 export async function lineDetail(db: Db, bookId: string, id: string): Promise<LineDetail | null> {
   const line = await findLine(db, bookId, id);
   if (!line) return null;
-  if (!line.partyId || line.open === line.gave - line.got) return { line, counterparts: [] };
+  if (!line.partyId || line.open === worthOf(line)) return { line, counterparts: [] };
   const outlines = await withLinkedLines(db, bookId, await outlinesOf(db, bookId, [line.partyId]), [line]);
   const ledgers = await withDays(db, bookId, outlines, (outline) =>
     counterpartsIn(outline, id).map((counterpart) => counterpart.line),

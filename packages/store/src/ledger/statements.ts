@@ -10,7 +10,7 @@ import {
 import type { Db } from "../database/driver";
 import { isStandIn, outlinesOf, withDays, withLinkedLines, withOpenLines } from "./outline";
 import { netAgeing, owedNow } from "./owed";
-import { findParty } from "./parties";
+import { findParty, type PartyAccount } from "./parties";
 
 /**
  * The statement that `statementOf` makes of a party's ledger, reading only the days that it shows. An activity
@@ -42,7 +42,7 @@ export async function standingOf(
   bookId: string,
   partyId: string,
   today: Day,
-): Promise<Standing | null> {
+): Promise<(Standing & { party: PartyAccount }) | null> {
   const party = await findParty(db, bookId, partyId);
   if (!party) return null;
   const ageing = netAgeing(await owedNow(db, bookId, today, partyId));
