@@ -31,7 +31,7 @@ export default defineConfig({
         test: {
           name: "server",
           include: ["server/src/**/*.test.ts"],
-          setupFiles: ["packages/core/src/testing/seed.ts"],
+          setupFiles: ["zod/compile", "packages/core/src/testing/seed.ts"],
           testTimeout,
           hookTimeout: testTimeout,
         },

@@ -1,4 +1,6 @@
 #!/usr/bin/env node
+// First, since it compiles only the schemas that are made after it.
+import "zod/compile";
 import { existsSync } from "node:fs";
 import { resolve } from "node:path";
 import { fileURLToPath } from "node:url";
