@@ -51,8 +51,9 @@ export const listOf = (query: SQL): SQL =>
 /** Requests that arrive together share one query. Nothing is kept, so each answer is read after it was asked for. */
 export function sharedQuery<Key, Answer>(
   read: (keys: readonly Key[]) => Promise<Answer[]>,
+  maxBatchSize = Infinity,
 ): (key: Key) => Promise<Answer> {
-  const loader = new DataLoader(read, { cache: false, batchScheduleFn: setImmediate });
+  const loader = new DataLoader(read, { cache: false, batchScheduleFn: setImmediate, maxBatchSize });
   return (key) => loader.load(key);
 }
 

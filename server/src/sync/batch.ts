@@ -44,8 +44,8 @@ export class Batch {
   /** The counters of the books that have changed. */
   readonly counters = new Map<string, Counters>();
   private readonly inDatabase = new Set<string>();
-  private unwritten = new Set<string>();
-  private unwrittenLines: StoredLine[] = [];
+  private readonly unwritten = new Set<string>();
+  private readonly unwrittenLines: StoredLine[] = [];
 
   constructor(
     private readonly tx: Db,
@@ -135,25 +135,27 @@ export class Batch {
     return (this.counters.get(bookId) ?? this.standings.get(bookId)!).amountCount > 0;
   }
 
-  /** Writes what has been logged and put. The user's own changes go through row-level security. */
-  async write(by: "user" | "server"): Promise<void> {
-    const { tx } = this;
-    if (this.unwrittenLines.length === 0) return;
-    const records = [...this.unwritten].map((id) => this.records.get(id)!);
+  /** Writes what has been logged and put in batches that share no book. Users' own changes go through row-level security. */
+  static async write(tx: Db, batches: Batch[], by: "user" | "server"): Promise<void> {
+    const busy = batches.filter((batch) => batch.unwrittenLines.length > 0);
+    if (busy.length === 0) return;
     await Promise.all([
-      insertLines(tx, this.unwrittenLines, [...this.counters.values()]),
-      by === "user" && actAs(tx, this.userId),
-      insertRecords(
+      insertLines(
         tx,
-        records.filter(({ id }) => !this.inDatabase.has(id)),
+        busy.flatMap((batch) => batch.unwrittenLines.splice(0)),
+        busy.flatMap((batch) => [...batch.counters.values()]),
       ),
-      updateRecords(
-        tx,
-        records.filter(({ id }) => this.inDatabase.has(id)),
-      ),
+      ...busy.flatMap((batch) => [by === "user" && actAs(tx, batch.userId), batch.writeRecords()]),
     ]);
+  }
+
+  /** Sends its statements before it returns, so that they run as the user who was named just before. */
+  private writeRecords(): Promise<unknown> {
+    const records = [...this.unwritten].map((id) => this.records.get(id)!);
+    const added = records.filter(({ id }) => !this.inDatabase.has(id));
+    const edited = records.filter(({ id }) => this.inDatabase.has(id));
     this.hold(records);
-    this.unwritten = new Set();
-    this.unwrittenLines = [];
+    this.unwritten.clear();
+    return Promise.all([insertRecords(this.tx, added), updateRecords(this.tx, edited)]);
   }
 }

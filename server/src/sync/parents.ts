@@ -1,7 +1,7 @@
 import { groupBy, newId, referencesOf, referrersOf, type Change, type Entity } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import { asJson, rowsOf, type Db } from "../db/database";
-import type { Batch, Line } from "./batch";
+import { Batch, type Line } from "./batch";
 import type { StoredRecord } from "./judge";
 
 /** A notice is only a memo, and holds nothing back. */
@@ -66,6 +66,6 @@ export async function bringBackParents(
     await batch.load(ancestors);
     for (const ancestor of ancestors.filter(isDeleted)) needed.add(ancestor);
   }
-  await batch.write("server");
+  await Batch.write(tx, [batch], "server");
   return lines;
 }

@@ -1,8 +1,9 @@
-import type { Push, PushAnswer, User } from "@daybook/core";
+import type { PushAnswer } from "@daybook/core";
 import { TransactionRollbackError } from "drizzle-orm";
 import type { Context } from "../context";
-import { sqlStateOf } from "../db/database";
-import { applyChanges } from "./apply";
+import { sharedQuery, sqlStateOf } from "../db/database";
+import { applyPushes } from "./apply";
+import { isReadable, type UserPush } from "./prepare";
 import { PolicyRefusal } from "./rows";
 
 /** Another book took the same id at the same moment, or two writers met. Judging again settles it. */
@@ -12,6 +13,8 @@ const isRace = (error: unknown): boolean => /^(23505|40P01)$/.test(sqlStateOf(er
 const isFaultOfChange = (error: unknown): boolean =>
   error instanceof PolicyRefusal || /^(22...|23514|42501)$/.test(sqlStateOf(error) ?? "");
 
+type Report = (error: unknown) => void;
+
 /** Bounds the work that one request can cause. */
 const MOST_TRIES = 8;
 
@@ -19,18 +22,18 @@ const MOST_TRIES = 8;
  * The rules should refuse whatever the database would. If they miss a change, it is found and rejected alone,
  * since a device sends the same batch until it is answered, and its whole queue would wait behind that change.
  */
-export async function push(
+async function pushAlone(
   { db, now }: Context,
-  user: User,
-  request: Push,
-  report: (error: unknown) => void,
+  { user, request }: UserPush,
+  report: Report,
 ): Promise<PushAnswer> {
   const faulty = new Set<unknown>();
 
   const failsWithin = (count: number): Promise<boolean> =>
     db
       .transaction(async (tx) => {
-        await applyChanges(tx, user, { ...request, changes: request.changes.slice(0, count) }, now(), faulty);
+        const changes = request.changes.slice(0, count);
+        await applyPushes(tx, [{ user, request: { ...request, changes } }], now(), faulty);
         return tx.rollback();
       })
       .catch((error: unknown) => {
@@ -50,7 +53,7 @@ export async function push(
 
   for (let tries = 1; ; tries++) {
     try {
-      return await db.transaction((tx) => applyChanges(tx, user, request, now(), faulty));
+      return (await db.transaction((tx) => applyPushes(tx, [{ user, request }], now(), faulty)))[0]!;
     } catch (error) {
       if (tries === MOST_TRIES || !(isRace(error) || isFaultOfChange(error))) throw error;
       if (isRace(error)) continue;
@@ -58,4 +61,24 @@ export async function push(
       faulty.add(await firstFaulty());
     }
   }
+}
+
+/** Enough to share the cost of a commit, and few enough that the next group is judged while one is written. */
+const GROUP = { pushes: 25, changesEach: 20 };
+
+/** A change of a book may make a new one, and only a push that is alone is given those. */
+const canShare = ({ request: { changes } }: UserPush): boolean =>
+  changes.length <= GROUP.changesEach &&
+  changes.every((change) => isReadable(change) && change.entity !== "book");
+
+/** Small pushes that arrive together share a transaction. If anything is in their way, each goes alone. */
+export function pusher(context: Context): (push: UserPush, report: Report) => Promise<PushAnswer> {
+  const { db, now } = context;
+  const together = sharedQuery(async (pushes: readonly UserPush[]) => {
+    const unanswered = pushes.map(() => null);
+    if (pushes.length === 1) return unanswered;
+    return db.transaction((tx) => applyPushes(tx, pushes, now())).catch(() => unanswered);
+  }, GROUP.pushes);
+  return async (push, report) =>
+    (canShare(push) && (await together(push))) || pushAlone(context, push, report);
 }

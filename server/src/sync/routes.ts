@@ -15,11 +15,12 @@ import { sharedQuery } from "../db/database";
 import { answers } from "../http/errors";
 import { lostVersions } from "./history";
 import { pull } from "./pull";
-import { push } from "./push";
+import { pusher } from "./push";
 import { readStandingsOfEach } from "./standings";
 
 export function syncRoutes(api: Api, context: Context): void {
   const bodyLimit = SYNC_LIMITS.bodyBytes;
+  const push = pusher(context);
   const standingsOf = sharedQuery((users: readonly User[]) => readStandingsOfEach(context.db, users));
 
   api.post(
@@ -33,7 +34,7 @@ export function syncRoutes(api: Api, context: Context): void {
       },
     },
     async ({ user, body, log }, reply) => {
-      const answer = await push(context, user, body, (err) =>
+      const answer = await push({ user, request: body }, (err) =>
         log.error({ err }, "the database refused a change"),
       );
       return reply.code(answer.rejected.length > 0 ? 403 : 200).send(answer);

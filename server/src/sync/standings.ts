@@ -29,7 +29,7 @@ export const bookIdsOf = (userId: SQL): SQL => sql`array(
   select id from books where owner_id = ${userId}
   union all select book_id from members where user_id = ${userId} and status = 'active')`;
 
-export const standingRows = (userId: SQL): SQL => sql`
+const standingRows = (userId: SQL): SQL => sql`
   select id, version, change_count as "changeCount", amount_count as "amountCount", owner_id as "ownerId",
     (select premium from users where users.id = owner_id) as "isShared",
     array(
@@ -46,7 +46,8 @@ export function standingsFrom(user: User, rows: StandingRow[]): Standings {
   return new Map(standings.map((standing) => [standing.id, standing]));
 }
 
-const STANDINGS_OF_EACH = sql`
+/** One row for each of `userIds`, in their order. */
+export const STANDINGS_OF_EACH = sql`
   select ${listOf(standingRows(sql`asker.id`))} as books
   from unnest(${given("userIds")}::uuid[]) with ordinality as asker (id, place) order by place`;
 

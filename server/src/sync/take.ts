@@ -1,0 +1,120 @@
+import {
+  addDays,
+  changeSchema,
+  fieldOf,
+  fieldsOf,
+  parseOrRefuse,
+  Refusal,
+  SYNC_LIMITS,
+  type PushAnswer,
+  type WireChange,
+} from "@daybook/core";
+import type { Line } from "./batch";
+import { judge, type Evidence, type StoredRecord } from "./judge";
+import type { Changed } from "./parents";
+import { isReadable, type Prepared } from "./prepare";
+
+/** What came of one push's changes. */
+export interface Taken extends Pick<PushAnswer, "accepted" | "rejected"> {
+  evidence: Evidence;
+  changed: Changed[];
+  /** The records, and the lines, that are not as the device has them. */
+  doubted: Map<string, Pick<WireChange, "entity">>;
+  lines: Line[];
+}
+
+function rejectionOf(change: unknown, { code, values, field }: Refusal): PushAnswer["rejected"][number] {
+  const { id, changeId } = (change ?? {}) as Record<string, unknown>;
+  const named = (value: unknown): string | null => (typeof value === "string" ? value.slice(0, 100) : null);
+  return { id: named(id), changeId: named(changeId), reason: code, values, field };
+}
+
+const isAsSent = ({ entity, payload }: StoredRecord, sent: WireChange): boolean =>
+  entity === sent.entity &&
+  fieldsOf(entity).every((field) => fieldOf(payload, field) === sent.payload?.[field]);
+
+/** Takes a push's changes into its batch, in order. Each is accepted or rejected by itself, and the `faulty` are rejected unjudged. */
+export function takeChanges(
+  { user, request, books, standings, batch, lineIds, known }: Prepared,
+  now: Date,
+  faulty?: Set<unknown>,
+): Taken {
+  const evidence: Evidence = {
+    userId: user.id,
+    writer: `${user.id} ${request.deviceId}`,
+    arrivedAt: now.toISOString(),
+    today: addDays(now.toISOString().slice(0, 10), 1),
+    stored: (id) => batch.records.get(id),
+    accessTo: (bookId) => books.get(bookId)?.access,
+    holdsAmounts: (bookId) => batch.holdsAmounts(bookId),
+  };
+
+  const accepted: PushAnswer["accepted"] = [];
+  const rejected: PushAnswer["rejected"] = [];
+  const changed = new Map<string, Changed>();
+  const doubted = new Map<string, Pick<WireChange, "entity">>();
+  const lines: Line[] = [];
+  /** By record, the changes so far that were refused or changed nothing. */
+  const idle = new Map<string, { lineId: string; refusal?: Refusal }[]>();
+
+  function passOver(sent: WireChange, refusal?: Refusal): void {
+    doubted.set(sent.id, sent);
+    if (!idle.has(sent.id)) idle.set(sent.id, []);
+    idle.get(sent.id)!.push({ lineId: lineIds.get(sent)!, refusal });
+  }
+
+  function take(sent: WireChange): void {
+    const { id, changeId } = sent;
+    const lineId = lineIds.get(sent)!;
+    const earlier = known.get(lineId);
+    if (earlier) {
+      if (earlier.entityId !== id || earlier.userId !== user.id)
+        throw new Refusal("invalidValue", {}, "changeId");
+      const { refusal } = earlier.details;
+      if (refusal) throw new Refusal(refusal.code, refusal.values, refusal.field);
+      accepted.push({
+        changeId,
+        version: earlier.applied ? earlier.version : batch.records.get(id)!.version,
+        unchanged: earlier.action === "none" || undefined,
+      });
+      doubted.set(id, sent);
+      return;
+    }
+    const isNewBook = sent.entity === "book" && !standings.has(id) && !batch.records.has(id);
+    if (isNewBook && standings.size >= SYNC_LIMITS.books) {
+      throw new Refusal("tooManyBooks", { limit: SYNC_LIMITS.books });
+    }
+    const verdict = judge(sent, evidence);
+    if (verdict.outcome === "unchanged") {
+      accepted.push({ changeId, version: batch.records.get(id)!.version, unchanged: true });
+      return passOver(sent);
+    }
+    const line = batch.log(lineId, verdict.change, verdict.outcome === "applied", verdict.loser);
+    known.set(lineId, { ...line, details: {} });
+    for (const { lineId: keptId, refusal } of idle.get(id)?.splice(0) ?? [])
+      if (!known.has(keptId)) known.set(keptId, batch.logOvertaken(keptId, line, refusal));
+    if (line.applied) {
+      batch.put(verdict.change, line.version, evidence.writer);
+      changed.set(id, { id, knownUpTo: (sent.carried && sent.baseVersion) || 0 });
+    }
+    const stored = batch.records.get(id)!;
+    accepted.push({ changeId, version: stored.version });
+    if (verdict.loser || !isAsSent(stored, sent)) {
+      doubted.set(id, sent);
+      lines.push(line);
+    }
+  }
+
+  for (const change of request.changes) {
+    try {
+      if (faulty?.has(change)) throw new Refusal("unexpected");
+      take(isReadable(change) ? change : parseOrRefuse(changeSchema, change.unreadable));
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      rejected.push(rejectionOf(isReadable(change) ? change : change.unreadable, error));
+      if (isReadable(change)) passOver(change, error);
+    }
+  }
+
+  return { evidence, accepted, rejected, changed: [...changed.values()], doubted, lines };
+}
