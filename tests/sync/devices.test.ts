@@ -137,6 +137,13 @@ describe("two phones of one account", () => {
     const records = await a.records();
     expect([await b.records(), await a.notSaved(), await b.notSaved()]).toEqual([records, [], []]);
     expect(records.filter(({ kind }) => kind === "personal")).toHaveLength(1);
+    for (const book of records.filter(({ entity }) => entity === "book")) {
+      const history = await a.activity(book);
+      expect(history).toEqual(await b.activity(book));
+      expect(history.map(({ entityId }) => entityId)).toEqual(
+        expect.arrayContaining((await a.records(book.id)).map(({ id }) => id)),
+      );
+    }
     expect(idsOf(await a.records(personalBookId(a.user.id)), "transaction")).toHaveLength(2);
     expect([idsOf(records, "ledgerEntry").length, records.filter((r) => r.closedThrough).length]).toEqual([
       2, 2,

@@ -6,6 +6,7 @@ import { useSettings } from "../state/settings";
 import { storeOf } from "../state/stores";
 import { useTranslator } from "../state/translator";
 import { countUnsent, eraseCopy } from "./account";
+import { syncSoon } from "./sync";
 
 /** Whose books were open before the sign-in. Null is the guest. */
 const formerUserId = (): string | null => useAccounts.getState().covered.at(-1)?.id ?? null;
@@ -32,6 +33,7 @@ export async function uploadBooks(store: Store, onProgress: OnProgress): Promise
   const userId = formerUserId();
   const former = await storeOf(userId);
   await former.read((db) => store.write((writer) => copyBooks(db, writer, onProgress)));
+  syncSoon();
   // Left in place, the books would still show after a sign-out that keeps no copy.
   if (userId === null || (await countUnsent(userId)) === 0) await eraseCopy(userId);
 }

@@ -3,6 +3,7 @@ import {
   changedFields,
   ENTITIES,
   groupBy,
+  operationOf,
   referrersOf,
   type Activity,
   type AnyRecord,
@@ -15,7 +16,7 @@ import { insertRows } from "../database/bulk";
 import { selectRecords, storedRecords } from "../database/records";
 import { listOf } from "../database/rows";
 import { activity } from "../schema/sync";
-import { recordChanges } from "../sync/queue";
+import { logChanges, numbered, queueChanges } from "../sync/queue";
 import { putRecords } from "../writing/put";
 import { idsInUse } from "../writing/usage";
 import type { Writer } from "../writing/writer";
@@ -198,7 +199,15 @@ export class Merge {
       changes.filter((change) => !isNewBook(change)).map(({ after }) => after),
       changes.flatMap(({ before }) => before ?? []),
     );
-    if (author.userId) await recordChanges(db, changes, author.userId, this.books);
+    if (!author.userId) return;
+    const made = numbered(changes);
+    // The many that are added get their lines as the server accepts them, when nobody is waiting.
+    await logChanges(
+      db,
+      made.filter(({ change }) => operationOf(change) !== "create"),
+      author.userId,
+    );
+    await queueChanges(db, made, this.books);
   }
 
   /** An account's history is the server's, which logs these records as they arrive. A guest's comes with them. */

@@ -8,7 +8,7 @@ import {
   type Book,
   type Entity,
 } from "@daybook/core";
-import { sql, type SQL } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import { z } from "zod";
 import { listBooks } from "../books/books";
 import type { Db } from "../database/driver";
@@ -65,15 +65,21 @@ export async function eachPage(
   entities = PAGE_ENTITIES,
 ): Promise<void> {
   const bookIds = listOf(books.map(({ id }) => id));
+  async function read(entity: Page["entity"], after: string): Promise<Page> {
+    const rest = sql`where +bookId in ${bookIds} and id > ${after} order by id limit ${PAGE_SIZE}`;
+    return entity === "activity"
+      ? { entity, records: await select(db, ACTIVITY, sql`from activity ${rest}`) }
+      : { entity, records: await selectRecords(db, entity, rest) };
+  }
   for (const entity of entities.filter((name) => name !== "book")) {
-    for (let after: string | undefined = ""; after !== undefined;) {
-      const rest: SQL = sql`where +bookId in ${bookIds} and id > ${after} order by id limit ${PAGE_SIZE}`;
-      const page: Page =
-        entity === "activity"
-          ? { entity, records: await select(db, ACTIVITY, sql`from activity ${rest}`) }
-          : { entity, records: await selectRecords(db, entity, rest) };
-      if (page.records.length > 0) await take(page);
-      after = page.records[PAGE_SIZE - 1]?.id;
+    let page = await read(entity, "");
+    while (page.records.length === PAGE_SIZE) {
+      const next = read(entity, page.records.at(-1)!.id);
+      // It is read while this one is taken, and may fail before it is awaited.
+      next.catch(() => undefined);
+      await take(page);
+      page = await next;
     }
+    if (page.records.length > 0) await take(page);
   }
 }

@@ -61,12 +61,12 @@ async function runOverRows(
   }
 }
 
-/** A stored row with the same key has the fields replaced or added to, and keeps its others. */
+/** A stored row with the same key has the fields replaced, added to or kept, and keeps its others. */
 export async function insertRows(
   db: Db,
   table: SQLiteTable,
   rows: readonly object[],
-  ifStored?: "replace" | "add",
+  ifStored?: "replace" | "add" | "keep",
 ): Promise<void> {
   if (rows.length === 0) return;
   const [fields, key] = [Object.keys(rows[0]!), keyOf(table)];
@@ -74,7 +74,8 @@ export async function insertRows(
     .filter((field) => !key.includes(field))
     .map(quoted)
     .map((field) => `${field} = ${ifStored === "add" ? `${field} + ` : ""}excluded.${field}`);
-  const upsert = ifStored ? `where true on conflict do update set ${updates.join()}` : "";
+  const action = ifStored === "keep" ? "nothing" : `update set ${updates.join()}`;
+  const upsert = ifStored ? `where true on conflict do ${action}` : "";
   await runOverRows(db, rows, [], ({ valueOf, given }) => {
     // A key cannot hold null, so an empty text stands for it.
     const values = fields.map((field) =>

@@ -5,6 +5,7 @@ import {
   parseRecord,
   Refusal,
   type AnyRecord,
+  type Change,
   type News,
   type PullAnswer,
   type PushAnswer,
@@ -17,8 +18,10 @@ import { listOf } from "../database/rows";
 import { TABLES } from "../schema/records";
 import { activity, bookAccess } from "../schema/sync";
 import { dropBook, dropRecords, putRecords } from "../writing/put";
+import type { Writer } from "../writing/writer";
 import { setAside } from "./not-saved";
 import { pendingAmong, selectQueued, unqueue, type Queued } from "./outbox";
+import { logChanges } from "./queue";
 import { saveCursor } from "./state";
 
 // Each answer of the server is stored in one transaction with its cursor, so a kill leaves all of it or none.
@@ -59,7 +62,11 @@ async function applyNews(db: Db, { records, removed, activity: lines, cursor }: 
 }
 
 /** Clears the changes that the answer names, and no others: the user may have made more meanwhile. */
-export async function applyPushAnswer(db: Db, batch: Queued[], answer: PushAnswer): Promise<void> {
+export async function applyPushAnswer(
+  { db, author }: Writer,
+  batch: Queued[],
+  answer: PushAnswer,
+): Promise<void> {
   const sent = new Map(batch.map((change) => [change.changeId, change]));
   const accepted = answer.accepted.map((ack) => ({ ...ack, change: sent.get(ack.changeId)! }));
   await unqueue(
@@ -70,6 +77,11 @@ export async function applyPushAnswer(db: Db, batch: Queued[], answer: PushAnswe
     db,
     answer.rejected.map(({ changeId, reason, values }) => ({ change: sent.get(changeId!)!, reason, values })),
   );
+  // Records that an upload or a restore added have no line in Activity yet.
+  const added = accepted.flatMap(({ unchanged, change: { changeId, op, entity, payload: after } }) =>
+    op === "create" && !unchanged ? { changeId, change: { entity, before: null, after } as Change } : [],
+  );
+  await logChanges(db, added, author.userId);
   const idle = accepted.filter(({ unchanged }) => unchanged).map(({ changeId }) => changeId);
   if (idle.length > 0) await db.run(sql`delete from activity where id in ${listOf(idle)}`);
 

@@ -65,7 +65,7 @@ export async function pushBatches(
     asked = goesOn ? send(exchange, { ...first.state, cursor: answer.cursor }, next) : undefined;
     if (asked) await pause(LEAVING_MS);
     await store
-      .write(({ db }) => applyPushAnswer(db, batch, answer))
+      .write((writer) => applyPushAnswer(writer, batch, answer))
       .catch(async (error: unknown) => {
         await asked?.catch(() => undefined);
         throw error;

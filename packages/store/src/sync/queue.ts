@@ -3,18 +3,19 @@ import { insertRows } from "../database/bulk";
 import type { Db } from "../database/driver";
 import { activity, outbox } from "../schema/sync";
 
-/**
- * Logs each change in Activity and queues it for the server, in the transaction that stores it. A guest has
- * no queue, since an upload sends everything, and sample books stay on the device.
- */
-export async function recordChanges(
-  db: Db,
-  changes: Change[],
-  userId: string | null,
-  books: ReadonlyMap<string, Book>,
-): Promise<void> {
-  const lines = changes.map((change): Activity => ({
-    id: newId(),
+/** A change with its id, which its place in the queue and its line in Activity share. */
+export interface Numbered {
+  changeId: string;
+  change: Change;
+}
+
+export const numbered = (changes: Change[]): Numbered[] =>
+  changes.map((change) => ({ changeId: newId(), change }));
+
+/** Gives each change its line in Activity, unless it has one. */
+export function logChanges(db: Db, changes: Numbered[], userId: string | null): Promise<void> {
+  const lines = changes.map(({ changeId, change }): Activity => ({
+    id: changeId,
     bookId: change.after.bookId,
     userId,
     action: operationOf(change),
@@ -23,22 +24,21 @@ export async function recordChanges(
     at: change.after.updatedAt,
     details: describeChange(change),
   }));
-  await insertRows(db, activity, lines);
-  if (userId === null) return;
+  return insertRows(db, activity, lines, "keep");
+}
 
-  const queued = changes.map(({ entity, after }, i) => {
-    const { id: changeId, bookId, action: op } = lines[i]!;
-    return {
-      changeId,
-      bookId,
-      entity,
-      recordId: after.id,
-      op,
-      payload: after,
-      currency: books.get(bookId)?.currency,
-    };
-  });
-  await insertRows(
+/** Queues changes for the server, in the transaction that stores them. Sample books stay on the device. */
+export function queueChanges(db: Db, changes: Numbered[], books: ReadonlyMap<string, Book>): Promise<void> {
+  const queued = changes.map(({ changeId, change }) => ({
+    changeId,
+    bookId: change.after.bookId,
+    entity: change.entity,
+    recordId: change.after.id,
+    op: operationOf(change),
+    payload: change.after,
+    currency: books.get(change.after.bookId)?.currency,
+  }));
+  return insertRows(
     db,
     outbox,
     queued.filter(({ bookId }) => !books.get(bookId)?.sample),

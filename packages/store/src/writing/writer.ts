@@ -20,7 +20,7 @@ import {
 } from "@daybook/core";
 import type { Db } from "../database/driver";
 import { getRecord, readAccess, storedRecords } from "../database/records";
-import { recordChanges } from "../sync/queue";
+import { logChanges, numbered, queueChanges } from "../sync/queue";
 import { putRecords } from "./put";
 import { holdsAmounts, idsInUse } from "./usage";
 
@@ -169,7 +169,10 @@ export class Writer {
       changes.map(({ after }) => after),
       changes.flatMap(({ before }) => before ?? []),
     );
-    await recordChanges(db, changes, this.author.userId, books);
+    const made = numbered(changes);
+    await logChanges(db, made, this.author.userId);
+    // A guest has no queue, since an upload sends everything.
+    if (this.author.userId) await queueChanges(db, made, books);
     for (const change of changes) this.changes.push(change);
   }
 }
