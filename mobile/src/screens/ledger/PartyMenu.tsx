@@ -1,7 +1,7 @@
 import { magnitude, may } from "@daybook/core";
 import { countLines, type PartyAccount } from "@daybook/store";
-import { useState, type ReactNode } from "react";
-import { IconButton } from "../../components/Button";
+import type { ReactNode } from "react";
+import { MoreActions } from "../../components/MoreActions";
 import { MenuSheet } from "../../components/PickerSheet";
 import { useBook } from "../../hooks/useBook";
 import { useRead } from "../../hooks/useRead";
@@ -102,13 +102,6 @@ function Actions({ party, onClose, onGone }: Props & { onClose: () => void }): R
   );
 }
 
-export function PartyMenu(props: Props): ReactNode {
-  const { t } = useTranslator();
-  const [isOpen, setOpen] = useState(false);
-  return (
-    <>
-      <IconButton label={t("common.moreActions")} icon="more" onPress={() => setOpen(true)} />
-      {isOpen && <Actions {...props} onClose={() => setOpen(false)} />}
-    </>
-  );
-}
+export const PartyMenu = (props: Props): ReactNode => (
+  <MoreActions menu={(close) => <Actions {...props} onClose={close} />} />
+);

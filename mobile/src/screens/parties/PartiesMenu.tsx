@@ -1,7 +1,7 @@
 import { may } from "@daybook/core";
 import { seesWhatIsOwed } from "@daybook/store";
-import { useState, type ReactNode } from "react";
-import { IconButton } from "../../components/Button";
+import type { ReactNode } from "react";
+import { MoreActions } from "../../components/MoreActions";
 import { MenuSheet } from "../../components/PickerSheet";
 import { useBook } from "../../hooks/useBook";
 import { useNavigator } from "../../navigation/useNavigator";
@@ -11,14 +11,12 @@ import { useTranslator } from "../../state/translator";
 export function PartiesMenu(): ReactNode {
   const { t } = useTranslator();
   const [book, { navigate }] = [useBook(), useNavigator()];
-  const [isOpen, setOpen] = useState(false);
   return (
-    <>
-      <IconButton label={t("common.moreActions")} icon="more" onPress={() => setOpen(true)} />
-      {isOpen && (
+    <MoreActions
+      menu={(close) => (
         <MenuSheet
           title={t("tabs.parties")}
-          onClose={() => setOpen(false)}
+          onClose={close}
           items={[
             { label: t("reminders.chase"), icon: "reminder", onPress: () => navigate("Chase") },
             { label: t("monthEnd.title"), icon: "calendar", onPress: () => navigate("MonthEnd") },
@@ -35,6 +33,6 @@ export function PartiesMenu(): ReactNode {
           ]}
         />
       )}
-    </>
+    />
   );
 }
