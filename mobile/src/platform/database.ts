@@ -25,10 +25,8 @@ export async function openDatabase(userId: string | null): Promise<Driver> {
   async function prepareSelect(text: string): Promise<SQLiteStatement> {
     const plain = await database.prepareAsync(text);
     const columns = (await plain.getColumnNamesAsync()).map((_, i) => `c${i}`).join();
-    await plain.finalizeAsync();
-    return database.prepareAsync(
-      `with found(${columns}) as (${text}) select json_group_array(json_array(${columns})) from found`,
-    );
+    const asJson = `with found(${columns}) as (${text}) select json_group_array(json_array(${columns})) from found`;
+    return (await Promise.all([database.prepareAsync(asJson), plain.finalizeAsync()]))[0];
   }
 
   async function forget(text: string): Promise<void> {
@@ -38,20 +36,17 @@ export async function openDatabase(userId: string | null): Promise<Driver> {
     await statement?.finalizeAsync().catch(() => undefined);
   }
 
-  async function execute(
+  async function execute<T>(
     text: string,
-    params: unknown[],
     prepare: (text: string) => Promise<SQLiteStatement>,
-  ): Promise<unknown[]> {
+    work: (statement: SQLiteStatement) => Promise<T>,
+  ): Promise<T> {
     if (!statements.has(text)) {
       if (statements.size >= STATEMENTS_KEPT) await forget(statements.keys().next().value!);
       statements.set(text, await prepare(text));
     }
     try {
-      const result = await statements
-        .get(text)!
-        .executeForRawResultAsync<Record<string, unknown>>(params as SQLiteBindParams);
-      return (await result.getAllAsync())[0] ?? [];
+      return await work(statements.get(text)!);
     } catch (error) {
       await forget(text);
       throw error;
@@ -61,9 +56,19 @@ export async function openDatabase(userId: string | null): Promise<Driver> {
   return {
     pageSize: Platform.OS === "web" ? PAGE_BYTES.browser : PAGE_BYTES.native,
     exec: (script) => database.execAsync(script),
-    run: async (text, params) =>
-      void (await execute(text, params, (source) => database.prepareAsync(source))),
-    select: async (text, params) => JSON.parse((await execute(text, params, prepareSelect))[0] as string),
+    run: (text, params) =>
+      execute(
+        text,
+        (source) => database.prepareAsync(source),
+        async (statement) => void (await statement.executeForRawResultAsync(params as SQLiteBindParams)),
+      ),
+    select: (text, params) =>
+      execute(text, prepareSelect, async (statement) => {
+        const result = await statement.executeForRawResultAsync<{ rows: string }>(params as SQLiteBindParams);
+        // The one row has come with the result, so the statement can let go of its snapshot meanwhile.
+        const [row] = await Promise.all([result.getFirstAsync(), result.resetAsync()]);
+        return JSON.parse(row![0]!);
+      }),
     async close() {
       for (const text of [...statements.keys()]) await forget(text);
       await database.closeAsync();

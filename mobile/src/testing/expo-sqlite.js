@@ -12,18 +12,19 @@ async function openDatabaseAsync(name) {
     closeAsync: async () => {},
     async prepareAsync(source) {
       const statement = database.prepare(source);
+      async function execute(params) {
+        try {
+          const rows = statement.reader ? statement.raw().all(params) : (statement.run(params), []);
+          return { getFirstAsync: async () => rows[0] ?? null, resetAsync: async () => {} };
+        } catch (error) {
+          // The addon's errors belong to the first test file that loaded it, and are no `Error` in the next.
+          throw Object.assign(new Error(), { message: error.message });
+        }
+      }
       return {
         getColumnNamesAsync: async () => statement.columns().map(({ name }) => name),
         finalizeAsync: async () => {},
-        async executeForRawResultAsync(params) {
-          try {
-            const rows = statement.reader ? statement.raw().all(params) : (statement.run(params), []);
-            return { getAllAsync: async () => rows };
-          } catch (error) {
-            // The addon's errors belong to the first test file that loaded it, and are no `Error` in the next.
-            throw Object.assign(new Error(), { message: error.message });
-          }
-        },
+        executeForRawResultAsync: execute,
       };
     },
   };
