@@ -1,12 +1,15 @@
 import { byId } from "@daybook/core";
-import { listBooks, listCategories, type BookEntry } from "@daybook/store";
+import { listBooks, listCategories, warmUp, type BookEntry } from "@daybook/store";
 import { keepPreviousData, useQuery } from "@tanstack/react-query";
-import { useMemo, type ReactNode } from "react";
+import { useEffect, useMemo, type ReactNode } from "react";
 import { Loaded } from "../components/Loaded";
 import { BooksContext, type OpenBook } from "../hooks/useBook";
 import { useStore } from "../hooks/useStore";
 import { useSettings } from "../state/settings";
 import { useTranslator } from "../state/translator";
+
+/** By then the first screen has asked for what it shows. */
+const WARM_UP_MS = 150;
 
 function chooseBook(books: BookEntry[], openBookId: string | null): BookEntry | undefined {
   const live = books.filter((book) => !book.deletedAt);
@@ -36,6 +39,14 @@ export function BookGate({
   });
 
   const { data } = query;
+  const bookId = data?.book?.id;
+  useEffect(() => {
+    if (!bookId) return undefined;
+    // A failure shows in the reads that a screen needs.
+    const timer = setTimeout(() => warmUp(store, bookId).catch(() => undefined), WARM_UP_MS);
+    return () => clearTimeout(timer);
+  }, [store, bookId]);
+
   const value = useMemo(() => {
     if (!data?.book) return null;
     const { book, books } = data;

@@ -1,5 +1,6 @@
 export * from "./books/books";
 export * from "./books/categories";
+export * from "./books/warm-up";
 export { PAGE_BYTES, type Db, type Driver } from "./database/driver";
 export { findRecord, getRecord, listRecords } from "./database/records";
 export * from "./exports/records";

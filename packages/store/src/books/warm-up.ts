@@ -1,0 +1,25 @@
+import { sql, type SQL } from "drizzle-orm";
+import type { Store } from "../store";
+
+/** Each takes a few milliseconds, and together they are about what SQLite's cache holds. */
+const SLICES = { rows: 5_000, most: 40 };
+
+const TABLES = [
+  { rows: sql`transactions where deletedAt is null and`, key: sql`date, id` },
+  { rows: sql`ledgerLines where`, key: sql`partyId, date` },
+];
+
+/**
+ * The first pass over a large book takes three times as long as the next. This makes it ahead of the first search
+ * or statement, in slices, so that a screen's own reads come between.
+ */
+export async function warmUp(store: Store, bookId: string): Promise<void> {
+  for (const { rows, key } of TABLES) {
+    let last: string[] | undefined = ["~", "~"];
+    for (let slice = 0; last && slice < SLICES.most; slice++) {
+      const query: SQL = sql`select ${key} from ${rows} bookId = ${bookId} and (${key}) < ${last}
+        order by 1 desc, 2 desc limit 1 offset ${SLICES.rows}`;
+      [last] = await store.read((db) => db.values<string[]>(query));
+    }
+  }
+}
