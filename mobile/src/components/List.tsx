@@ -1,15 +1,20 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactNode, Ref } from "react";
+import { useState, type ReactNode, type Ref } from "react";
 
 // FlashList measures its first rows two at a time unless told otherwise, with a layout for each pair.
 const FIRST_ROWS = { initialDrawBatchSize: 12 };
 
+const PAINT_MS = 50;
+
 /** A list of any length, which draws only the rows in sight. */
 export function List<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }): ReactNode {
+  // The rows just out of sight wait until those in sight have been painted.
+  const [isPainted, setPainted] = useState(false);
   return (
     <FlashList
       tabIndex={0}
-      drawDistance={150}
+      drawDistance={isPainted ? 150 : 0}
+      onLoad={() => setTimeout(() => setPainted(true), PAINT_MS)}
       overrideProps={FIRST_ROWS}
       // Holding the reader's place would hide a new first row.
       maintainVisibleContentPosition={{ disabled: true }}

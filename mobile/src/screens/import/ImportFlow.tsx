@@ -1,7 +1,7 @@
 import type { ImportKind } from "@daybook/core";
 import { loadVocabulary } from "@daybook/documents/import";
 import { usePreventRemove } from "@react-navigation/native";
-import { useEffect, useState, type ReactNode } from "react";
+import { useState, type ReactNode } from "react";
 import { useNavigator } from "../../navigation/useNavigator";
 import { ColumnsStep } from "./ColumnsStep";
 import { DoneStep } from "./DoneStep";
@@ -18,7 +18,12 @@ export function ImportFlow({ kind }: { kind: ImportKind | undefined }): ReactNod
   const [step, setStep] = useState<"choosing" | "preview" | "done">("choosing");
   const { source } = controls;
 
-  useEffect(() => void loadVocabulary(), []);
+  function pick(): void {
+    setStep("choosing");
+    controls.pick();
+    // Every language's words are fetched while the user looks for the file.
+    void loadVocabulary();
+  }
   usePreventRemove(source !== null, ({ data: { action } }) => {
     if (action.type !== "GO_BACK" && action.type !== "POP") navigator.dispatch(action);
     else if (step === "preview") setStep("choosing");
@@ -26,7 +31,7 @@ export function ImportFlow({ kind }: { kind: ImportKind | undefined }): ReactNod
   });
 
   if (step === "done" && last) return <DoneStep last={last} onAnother={() => setStep("choosing")} />;
-  if (!source) return <FileStep job={controls.job} onPick={() => (setStep("choosing"), controls.pick())} />;
+  if (!source) return <FileStep job={controls.job} onPick={pick} />;
   if (step !== "preview") {
     return (
       <ColumnsStep

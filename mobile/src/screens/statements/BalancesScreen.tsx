@@ -36,8 +36,10 @@ export function BalancesScreen(): ReactNode {
   );
   const answer = query.data?.day === day ? query.data : undefined;
   const shown = refusal ? undefined : answer?.statement;
-  // A past day's totals take a pass over the book, so the first rows do not wait for them.
-  const totals = useRead([day], (db) => owedByBook(db, [book.id], day));
+  // A preview that is cut lacks the totals. A past day's take a pass over the book, so the first rows do not wait for them.
+  const totals = useRead([day], (db) => owedByBook(db, [book.id], day), {
+    enabled: !day || Boolean(shown?.isCut),
+  });
   const owed = totals.data?.get(book.id);
   const paperworkOf = useCallback(
     (statement: BalancesStatement): Paperwork => {
