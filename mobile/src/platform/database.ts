@@ -21,12 +21,17 @@ export async function openDatabase(userId: string | null): Promise<Driver> {
   if (Platform.OS === "web") await database.execAsync("pragma locking_mode = exclusive");
   const statements = new Map<string, SQLiteStatement>();
 
+  async function widthOf(text: string): Promise<number> {
+    const statement = await database.prepareAsync(text);
+    return (await statement.getColumnNamesAsync().finally(() => statement.finalizeAsync())).length;
+  }
+
   /** Each value that leaves SQLite costs a call across a bridge, so a query's rows leave as one JSON text. */
-  async function prepareSelect(text: string): Promise<SQLiteStatement> {
-    const plain = await database.prepareAsync(text);
-    const columns = (await plain.getColumnNamesAsync()).map((_, i) => `c${i}`).join();
-    const asJson = `with found(${columns}) as (${text}) select json_group_array(json_array(${columns})) from found`;
-    return (await Promise.all([database.prepareAsync(asJson), plain.finalizeAsync()]))[0];
+  async function prepareSelect(text: string, width: number | undefined): Promise<SQLiteStatement> {
+    const columns = Array.from({ length: width ?? (await widthOf(text)) }, (_, i) => `c${i}`).join();
+    return database.prepareAsync(
+      `with found(${columns}) as (${text}) select json_group_array(json_array(${columns})) from found`,
+    );
   }
 
   async function forget(text: string): Promise<void> {
@@ -38,12 +43,12 @@ export async function openDatabase(userId: string | null): Promise<Driver> {
 
   async function execute<T>(
     text: string,
-    prepare: (text: string) => Promise<SQLiteStatement>,
+    prepare: () => Promise<SQLiteStatement>,
     work: (statement: SQLiteStatement) => Promise<T>,
   ): Promise<T> {
     if (!statements.has(text)) {
       if (statements.size >= STATEMENTS_KEPT) await forget(statements.keys().next().value!);
-      statements.set(text, await prepare(text));
+      statements.set(text, await prepare());
     }
     try {
       return await work(statements.get(text)!);
@@ -59,16 +64,22 @@ export async function openDatabase(userId: string | null): Promise<Driver> {
     run: (text, params) =>
       execute(
         text,
-        (source) => database.prepareAsync(source),
+        () => database.prepareAsync(text),
         async (statement) => void (await statement.executeForRawResultAsync(params as SQLiteBindParams)),
       ),
-    select: (text, params) =>
-      execute(text, prepareSelect, async (statement) => {
-        const result = await statement.executeForRawResultAsync<{ rows: string }>(params as SQLiteBindParams);
-        // The one row has come with the result, so the statement can let go of its snapshot meanwhile.
-        const [row] = await Promise.all([result.getFirstAsync(), result.resetAsync()]);
-        return JSON.parse(row![0]!);
-      }),
+    select: (text, params, width) =>
+      execute(
+        text,
+        () => prepareSelect(text, width),
+        async (statement) => {
+          const result = await statement.executeForRawResultAsync<{ rows: string }>(
+            params as SQLiteBindParams,
+          );
+          // The one row has come with the result, so the statement can let go of its snapshot meanwhile.
+          const [row] = await Promise.all([result.getFirstAsync(), result.resetAsync()]);
+          return JSON.parse(row![0]!);
+        },
+      ),
     async close() {
       for (const text of [...statements.keys()]) await forget(text);
       await database.closeAsync();

@@ -46,7 +46,7 @@ import { useTranslator } from "../../state/translator";
 import { PartyItem } from "../parties/PartyItem";
 import { ClosedNotice } from "./ClosedNotice";
 import { checkDueDate } from "./due-date";
-import { SettlementCard, WithSettlement } from "./SettlementCard";
+import { SettlementCard, useSettlement, WithSettlement } from "./SettlementCard";
 import { SettlingFields } from "./SettlingFields";
 import { useCreditCheck } from "./useCreditCheck";
 
@@ -64,17 +64,23 @@ interface Loaded {
 /** The open lines of the party, without the entry being edited, and with a named line that has no party yet. */
 function useOpenLines(partyId: string | null, { stored, named }: Loaded): OpenRow[] | undefined {
   const [book, today] = [useBook(), useToday()];
-  return useRead([partyId], async (db) => {
-    const party = partyId ? await findParty(db, book.id, partyId) : null;
-    const own = party
-      ? await (stored
-          ? listOpenWithout(db, book.id, party.id, stored, today)
-          : listOpen(db, book.id, party.id, today))
-      : [];
-    return named?.partyId === null
-      ? [...own, { line: named, open: named.open, due: named.agesFrom, daysLate: 0 }]
-      : own;
-  }).data;
+  // Both take a pass over the ledger, and what the entry has settled comes first.
+  const enabled = useSettlement() !== undefined || !stored;
+  return useRead(
+    [partyId],
+    async (db) => {
+      const party = partyId ? await findParty(db, book.id, partyId) : null;
+      const own = party
+        ? await (stored
+            ? listOpenWithout(db, book.id, party.id, stored, today)
+            : listOpen(db, book.id, party.id, today))
+        : [];
+      return named?.partyId === null
+        ? [...own, { line: named, open: named.open, due: named.agesFrom, daysLate: 0 }]
+        : own;
+    },
+    { enabled },
+  ).data;
 }
 
 function EntryForm({ params, ...loaded }: Loaded & { params: EntryParams }): ReactNode {

@@ -17,6 +17,9 @@ export const MOST_LINES_LISTED = 8;
 
 const DetailContext = createContext<LineDetail | null | undefined>(undefined);
 
+/** Undefined until it has been read, and on a form that has no stored line. */
+export const useSettlement = (): LineDetail | null | undefined => useContext(DetailContext);
+
 /** Goes around a form's screen, so that the line of its `SettlementCard` is read while the form is drawn. */
 export function WithSettlement({
   lineId,
@@ -37,7 +40,7 @@ export function SettlementCard(): ReactNode {
   const translator = useTranslator();
   const { t, day } = translator;
   const [book, { push }, openLine] = [useBook(), useNavigator(), useOpenLine()];
-  const detail = useContext(DetailContext);
+  const detail = useSettlement();
   if (!detail || worthOf(detail.line) === 0) return null;
   const { line, counterparts } = detail;
   const isTransaction = line.source === "transaction";

@@ -5,7 +5,8 @@ import type { Store } from "../store";
 const SLICES = { rows: 5_000, most: 40 };
 
 const TABLES = [
-  { rows: sql`transactions where deletedAt is null and`, key: sql`date, id` },
+  // A browser also compiles the parts of SQLite that have been busy, here those of a search.
+  { rows: sql`transactions where deletedAt is null and instr(foldedText, '~') >= 0 and`, key: sql`date, id` },
   { rows: sql`ledgerLines where`, key: sql`partyId, date` },
 ];
 

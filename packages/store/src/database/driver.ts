@@ -11,8 +11,8 @@ export interface Driver {
   /** Runs any number of statements that have no parameters. */
   exec: (script: string) => Promise<void>;
   run: (statement: string, params: unknown[]) => Promise<void>;
-  /** The rows of one `select`, each as an array. */
-  select: (statement: string, params: unknown[]) => Promise<unknown[][]>;
+  /** The rows of one `select`, each as an array. A caller who knows their `width` spares a driver finding it out. */
+  select: (statement: string, params: unknown[], width?: number) => Promise<unknown[][]>;
   close: () => Promise<void>;
 }
 

@@ -1,10 +1,11 @@
 import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import type { SQLiteTable } from "drizzle-orm/sqlite-core";
+import { SQLiteAsyncDialect, type SQLiteTable } from "drizzle-orm/sqlite-core";
 import type { Db } from "./driver";
 
 /** A column list and the way to read its rows. Made once, as drizzle's builder costs more than a small query. */
 export interface Shape<Row> {
   columns: string;
+  width: number;
   read: (values: unknown[]) => Row;
 }
 
@@ -30,6 +31,7 @@ export function shapeOf<Row>(
   const blank = Object.fromEntries(keys.map((key) => [key, null]));
   return {
     columns: sources.map(([expression]) => expression).join(", "),
+    width: keys.length,
     read(values) {
       const row: Record<string, unknown> = { ...blank };
       for (let i = 0; i < keys.length; i++) {
@@ -44,9 +46,12 @@ export function shapeOf<Row>(
 /** A sum as a bigint. It travels as text, since a JavaScript number would round it. */
 export const exact = (expression: string): Computed => [`cast(coalesce(${expression}, 0) as text)`, BigInt];
 
+const dialect = new SQLiteAsyncDialect();
+
 /** Runs `select <the shape's columns> <rest>`. */
-export async function select<Row>(db: Db, shape: Shape<Row>, rest: SQL): Promise<Row[]> {
-  return (await db.values(sql`select ${sql.raw(shape.columns)} ${rest}`)).map(shape.read);
+export function select<Row>(db: Db, shape: Shape<Row>, rest: SQL): Promise<Row[]> {
+  const query = dialect.sqlToQuery(rest);
+  return selectPlain(db, shape, query.sql, ...query.params);
 }
 
 /** The same from plain text, for the queries of every write, which take less time to run than to build. */
@@ -56,7 +61,7 @@ export async function selectPlain<Row>(
   rest: string,
   ...params: unknown[]
 ): Promise<Row[]> {
-  return (await db.driver.select(`select ${shape.columns} ${rest}`, params)).map(shape.read);
+  return (await db.driver.select(`select ${shape.columns} ${rest}`, params, shape.width)).map(shape.read);
 }
 
 /** The first column of the first row, if there is one. */

@@ -23,7 +23,7 @@ export function writeBehind(connection: Driver): WriteBehind {
         last.catch(() => undefined);
         return before;
       },
-      select: (statement, params) => last.then(() => connection.select(statement, params)),
+      select: (...query) => last.then(() => connection.select(...query)),
     },
     async finish() {
       const running = last;
