@@ -43,7 +43,7 @@ export function Reminders(): ReactNode {
       await checkPushPermission();
       if (permission === null || !isCurrent) return;
       const isAllowed = permission === "granted" || !push.needsPermission;
-      const reminders = isAllowed ? await store.read((db) => listReminders(db, today)) : [];
+      const reminders = isAllowed ? await listReminders(store, today) : [];
       await reschedule(alertsFor(reminders, today, translator));
     }
     function runSoon(): void {

@@ -67,7 +67,7 @@ const QUERIES = {
 };
 
 /** Only the switcher, the overview and the notifications look across books. */
-const ACROSS_BOOKS = ["listBooks", "listReminders", "overview"];
+const ACROSS_BOOKS = ["listBooks", "overview"];
 
 /** Changes made in `book` that point at the records in `theirs`. */
 const TRESPASSES = [

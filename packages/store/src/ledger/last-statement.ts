@@ -2,6 +2,7 @@ import type { PartyNotice } from "@daybook/core";
 import { sql } from "drizzle-orm";
 import type { Db } from "../database/driver";
 import { selectValue } from "../database/rows";
+import { balanceOn } from "./owed";
 import { lastNotice } from "./parties";
 
 export interface LastStatement extends Pick<PartyNotice, "madeAt" | "date"> {
@@ -16,8 +17,7 @@ export async function lastStatement(db: Db, bookId: string, partyId: string): Pr
   const { madeAt, date, balance } = notice;
   const now = await selectValue<string>(
     db,
-    sql`select cast(coalesce(sum(gave - got), 0) as text) from ledgerLines
-      where bookId = ${bookId} and partyId = ${partyId} and date <= ${date}`,
+    sql`select cast(${await balanceOn(db, [bookId], date)} as text) from parties where id = ${partyId}`,
   );
   return { madeAt, date, closing: BigInt(balance), closingNow: BigInt(now ?? 0) };
 }

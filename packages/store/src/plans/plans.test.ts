@@ -188,7 +188,7 @@ test("reminders come from every real book, and none from the samples, which have
     await plans.saveLoan(w, example("loan", { bookId: home.id, dueDate: "2026-07-01" }));
     await addSamples(w, "USD");
   });
-  expect(await store.read((db) => plans.listReminders(db, TODAY))).toMatchObject([
+  expect(await plans.listReminders(store, TODAY)).toMatchObject([
     { about: "bill", bookName: book.name },
     { about: "lent", bookName: "Personal" },
   ]);
