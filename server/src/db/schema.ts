@@ -146,7 +146,7 @@ export const activity = pgTable(
     entityId: uuid().notNull(),
     /** False if the change lost its conflict. */
     applied: boolean().notNull(),
-    /** `none` is no line to read. It only keeps the answer to a change that the one of this version overtook. */
+    /** `none` is no line to read. It only keeps the answer to a change that had no effect, and has no position. */
     action: text().$type<Operation | "none">().notNull(),
     entity: text().$type<Entity>().notNull(),
     at: text().notNull(),

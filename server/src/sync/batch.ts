@@ -104,20 +104,32 @@ export class Batch {
   }
 
   /**
-   * Keeps the answer to a change that had no effect, once the change of `line` has followed it. If it came again it
-   * would be judged against that later state, and undo it.
+   * Keeps the answer to a change of a stored record that had no effect. If it came again it would be judged against
+   * a later state, and undo that. The line borrows the record's version, so no device has anything to pull.
    */
-  logOvertaken(id: string, line: Line, refused: Refusal | undefined): StoredLine {
+  logIdle(id: string, recordId: string, refused?: Refusal): StoredLine {
+    const {
+      entity,
+      version,
+      payload: { bookId },
+    } = this.records.get(recordId)!;
     const refusal = refused && { code: refused.code, values: refused.values, field: refused.field };
-    const kept: StoredLine = {
-      ...line,
+    const line: StoredLine = {
       id,
+      bookId,
+      userId: this.userId,
       action: "none",
-      applied: false,
+      entity,
+      entityId: recordId,
+      at: this.now.toISOString(),
       details: { subject: {}, refusal },
+      version,
+      position: 0,
+      byStaff: this.userId !== this.standings.get(bookId)!.ownerId,
+      applied: false,
     };
-    this.unwrittenLines.push(kept);
-    return kept;
+    this.unwrittenLines.push(line);
+    return line;
   }
 
   /** Makes a logged change the record's state. */

@@ -171,6 +171,22 @@ test.each([
   ]);
 });
 
+test("a change that changed nothing, and whose request arrives again late, does not undo a later push", async () => {
+  const { owner, bookId, stored } = await shop();
+  const sale = await owner.add("transaction", { bookId, amountMinor: 10 });
+  const { cursor } = await owner.pull();
+  const idle = wire("transaction", sale, { op: "update" });
+  expect((await owner.push(idle)).accepted).toMatchObject([{ unchanged: true }]);
+  expect(await owner.pull(cursor)).toMatchObject({ cursor, records: [], activity: [] });
+
+  await owner.push(wire("transaction", { ...sale, amountMinor: 12 }, { op: "update" }));
+  expect(await owner.push(idle)).toMatchObject({
+    accepted: [{ unchanged: true }],
+    records: [{ payload: { amountMinor: 12 } }],
+  });
+  expect(await stored(sale)).toMatchObject({ amountMinor: 12 });
+});
+
 test("a payment brings back its deleted bill, and the bill its category", async () => {
   const { owner, bookId, stored } = await shop();
   const category = await owner.add("category", { bookId });

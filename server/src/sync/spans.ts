@@ -70,7 +70,7 @@ export async function measure(
   const [page] = await rowsOf<{ found: number; last: number | null; next: number | null }>(
     tx,
     sql`select found, last, (
-        select position from activity where book_id = ${book.id} and version > coalesce(last, ${from})
+        select position from activity where book_id = ${book.id} and action <> 'none' and version > coalesce(last, ${from})
         order by version limit 1) as next
       from (
         select count(*) as found, (array_agg(version order by version))[${room}] as last

@@ -54,14 +54,8 @@ export function takeChanges(
   const changed = new Map<string, Changed>();
   const doubted = new Map<string, Pick<WireChange, "entity">>();
   const lines: Line[] = [];
-  /** By record, the changes so far that were refused or changed nothing. */
-  const idle = new Map<string, { lineId: string; refusal?: Refusal }[]>();
-
-  function passOver(sent: WireChange, refusal?: Refusal): void {
-    doubted.set(sent.id, sent);
-    if (!idle.has(sent.id)) idle.set(sent.id, []);
-    idle.get(sent.id)!.push({ lineId: lineIds.get(sent)!, refusal });
-  }
+  /** By record, the changes so far that were refused. */
+  const refused = new Map<string, { lineId: string; refusal: Refusal }[]>();
 
   function take(sent: WireChange): void {
     const { id, changeId } = sent;
@@ -87,16 +81,19 @@ export function takeChanges(
     const verdict = judge(sent, evidence);
     if (verdict.outcome === "unchanged") {
       accepted.push({ changeId, version: batch.records.get(id)!.version, unchanged: true });
-      return passOver(sent);
+      known.set(lineId, batch.logIdle(lineId, id));
+      doubted.set(id, sent);
+      return;
     }
     const line = batch.log(lineId, verdict.change, verdict.outcome === "applied", verdict.loser);
     known.set(lineId, { ...line, details: {} });
-    for (const { lineId: keptId, refusal } of idle.get(id)?.splice(0) ?? [])
-      if (!known.has(keptId)) known.set(keptId, batch.logOvertaken(keptId, line, refusal));
+
     if (line.applied) {
       batch.put(verdict.change, line.version, evidence.writer);
       changed.set(id, { id, knownUpTo: (sent.carried && sent.baseVersion) || 0 });
     }
+    for (const { lineId: keptId, refusal } of refused.get(id)?.splice(0) ?? [])
+      if (!known.has(keptId)) known.set(keptId, batch.logIdle(keptId, id, refusal));
     const stored = batch.records.get(id)!;
     accepted.push({ changeId, version: stored.version });
     if (verdict.loser || !isAsSent(stored, sent)) {
@@ -112,7 +109,10 @@ export function takeChanges(
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       rejected.push(rejectionOf(isReadable(change) ? change : change.unreadable, error));
-      if (isReadable(change)) passOver(change, error);
+      if (!isReadable(change)) continue;
+      doubted.set(change.id, change);
+      if (!refused.has(change.id)) refused.set(change.id, []);
+      refused.get(change.id)!.push({ lineId: lineIds.get(change)!, refusal: error });
     }
   }
 
