@@ -57,6 +57,19 @@ test("uploaded books reach the account, and leave the device with a sign-out tha
   await expect(app.row("Expenses")).toContainText("$12.50");
 });
 
+test("an upload ends in the business that was open", async ({ device }) => {
+  const app = await device();
+  await app.start();
+  await app.newBusiness("Corner Shop");
+  await app.record("Sale", "25", { Note: "Flour" });
+  await app.more("Settings");
+  await app.sendCredentials(newEmail("amina"), { isNew: true });
+  await app.tap("Upload this data");
+  await expect(app.button("Corner Shop, switch book")).toBeVisible();
+  await expect(app.row("Flour")).toBeVisible();
+  await expect(app.button("Synced")).toBeVisible();
+});
+
 test("books kept separate stay out of the account, and return after signing out", async ({ device }) => {
   const app = await device();
   await registerAsGuestWithLunch(app);

@@ -18,7 +18,8 @@ function openAccount(account: Profile | null): void {
   // An Undo on offer belongs to the database that is closing.
   showToast(null);
   forgetPlace();
-  useSettings.setState({ account, openBookId: null });
+  // The open book stays chosen, so that an upload ends where the user was. A database that lacks it opens another.
+  useSettings.setState({ account });
 }
 
 /** Runs a call that signs in, and opens that account. True if it is another than was open. */
