@@ -171,6 +171,19 @@ test.each([
   ]);
 });
 
+test("a refused edit that was taken back in the same push stays refused when both are sent again", async () => {
+  const { owner, book, bookId, stored } = await shop();
+  const sale = await owner.add("transaction", { bookId, amountMinor: 10, date: "2026-01-05" });
+  const update = (entity, record) => wire(entity, record, { op: "update" });
+  await owner.push(update("book", { ...book, closedThrough: "2026-01-31" }));
+  const changes = [99, 10].map((amountMinor) => update("transaction", { ...sale, amountMinor }));
+  expect(reasons(await owner.push(...changes))).toEqual(["periodClosed"]);
+
+  await owner.push(update("book", book));
+  expect(reasons(await owner.push(...changes))).toEqual(["periodClosed"]);
+  expect(await stored(sale)).toMatchObject({ amountMinor: 10 });
+});
+
 test("a change that changed nothing, and whose request arrives again late, does not undo a later push", async () => {
   const { owner, bookId, stored } = await shop();
   const sale = await owner.add("transaction", { bookId, amountMinor: 10 });

@@ -57,6 +57,12 @@ export function takeChanges(
   /** By record, the changes so far that were refused. */
   const refused = new Map<string, { lineId: string; refusal: Refusal }[]>();
 
+  /** Once a change has an answer that stands, so must the refused ones of its record that came before it. */
+  function keepRefusals(id: string): void {
+    for (const { lineId, refusal } of refused.get(id)?.splice(0) ?? [])
+      if (!known.has(lineId)) known.set(lineId, batch.logIdle(lineId, id, refusal));
+  }
+
   function take(sent: WireChange): void {
     const { id, changeId } = sent;
     const lineId = lineIds.get(sent)!;
@@ -82,6 +88,7 @@ export function takeChanges(
     if (verdict.outcome === "unchanged") {
       accepted.push({ changeId, version: batch.records.get(id)!.version, unchanged: true });
       known.set(lineId, batch.logIdle(lineId, id));
+      keepRefusals(id);
       doubted.set(id, sent);
       return;
     }
@@ -92,8 +99,7 @@ export function takeChanges(
       batch.put(verdict.change, line.version, evidence.writer);
       changed.set(id, { id, knownUpTo: (sent.carried && sent.baseVersion) || 0 });
     }
-    for (const { lineId: keptId, refusal } of refused.get(id)?.splice(0) ?? [])
-      if (!known.has(keptId)) known.set(keptId, batch.logIdle(keptId, id, refusal));
+    keepRefusals(id);
     const stored = batch.records.get(id)!;
     accepted.push({ changeId, version: stored.version });
     if (verdict.loser || !isAsSent(stored, sent)) {
