@@ -1,4 +1,4 @@
-import type { PushAnswer } from "@daybook/core";
+import { Refusal, type PushAnswer } from "@daybook/core";
 import { TransactionRollbackError } from "drizzle-orm";
 import type { Context } from "../context";
 import { sharedQuery, sqlStateOf } from "../db/database";
@@ -72,13 +72,17 @@ const canShare = ({ request: { changes } }: UserPush): boolean =>
   changes.every((change) => isReadable(change) && change.entity !== "book");
 
 /** Small pushes that arrive together share a transaction. If anything is in their way, each goes alone. */
-export function pusher(context: Context): (push: UserPush, report: Report) => Promise<PushAnswer> {
+export function pusher(context: Context, report: Report): (push: UserPush) => Promise<PushAnswer> {
   const { db, now } = context;
   const together = sharedQuery(async (pushes: readonly UserPush[]) => {
     const unanswered = pushes.map(() => null);
     if (pushes.length === 1) return unanswered;
-    return db.transaction((tx) => applyPushes(tx, pushes, now())).catch(() => unanswered);
+    return db
+      .transaction((tx) => applyPushes(tx, pushes, now()))
+      .catch((error: unknown) => {
+        if (!(error instanceof Refusal || isRace(error))) report(error);
+        return unanswered;
+      });
   }, GROUP.pushes);
-  return async (push, report) =>
-    (canShare(push) && (await together(push))) || pushAlone(context, push, report);
+  return async (push) => (canShare(push) && (await together(push))) || pushAlone(context, push, report);
 }

@@ -20,7 +20,7 @@ import { readStandingsOfEach } from "./standings";
 
 export function syncRoutes(api: Api, context: Context): void {
   const bodyLimit = SYNC_LIMITS.bodyBytes;
-  const push = pusher(context);
+  const push = pusher(context, (err) => api.log.error({ err }, "the database refused a push"));
   const standingsOf = sharedQuery((users: readonly User[]) => readStandingsOfEach(context.db, users));
 
   api.post(
@@ -33,10 +33,8 @@ export function syncRoutes(api: Api, context: Context): void {
         response: { ...answers(pushAnswerSchema), 403: pushAnswerSchema, 409: behindSchema },
       },
     },
-    async ({ user, body, log }, reply) => {
-      const answer = await push({ user, request: body }, (err) =>
-        log.error({ err }, "the database refused a change"),
-      );
+    async ({ user, body }, reply) => {
+      const answer = await push({ user, request: body });
       return reply.code(answer.rejected.length > 0 ? 403 : 200).send(answer);
     },
   );

@@ -48,15 +48,17 @@ test("pushes that arrive together share a transaction, and each is stored as its
 });
 
 test("sharing a transaction gives nobody the books or records of the others", async () => {
-  const [first, second, third] = await shops(3);
+  const [first, second, third, fourth, fifth] = await shops(5);
   const party = await first.owner.add("party", { bookId: first.bookId });
   const answers = await Promise.all([
     second.sell({ bookId: first.bookId }),
     third.sell({ partyId: party.id }),
-    second.sell({ id: party.id }),
+    fourth.sell({ id: party.id }),
     first.sell({ partyId: party.id }),
+    fifth.sell(),
   ]);
-  expect(statuses(answers)).toEqual([403, 403, 403, 200]);
+  expect(statuses(answers)).toEqual([403, 403, 403, 200, 200]);
+  expect(await transactionsBehind(answers.slice(3))).toBe(1);
   expect(answers.slice(0, 3).flatMap(({ records }) => records)).toEqual([]);
 });
 
