@@ -49,7 +49,9 @@ export function Reminders(): ReactNode {
     function runSoon(): void {
       clearTimeout(timer);
       timer = setTimeout(() => {
-        lastRun = lastRun.then(run).catch(() => showError(new Refusal("remindersFailed")));
+        lastRun = lastRun
+          .then(run)
+          .catch(() => void (isCurrent && showError(new Refusal("remindersFailed"))));
       }, SETTLE_MS);
     }
     runSoon();

@@ -19,7 +19,6 @@ export function List<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<
     <FlashList
       tabIndex={0}
       drawDistance={isPainted ? 150 : 0}
-
       overrideProps={FIRST_ROWS}
       // Holding the reader's place would hide a new first row.
       maintainVisibleContentPosition={{ disabled: true }}

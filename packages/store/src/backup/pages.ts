@@ -75,9 +75,13 @@ export async function eachPage(
     let page = await read(entity, "");
     while (page.records.length === PAGE_SIZE) {
       const next = read(entity, page.records.at(-1)!.id);
-      // It is read while this one is taken, and may fail before it is awaited.
-      next.catch(() => undefined);
-      await take(page);
+      // It is read while this one is taken. Whichever fails, the other ends first.
+      const ended = next.catch(() => undefined);
+      try {
+        await take(page);
+      } finally {
+        await ended;
+      }
       page = await next;
     }
     if (page.records.length > 0) await take(page);
