@@ -24,12 +24,15 @@ export interface Submitter<Values> {
   shown: Set<string>;
 }
 
+/** Most saves end sooner, and drawing a spinner would only delay them. */
+const QUICK_SAVE_MS = 150;
+
 /** Saving for any form: once at a time, with a refusal shown at its field, and everything typed left in place. */
 export function useSubmit<Values extends FieldValues>(form: UseFormReturn<Values>): Submitter<Values> {
   const { explain } = useTranslator();
   const [shown] = useState(() => new Set<string>());
   const [failure, setFailure] = useState<string | null>(null);
-  const [isBusy, start] = useOneAtATime();
+  const [isBusy, start] = useOneAtATime(QUICK_SAVE_MS);
 
   function report(error: unknown): void {
     const field = error instanceof Refusal && error.field;
