@@ -1,6 +1,6 @@
 import { countOf, flowsOf, may } from "@daybook/core";
 import { listSubtotals, listTransactions, type TransactionFilter, type TransactionRow } from "@daybook/store";
-import { useState, type ReactNode } from "react";
+import { useRef, useState, type ReactNode, type RefObject } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
@@ -58,12 +58,14 @@ function Totals({
   );
 }
 
-interface ListProps {
-  filter: TransactionFilter;
-  onChange: (filter: TransactionFilter) => void;
+/** The list keeps its filter here for the Export button, so that a keystroke does not draw the header again. */
+interface Shown {
+  shown: RefObject<TransactionFilter>;
 }
 
-function TransactionList({ filter, onChange }: ListProps): ReactNode {
+function TransactionList({ shown }: Shown): ReactNode {
+  const [filter, setFilter] = useState(shown.current);
+  const onChange = (next: TransactionFilter): void => setFilter((shown.current = next));
   const { t, day } = useTranslator();
   const [book, today] = [useBook(), useToday()];
   const rows = usePages([filter], (db, page) => listTransactions(db, book, filter, page));
@@ -105,7 +107,7 @@ function TransactionList({ filter, onChange }: ListProps): ReactNode {
   );
 }
 
-function ExportButton({ filter }: Pick<ListProps, "filter">): ReactNode {
+function ExportButton({ shown }: Shown): ReactNode {
   const { t } = useTranslator();
   const { navigate } = useNavigator();
   if (!may(useBook().access, "read", "transaction")) return null;
@@ -113,27 +115,27 @@ function ExportButton({ filter }: Pick<ListProps, "filter">): ReactNode {
     <IconButton
       label={t("transactions.export")}
       icon="export"
-      onPress={() => navigate("Export", { filter })}
+      onPress={() => navigate("Export", { filter: shown.current })}
     />
   );
 }
 
 export function TransactionsTab(): ReactNode {
-  const [filter, setFilter] = useState<TransactionFilter>({});
+  const shown = useRef<TransactionFilter>({});
   return (
-    <TabScreen scrolls={false} add={useAddTransaction()} actions={<ExportButton filter={filter} />}>
-      <TransactionList filter={filter} onChange={setFilter} />
+    <TabScreen scrolls={false} add={useAddTransaction()} actions={<ExportButton shown={shown} />}>
+      <TransactionList shown={shown} />
     </TabScreen>
   );
 }
 
 /** The rows behind a figure. */
-export function TransactionListScreen({ filter: given = {} }: { filter?: TransactionFilter }): ReactNode {
+export function TransactionListScreen({ filter = {} }: { filter?: TransactionFilter }): ReactNode {
   const { t } = useTranslator();
-  const [filter, setFilter] = useState(given);
+  const shown = useRef(filter);
   return (
-    <Screen title={t("tabs.transactions")} scrolls={false} actions={<ExportButton filter={filter} />}>
-      <TransactionList filter={filter} onChange={setFilter} />
+    <Screen title={t("tabs.transactions")} scrolls={false} actions={<ExportButton shown={shown} />}>
+      <TransactionList shown={shown} />
     </Screen>
   );
 }

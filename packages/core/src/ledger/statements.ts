@@ -104,12 +104,23 @@ export function checkPeriod({ from, to }: Period): void {
   if (to < from) throw new Refusal("periodBackwards", {}, "to");
 }
 
+/** A period's lines in order of entry, each with the balance after it. */
+export function activityRows(
+  lines: readonly LedgerLine[],
+  { from, to }: Period,
+  opening: bigint,
+): ActivityStatement["rows"] {
+  let balance = opening;
+  return lines
+    .filter((line) => line.date >= from && line.date <= to)
+    .sort(inEntryOrder)
+    .map((line) => ({ line, balance: (balance += BigInt(worthOf(line))) }));
+}
+
 export function activityStatement(ledger: PartyLedger, { from, to }: Period, today: Day): ActivityStatement {
   checkPeriod({ from, to });
   const opening = balanceOf(ledger.lines.filter((line) => line.date < from));
-  const lines = ledger.lines.filter((line) => line.date >= from && line.date <= to).sort(inEntryOrder);
-  let balance = opening;
-  const rows = lines.map((line) => ({ line, balance: (balance += BigInt(worthOf(line))) }));
+  const rows = activityRows(ledger.lines, { from, to }, opening);
   return {
     kind: "activity",
     party: ledger.party,
@@ -117,9 +128,9 @@ export function activityStatement(ledger: PartyLedger, { from, to }: Period, tod
     to,
     opening,
     rows,
-    gave: sumOf(lines, (line) => line.gave),
-    got: sumOf(lines, (line) => line.got),
-    closing: balance,
+    gave: sumOf(rows, ({ line }) => line.gave),
+    got: sumOf(rows, ({ line }) => line.got),
+    closing: rows.at(-1)?.balance ?? opening,
     ageing: outstandingStatement(ledger, to, today).ageing,
   };
 }

@@ -27,7 +27,7 @@ const DAY_SUMS = shapeOf<DaySums>(ledgerLines, ["partyId", "date"], {
   both: exact("sum(min(gave, got))"),
 });
 
-export const isStandIn = ({ id }: LedgerLine): boolean => id.startsWith(STAND_IN);
+const isStandIn = ({ id }: LedgerLine): boolean => id.startsWith(STAND_IN);
 
 const piecesOf = (amount: bigint): number[] =>
   amount > LARGEST_PIECE

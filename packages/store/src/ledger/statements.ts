@@ -1,4 +1,5 @@
 import {
+  activityRows,
   ageingTotal,
   laterOf,
   Refusal,
@@ -8,7 +9,7 @@ import {
   type Standing,
 } from "@daybook/core";
 import type { Db } from "../database/driver";
-import { isStandIn, outlinesOf, withDays, withLinkedLines, withOpenLines } from "./outline";
+import { outlinesOf, withDays, withLinkedLines, withOpenLines } from "./outline";
 import { netAgeing, owedNow } from "./owed";
 import { findParty, type PartyAccount } from "./parties";
 
@@ -28,10 +29,13 @@ export async function partyStatement(
   const draft = statementOf(outlines[0]!);
   const listed = draft.kind === "activity" ? draft.rows.map(({ line }) => line) : [];
   const ledgers = await withDays(db, bookId, outlines, () => listed.slice(0, limit));
-  if (draft.kind === "activity" && (listed[limit - 1]?.date ?? draft.to) < (listed.at(-1)?.date ?? "")) {
-    const { rows } = statementOf(ledgers[0]!) as typeof draft;
-    return { ...draft, rows: rows.filter(({ line }) => !isStandIn(line)), isCut: true };
-  }
+  const cutAt = listed[limit - 1]?.date;
+  if (draft.kind === "activity" && cutAt && cutAt < listed.at(-1)!.date)
+    return {
+      ...draft,
+      rows: activityRows(ledgers[0]!.lines, { from: draft.from, to: cutAt }, draft.opening),
+      isCut: true,
+    };
   const [ledger] = await withOpenLines(db, bookId, await withLinkedLines(db, bookId, ledgers), draft.to);
   return statementOf(ledger!);
 }
