@@ -21,10 +21,11 @@ interface DaySums {
   both: bigint;
 }
 
+// Most lines have one side only, and leaving out the zeros nearly halves the time.
 const DAY_SUMS = shapeOf<DaySums>(ledgerLines, ["partyId", "date"], {
-  gave: exact("sum(gave)"),
-  got: exact("sum(got)"),
-  both: exact("sum(min(gave, got))"),
+  gave: exact("sum(gave) filter (where gave)"),
+  got: exact("sum(got) filter (where got)"),
+  both: exact("sum(min(gave, got)) filter (where gave and got)"),
 });
 
 const isStandIn = ({ id }: LedgerLine): boolean => id.startsWith(STAND_IN);
