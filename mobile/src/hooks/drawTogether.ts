@@ -1,6 +1,6 @@
 import { notifyManager, type QueryClient } from "@tanstack/react-query";
 
-const PATIENCE_MS = 12;
+const PATIENCE_MS = 25;
 
 /**
  * Holds an answer back for a moment while other reads are under way. A balance and the lines under it then change
