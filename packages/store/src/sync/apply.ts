@@ -81,7 +81,7 @@ export async function applyPushAnswer(
   const added = accepted.flatMap(({ unchanged, change: { changeId, op, entity, payload: after } }) =>
     op === "create" && !unchanged ? { changeId, change: { entity, before: null, after } as Change } : [],
   );
-  await logChanges(db, added, author.userId);
+  await logChanges(db, added, author.userId, "keep");
   const idle = accepted.filter(({ unchanged }) => unchanged).map(({ changeId }) => changeId);
   if (idle.length > 0) await db.run(sql`delete from activity where id in ${listOf(idle)}`);
 

@@ -12,8 +12,13 @@ export interface Numbered {
 export const numbered = (changes: Change[]): Numbered[] =>
   changes.map((change) => ({ changeId: newId(), change }));
 
-/** Gives each change its line in Activity, unless it has one. */
-export function logChanges(db: Db, changes: Numbered[], userId: string | null): Promise<void> {
+/** Gives each change its line in Activity. */
+export function logChanges(
+  db: Db,
+  changes: Numbered[],
+  userId: string | null,
+  ifLogged?: "keep",
+): Promise<void> {
   const lines = changes.map(({ changeId, change }): Activity => ({
     id: changeId,
     bookId: change.after.bookId,
@@ -24,7 +29,7 @@ export function logChanges(db: Db, changes: Numbered[], userId: string | null): 
     at: change.after.updatedAt,
     details: describeChange(change),
   }));
-  return insertRows(db, activity, lines, "keep");
+  return insertRows(db, activity, lines, ifLogged);
 }
 
 /** Queues changes for the server, in the transaction that stores them. Sample books stay on the device. */
