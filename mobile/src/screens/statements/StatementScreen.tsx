@@ -1,7 +1,7 @@
 import { may, type Language, type PartyLedger, type PartyStatement } from "@daybook/core";
 import type { Translator } from "@daybook/i18n";
 import { partyStatement, type Db } from "@daybook/store";
-import { useCallback, useDeferredValue, useMemo, useState, type ReactNode } from "react";
+import { useCallback, useMemo, useState, type ReactNode } from "react";
 import { LANGUAGE_CHOICES } from "../../components/form/locale-choices";
 import { useBook } from "../../hooks/useBook";
 import { useRead } from "../../hooks/useRead";
@@ -71,8 +71,6 @@ export function StatementScreen({ partyId }: { partyId: string }): ReactNode {
       void write((writer) => writer.update("party", book.id, partyId, { language }));
   };
 
-  // The read starts with the first frame, so that is empty, and the controls are drawn while the read runs.
-  if (useDeferredValue(false, true) && !query.data) return null;
   return (
     <ReportScreen
       title={t("statements.title")}
