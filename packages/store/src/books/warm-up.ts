@@ -11,7 +11,7 @@ const TABLES = [
 ];
 
 /**
- * The first pass over a large book takes three times as long as the next. This makes it ahead of the first search
+ * The first pass over a large book takes over twice as long as the next. This makes it ahead of the first search
  * or statement, in slices, so that a screen's own reads come between.
  */
 export async function warmUp(store: Store, bookId: string): Promise<void> {
