@@ -32,14 +32,12 @@ import { PartySummary, type PartyDetail } from "./PartySummary";
 function usePartyDetail(id: string): Query<PartyDetail | null> {
   const [book, today] = [useBook(), useToday()];
   return useRead([id, today], async (db) => {
-    const party = await findParty(db, book.id, id);
-    return (
-      party && {
-        party,
-        owed: await owedNow(db, book.id, today, id),
-        reminder: await lastNotice(db, book.id, id, "reminder"),
-      }
-    );
+    const [party, owed, reminder] = await Promise.all([
+      findParty(db, book.id, id),
+      owedNow(db, book.id, today, id),
+      lastNotice(db, book.id, id, "reminder"),
+    ]);
+    return party && { party, owed, reminder };
   });
 }
 

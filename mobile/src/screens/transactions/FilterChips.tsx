@@ -16,7 +16,8 @@ const STATUSES = ["unpaid", "partial", "paid"] as const;
 
 interface Props {
   filter: TransactionFilter;
-  onChange: (filter: TransactionFilter) => void;
+  /** Gets only the part that has changed. */
+  onChange: (part: TransactionFilter) => void;
 }
 
 export const FilterChips = memoByValue(function FilterChips({ filter, onChange }: Props): ReactNode {
@@ -24,8 +25,7 @@ export const FilterChips = memoByValue(function FilterChips({ filter, onChange }
   const book = useBook();
   const { types, categoryId, partyId, status } = filter;
   const party = useParty(partyId);
-  const change = (part: TransactionFilter): void => onChange({ ...filter, ...part });
-  const countOwnersMoney = (): void => change({ withoutOwnersMoney: false });
+  const countOwnersMoney = (): void => onChange({ withoutOwnersMoney: false });
   // Those that are set are never out of sight, so the row wraps once any is.
   const isAnySet =
     Boolean(types ?? status ?? filter.from) || categoryId !== undefined || partyId !== undefined;
@@ -36,25 +36,25 @@ export const FilterChips = memoByValue(function FilterChips({ filter, onChange }
         choices={optionsOf(TRANSACTION_TYPES, (type) => t(`types.${type}`))}
         value={types?.length === 1 ? types[0] : undefined}
         otherLabel={types?.map((type) => t(`types.${type}`)).join(" + ")}
-        onChange={(type) => change({ types: type && [type] })}
+        onChange={(type) => onChange({ types: type && [type] })}
       />
       <FilterChip
         label={t("fields.category")}
         choices={book.categories.map(categoryChoice)}
         value={categoryId ?? undefined}
         otherLabel={categoryId === null ? t("unnamed.category") : undefined}
-        onChange={(id) => change({ categoryId: id })}
+        onChange={(id) => onChange({ categoryId: id })}
       />
-      <PeriodChip period={filter} onChange={change} />
+      <PeriodChip period={filter} onChange={onChange} />
       <SheetChip
         label={t("fields.party")}
         chosen={partyId === null ? t("transactions.noParty") : party?.name}
-        onRemove={() => change({ partyId: undefined })}
+        onRemove={() => onChange({ partyId: undefined })}
         sheet={(close) => (
           <PartyPicker
             title={t("fields.party")}
             value={partyId}
-            onPick={(id) => change({ partyId: id })}
+            onPick={(id) => onChange({ partyId: id })}
             onClose={close}
           />
         )}
@@ -65,7 +65,7 @@ export const FilterChips = memoByValue(function FilterChips({ filter, onChange }
           choices={optionsOf(STATUSES, (name) => t(`statuses.${name}`))}
           value={status}
           otherLabel={status && t("transactions.statusOpen")}
-          onChange={(next) => change({ status: next })}
+          onChange={(next) => onChange({ status: next })}
         />
       )}
       {filter.withoutOwnersMoney && (

@@ -1,6 +1,6 @@
 import { countOf, flowsOf, may } from "@daybook/core";
 import { listSubtotals, listTransactions, type TransactionFilter, type TransactionRow } from "@daybook/store";
-import { useRef, useState, type ReactNode, type RefObject } from "react";
+import { useCallback, useRef, useState, type ReactNode, type RefObject } from "react";
 import { View } from "react-native";
 import { IconButton } from "../../components/Button";
 import { EmptyState } from "../../components/EmptyState";
@@ -65,21 +65,23 @@ interface Shown {
 
 function TransactionList({ shown }: Shown): ReactNode {
   const [filter, setFilter] = useState(shown.current);
-  const onChange = (next: TransactionFilter): void => setFilter((shown.current = next));
+  const show = useCallback((next: TransactionFilter) => setFilter((shown.current = next)), [shown]);
+  const change = useCallback((part: TransactionFilter) => show({ ...shown.current, ...part }), [show, shown]);
+  const { search = "", ...chosen } = filter;
   const { t, day } = useTranslator();
   const [book, today] = [useBook(), useToday()];
   const rows = usePages([filter], (db, page) => listTransactions(db, book, filter, page));
   const isFiltered = Object.values(filter).some((value) => value || value === null);
-  const clear = { label: t("common.clearFilters"), onPress: () => onChange({}) };
+  const clear = { label: t("common.clearFilters"), onPress: () => show({}) };
   return (
     <>
       <View className="gap-1 border-b border-line px-4 pt-2">
         <SearchBox
           label={t("transactions.search")}
-          value={filter.search ?? ""}
-          onChange={(search) => onChange({ ...filter, search })}
+          value={search}
+          onChange={(text) => change({ search: text })}
         />
-        <FilterChips filter={filter} onChange={onChange} />
+        <FilterChips filter={chosen} onChange={change} />
         <Totals filter={filter} rows={rows} />
       </View>
       <PagedList

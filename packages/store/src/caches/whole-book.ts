@@ -17,7 +17,7 @@ const SOURCES = (["transaction", "ledgerEntry"] as const).map((entity) => {
 });
 
 export const keepsLedgers = async (db: Db, bookId: string): Promise<boolean> =>
-  (await db.driver.select("select 1 from books where id = ?", [bookId])).length > 0;
+  (await db.driver.select("select 1 from books where id = ?", [bookId], 1)).length > 0;
 
 export async function emptyLedgers(db: Db, bookId: string): Promise<void> {
   const inBook = sql`where bookId = ${bookId}`;
