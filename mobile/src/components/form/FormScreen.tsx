@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useMemo, useRef, type ReactNode } from "react";
-import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from "react-hook-form";
+import { useFormState, type FieldValues } from "react-hook-form";
 import { useWindowDimensions } from "react-native";
 import { useUnloadGuard } from "../../platform/window";
 import { confirm } from "../../state/overlays";
@@ -8,6 +8,7 @@ import { useTranslator } from "../../state/translator";
 import { Button, IconButton } from "../Button";
 import { Screen } from "../layout/Screen";
 import { Notice } from "../Notice";
+import { Form, type FormControl } from "./Form";
 import { FormFrameContext, useSubmit } from "./useSubmit";
 
 /** What follows a save: nothing given goes back, `stay` keeps the form, and a function navigates instead. */
@@ -22,7 +23,7 @@ export interface FormTools<Values> {
 
 interface FormScreenProps<Values extends FieldValues> {
   title: string;
-  form: UseFormReturn<Values>;
+  form: FormControl<Values>;
   /** Throws a `Refusal` to turn the values down. Without it the form has no Save, for one who may only look. */
   onSave?: (values: Values) => Promise<AfterSave>;
   saveLabel?: string;
@@ -83,7 +84,7 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
   const frame = useMemo(() => ({ submit: () => latestSave.current(), shown, readOnly }), [shown, readOnly]);
 
   return (
-    <FormProvider {...form}>
+    <Form form={form}>
       <FormFrameContext value={frame}>
         <Screen
           title={title}
@@ -112,6 +113,6 @@ export function FormScreen<Values extends FieldValues>(props: FormScreenProps<Va
           {more?.({ submit, leave })}
         </Screen>
       </FormFrameContext>
-    </FormProvider>
+    </Form>
   );
 }

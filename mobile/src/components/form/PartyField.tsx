@@ -17,7 +17,7 @@ import { SelectBox } from "./Select";
 /** The party with this id, once it is read. */
 export function useParty(id: string | null | undefined): PartyAccount | null | undefined {
   const book = useBook();
-  return useRead([id], async (db) => (id ? findParty(db, book.id, id) : null)).data;
+  return useRead([id], (db) => findParty(db, book.id, id!), { enabled: Boolean(id) }).data;
 }
 
 interface PartyPickerProps {

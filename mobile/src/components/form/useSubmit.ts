@@ -1,8 +1,9 @@
 import { Refusal } from "@daybook/core";
 import { createContext, useState } from "react";
-import type { FieldValues, Path, UseFormReturn } from "react-hook-form";
+import type { FieldValues, Path } from "react-hook-form";
 import { useOneAtATime } from "../../hooks/useOneAtATime";
 import { useTranslator } from "../../state/translator";
+import type { FormControl } from "./Form";
 
 export interface FormFrame {
   /** What Enter does. */
@@ -28,7 +29,7 @@ export interface Submitter<Values> {
 const QUICK_SAVE_MS = 150;
 
 /** Saving for any form: once at a time, with a refusal shown at its field, and everything typed left in place. */
-export function useSubmit<Values extends FieldValues>(form: UseFormReturn<Values>): Submitter<Values> {
+export function useSubmit<Values extends FieldValues>(form: FormControl<Values>): Submitter<Values> {
   const { explain } = useTranslator();
   const [shown] = useState(() => new Set<string>());
   const [failure, setFailure] = useState<string | null>(null);

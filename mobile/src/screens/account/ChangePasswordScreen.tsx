@@ -1,7 +1,7 @@
 import { changePasswordSchema, parseOrRefuse } from "@daybook/core";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { getApi } from "../../api/client";
+import { useFormOf } from "../../components/form/Form";
 import { FormScreen } from "../../components/form/FormScreen";
 import { Notice } from "../../components/Notice";
 import { showToast } from "../../state/overlays";
@@ -10,7 +10,7 @@ import { PasswordField } from "./fields";
 
 export function ChangePasswordScreen(): ReactNode {
   const { t } = useTranslator();
-  const form = useForm({ defaultValues: { password: "", newPassword: "" } });
+  const form = useFormOf({ password: "", newPassword: "" });
 
   async function save(values: object): Promise<void> {
     const { password, newPassword } = parseOrRefuse(changePasswordSchema, values);

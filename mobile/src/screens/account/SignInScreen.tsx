@@ -9,11 +9,11 @@ import {
 import type { TextKey } from "@daybook/i18n";
 import type { Api } from "@daybook/store/sync";
 import { useState, type ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { enterAccount, lastServer } from "../../api/account";
 import { getApi } from "../../api/client";
 import { Button } from "../../components/Button";
 import { EmailField } from "../../components/form/ContactFields";
+import { useFormOf } from "../../components/form/Form";
 import { FormScreen, type AfterSave } from "../../components/form/FormScreen";
 import { TextField, VERBATIM } from "../../components/form/TextField";
 import { Notice } from "../../components/Notice";
@@ -41,7 +41,7 @@ export function SignInScreen(): ReactNode {
   const { t } = useTranslator();
   const email = useSettings(({ account }) => account?.email ?? "");
   const [step, setStep] = useState<Step>("signIn");
-  const form = useForm<Values>({ defaultValues: { email, password: "", code: "", server: lastServer() } });
+  const form = useFormOf<Values>({ email, password: "", code: "", server: lastServer() });
   const goTo = (next: Step): void => (form.clearErrors(), setStep(next));
 
   async function save(values: Values): Promise<AfterSave> {

@@ -1,10 +1,10 @@
 import { deleteAccountSchema, parseOrRefuse } from "@daybook/core";
 import { useEffect, type ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { countUnsent, leaveAccount, signOut } from "../../api/account";
 import { getApi } from "../../api/client";
 import { syncNow, syncSoon, useSyncStatus } from "../../api/sync";
 import { ToggleField } from "../../components/form/ChoiceFields";
+import { useFormOf } from "../../components/form/Form";
 import { FormScreen, type AfterSave } from "../../components/form/FormScreen";
 import { Notice } from "../../components/Notice";
 import { useStore } from "../../hooks/useStore";
@@ -44,7 +44,7 @@ function KeepCopyField({ hint }: { hint?: string }): ReactNode {
 export function SignOutScreen(): ReactNode {
   const { t } = useTranslator();
   const { userId } = useStore();
-  const form = useForm({ defaultValues: { keepsCopy: false } });
+  const form = useFormOf({ keepsCopy: false });
 
   async function save({ keepsCopy }: { keepsCopy: boolean }): Promise<AfterSave> {
     if (keepsCopy) return signOut();
@@ -66,7 +66,7 @@ export function SignOutScreen(): ReactNode {
 
 export function DeleteAccountScreen(): ReactNode {
   const { t } = useTranslator();
-  const form = useForm({ defaultValues: { password: "", keepsCopy: false } });
+  const form = useFormOf({ password: "", keepsCopy: false });
 
   async function save(values: { password: string; keepsCopy: boolean }): Promise<AfterSave> {
     await (await getApi()).deleteAccount(parseOrRefuse(deleteAccountSchema, values).password);

@@ -7,7 +7,7 @@ import { DateField } from "../../components/form/DateField";
 import { DeleteButton, EditedRecord, type Edited } from "../../components/form/EditedRecord";
 import { FormScreen } from "../../components/form/FormScreen";
 import { AmountField, readDays, TextField } from "../../components/form/TextField";
-import { useRecordForm } from "../../components/form/useRecordForm";
+import { useFormOf } from "../../components/form/Form";
 import { dotted } from "../../components/Row";
 import { optionsOf } from "../../components/Segmented";
 import { Text } from "../../components/Text";
@@ -34,7 +34,7 @@ function BillForm({ stored, ids }: Edited<BillStanding>): ReactNode {
     categoryId: stored?.categoryId ?? null,
     isPaused: stored?.active === false,
   };
-  const form = useRecordForm(start, Boolean(stored));
+  const form = useFormOf(start, Boolean(stored));
   const isSettled = stored?.nextDue === null;
 
   async function save({ isPaused, ...values }: typeof start): Promise<void> {
@@ -90,7 +90,7 @@ function PaymentForm({ bill, dueDate }: { bill: BillStanding; dueDate: Day }): R
   const { t, day } = useTranslator();
   const [book, store, today, amounts] = [useBook(), useStore(), useToday(), useAmounts()];
   const maySpend = may(book.access, "create", "transaction");
-  const form = useRecordForm(
+  const form = useFormOf(
     { amountMinor: amounts.toText(bill.amountMinor), paidOn: today, asExpense: true },
     false,
   );

@@ -11,7 +11,7 @@ import { Field, useField } from "../../components/form/Field";
 import { FormScreen } from "../../components/form/FormScreen";
 import { currencyChoices } from "../../components/form/locale-choices";
 import { DaysField, readDays, TextField, VERBATIM } from "../../components/form/TextField";
-import { useRecordForm } from "../../components/form/useRecordForm";
+import { useFormOf } from "../../components/form/Form";
 import { Notice } from "../../components/Notice";
 import { optionsOf } from "../../components/Segmented";
 import { Text } from "../../components/Text";
@@ -75,7 +75,7 @@ export function BookProfileScreen(): ReactNode {
     Book,
     (typeof FIELDS)[number]
   >;
-  const form = useRecordForm({ ...stored, termsDays: String(book.termsDays ?? "") }, true);
+  const form = useFormOf({ ...stored, termsDays: String(book.termsDays ?? "") }, true);
   const isCurrencyLocked = useRead([], (db) => holdsAmounts(db, book.id)).data ?? true;
 
   return (

@@ -6,7 +6,7 @@ import { RowGroup } from "../../components/Card";
 import { ColorField, SegmentedField, ToggleField } from "../../components/form/ChoiceFields";
 import { FormScreen } from "../../components/form/FormScreen";
 import { TextField } from "../../components/form/TextField";
-import { useRecordForm } from "../../components/form/useRecordForm";
+import { useFormOf } from "../../components/form/Form";
 import { Icon } from "../../components/Icon";
 import { Screen } from "../../components/layout/Screen";
 import { Row } from "../../components/Row";
@@ -58,7 +58,7 @@ export function CategoryScreen({ id }: { id?: string }): ReactNode {
     color = PALETTE[book.categories.length % PALETTE.length],
     archived = false,
   } = stored ?? {};
-  const form = useRecordForm({ name, kind, color, archived }, Boolean(stored));
+  const form = useFormOf({ name, kind, color, archived }, Boolean(stored));
   return (
     <FormScreen
       title={t(stored ? "categories.edit" : "categories.add")}

@@ -1,9 +1,9 @@
 import { addDays, monthOf } from "@daybook/core";
 import { updateBook } from "@daybook/store";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { Button } from "../../components/Button";
 import { DateField } from "../../components/form/DateField";
+import { useFormOf } from "../../components/form/Form";
 import { FormScreen } from "../../components/form/FormScreen";
 import { Notice } from "../../components/Notice";
 import { useBook } from "../../hooks/useBook";
@@ -15,9 +15,7 @@ import { useTranslator } from "../../state/translator";
 export function CloseBookScreen(): ReactNode {
   const { t } = useTranslator();
   const [book, store, write, today] = [useBook(), useStore(), useWrite(), useToday()];
-  const form = useForm({
-    defaultValues: { closedThrough: book.closedThrough ?? addDays(monthOf(today).from, -1) },
-  });
+  const form = useFormOf({ closedThrough: book.closedThrough ?? addDays(monthOf(today).from, -1) });
   const reopen = (): Promise<boolean> =>
     write((writer) => updateBook(writer, book.id, { closedThrough: null }), t("books.reopened"));
   return (

@@ -1,6 +1,6 @@
 import { fold, Refusal } from "@daybook/core";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
+import { useFormOf } from "../../components/form/Form";
 import { FormScreen } from "../../components/form/FormScreen";
 import { TextField } from "../../components/form/TextField";
 import { Notice } from "../../components/Notice";
@@ -13,7 +13,7 @@ import { useTranslator } from "../../state/translator";
 export function DeleteBookScreen(): ReactNode {
   const { t } = useTranslator();
   const [book, store] = [useBook(), useStore()];
-  const form = useForm({ defaultValues: { name: "" } });
+  const form = useFormOf({ name: "" });
 
   async function remove({ name }: { name: string }): Promise<void> {
     if (fold(name) !== fold(book.name)) throw new Refusal("nameDiffers", {}, "name");

@@ -1,7 +1,7 @@
 import { createBook } from "@daybook/store";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { SelectField } from "../../components/form/ChoiceFields";
+import { useFormOf } from "../../components/form/Form";
 import { FormScreen } from "../../components/form/FormScreen";
 import { currencyChoices } from "../../components/form/locale-choices";
 import { TextField } from "../../components/form/TextField";
@@ -15,7 +15,7 @@ export function NewBusinessScreen(): ReactNode {
   const { t } = translator;
   const store = useStore();
   const currency = useSettings((settings) => settings.currency);
-  const form = useForm({ defaultValues: { name: "", currency, categoriesFrom: "" } });
+  const form = useFormOf({ name: "", currency, categoriesFrom: "" });
   const copies = useActiveBooks()
     .filter((book) => !book.sample)
     .map((book) => ({ value: book.id, label: t("books.copyOf", { name: book.name }) }));

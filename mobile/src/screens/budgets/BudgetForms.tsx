@@ -8,7 +8,7 @@ import { DateField } from "../../components/form/DateField";
 import { DeleteButton, EditedRecord, type Edited } from "../../components/form/EditedRecord";
 import { FormScreen } from "../../components/form/FormScreen";
 import { AmountField, TextField } from "../../components/form/TextField";
-import { useRecordForm } from "../../components/form/useRecordForm";
+import { useFormOf } from "../../components/form/Form";
 import { optionsOf } from "../../components/Segmented";
 import { useAmounts } from "../../hooks/useAmounts";
 import { useStore } from "../../hooks/useStore";
@@ -18,7 +18,7 @@ import { useTranslator } from "../../state/translator";
 function BudgetForm({ stored, ids }: Edited<Budget>): ReactNode {
   const { t } = useTranslator();
   const [store, amounts] = [useStore(), useAmounts()];
-  const form = useRecordForm(
+  const form = useFormOf(
     {
       limitMinor: amounts.toText(stored?.limitMinor),
       categoryId: stored?.categoryId ?? "",
@@ -75,7 +75,7 @@ function GoalForm({ stored, ids }: Edited<Goal>): ReactNode {
     mode: stored?.mode ?? "netSavings",
     manualSavedMinor: amounts.toText(stored?.manualSavedMinor || null),
   };
-  const form = useRecordForm(start, Boolean(stored));
+  const form = useFormOf(start, Boolean(stored));
   const isManual = useWatch({ control: form.control, name: "mode" }) === "manual";
 
   async function save(values: typeof start): Promise<void> {

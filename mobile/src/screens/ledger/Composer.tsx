@@ -2,11 +2,10 @@ import { localDay, type Party, type PartyNotice } from "@daybook/core";
 import type { Translator } from "@daybook/i18n";
 import { useQuery } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { FormProvider } from "react-hook-form";
 import { Button } from "../../components/Button";
 import { Columns } from "../../components/Card";
 import { TextField } from "../../components/form/TextField";
-import { useRecordForm } from "../../components/form/useRecordForm";
+import { Form, useFormOf } from "../../components/form/Form";
 import { Loaded } from "../../components/Loaded";
 import { useBook } from "../../hooks/useBook";
 import { emailLink, internationalNumber, smsLink, whatsAppLink } from "../../lib/contact-links";
@@ -32,11 +31,11 @@ function Draft({
 }: Omit<ComposerProps, "write"> & { text: string; number: string }): ReactNode {
   const { t } = useTranslator();
   const book = useBook();
-  const form = useRecordForm({ text }, true);
+  const form = useFormOf({ text }, true);
   const sendBy = (send: (message: string) => Promise<boolean>) => async () =>
     (await send(form.getValues("text"))) && onSent?.();
   return (
-    <FormProvider {...form}>
+    <Form form={form}>
       <TextField name="text" label={t("reminders.text")} multiline style={{ minHeight: 280 }} />
       <Columns>
         <Button
@@ -58,7 +57,7 @@ function Draft({
         />
         <Button label={t("common.share")} icon="share" variant="secondary" onPress={sendBy(shareMessage)} />
       </Columns>
-    </FormProvider>
+    </Form>
   );
 }
 

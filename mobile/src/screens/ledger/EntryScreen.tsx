@@ -21,14 +21,14 @@ import {
   type PartyAccount,
 } from "@daybook/store";
 import type { ReactNode } from "react";
-import { useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { RowGroup } from "../../components/Card";
 import { SegmentedField, SelectField } from "../../components/form/ChoiceFields";
 import { DateField } from "../../components/form/DateField";
 import { FormScreen, type AfterSave } from "../../components/form/FormScreen";
 import { PartyField } from "../../components/form/PartyField";
 import { AmountField, TextField } from "../../components/form/TextField";
-import { useRecordForm } from "../../components/form/useRecordForm";
+import { useFormOf } from "../../components/form/Form";
 import { RecordScreen } from "../../components/layout/RecordScreen";
 import { Notice } from "../../components/Notice";
 import { Row } from "../../components/Row";
@@ -83,6 +83,13 @@ function useOpenLines(partyId: string | null, { stored, named }: Loaded): OpenRo
   ).data;
 }
 
+function EntrySettles({ loaded, tellsOfExcess }: { loaded: Loaded; tellsOfExcess: boolean }): ReactNode {
+  const [direction, partyId] = useWatch({ name: ["direction", "partyId"] });
+  const open = useOpenLines(partyId, loaded);
+  const previews = Object.keys(useFormState().dirtyFields).length > 0 || !loaded.stored;
+  return open && <SettlingFields {...{ open, direction, previews, tellsOfExcess }} />;
+}
+
 function EntryForm({ params, ...loaded }: Loaded & { params: EntryParams }): ReactNode {
   const { stored, party, named } = loaded;
   const { t } = useTranslator();
@@ -115,9 +122,8 @@ function EntryForm({ params, ...loaded }: Loaded & { params: EntryParams }): Rea
     reference: stored?.reference ?? "",
     note: stored?.note ?? "",
   };
-  const form = useRecordForm(first, Boolean(stored));
-  const [direction, partyId] = useWatch({ control: form.control, name: ["direction", "partyId"] });
-  const open = useOpenLines(partyId, loaded);
+  const form = useFormOf(first, Boolean(stored));
+  const direction = useWatch({ control: form.control, name: "direction" });
   const mayEdit = may(book.access, stored ? "update" : "create", "ledgerEntry");
   const mayChangeParty = Boolean(stored) && mayEdit && kind !== "opening";
 
@@ -200,14 +206,7 @@ function EntryForm({ params, ...loaded }: Loaded & { params: EntryParams }): Rea
         autoFocus={!stored && Boolean(party)}
       />
       <SettlementCard />
-      {open && (
-        <SettlingFields
-          open={open}
-          direction={direction}
-          previews={!stored || Object.keys(form.formState.dirtyFields).length > 0}
-          tellsOfExcess={kind === "payment"}
-        />
-      )}
+      <EntrySettles loaded={loaded} tellsOfExcess={kind === "payment"} />
       <DateField name="date" label={t("fields.date")} />
       {isMoney ? (
         <SelectField

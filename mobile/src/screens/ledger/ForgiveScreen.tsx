@@ -1,9 +1,9 @@
 import { magnitude, Refusal, type OpenRow } from "@daybook/core";
 import { findParty, forgiveDebt, listOpen, type Forgiveness, type PartyAccount } from "@daybook/store";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { RowGroup } from "../../components/Card";
 import { DateField } from "../../components/form/DateField";
+import { useFormOf } from "../../components/form/Form";
 import { FormScreen } from "../../components/form/FormScreen";
 import { AmountField, TextField } from "../../components/form/TextField";
 import { RecordScreen } from "../../components/layout/RecordScreen";
@@ -33,7 +33,7 @@ function ForgiveForm({
   const owed = how === "writeOff" && !owesUs ? 0n : magnitude(party.balance);
   const as: Forgiveness = how === "writeOff" ? how : owesUs ? "discountGiven" : "discountReceived";
   const first = { amountMinor: amounts.toText(owed), settlesId: null, date: today, note: "" };
-  const form = useForm({ defaultValues: first });
+  const form = useFormOf(first);
 
   async function save(values: typeof first): Promise<void> {
     const amountMinor = amounts.read(values.amountMinor);

@@ -7,7 +7,7 @@ import { DateField } from "../../components/form/DateField";
 import { DeleteButton, EditedRecord, type Edited } from "../../components/form/EditedRecord";
 import { FormScreen, type AfterSave } from "../../components/form/FormScreen";
 import { AmountField, readDays, TextField } from "../../components/form/TextField";
-import { useRecordForm } from "../../components/form/useRecordForm";
+import { useFormOf } from "../../components/form/Form";
 import { dotted } from "../../components/Row";
 import { optionsOf } from "../../components/Segmented";
 import { Text } from "../../components/Text";
@@ -39,7 +39,7 @@ function LoanForm({ stored, ids, ...params }: Edited<Loan> & LoanFormParams): Re
     dueDate: stored?.dueDate ?? "",
     remindDaysBefore: String(stored?.remindDaysBefore ?? 1),
   };
-  const form = useRecordForm(start, Boolean(stored));
+  const form = useFormOf(start, Boolean(stored));
   const [direction, dueDate] = useWatch({ control: form.control, name: ["direction", "dueDate"] });
 
   async function save(values: typeof start): Promise<AfterSave> {
@@ -94,7 +94,7 @@ function RepaymentForm({ stored, ids, loanId }: Edited<Repayment> & { loanId: st
   const { t } = useTranslator();
   const [book, store, today, amounts] = [useBook(), useStore(), useToday(), useAmounts()];
   const { data: loan } = useRead([loanId], (db) => findLoan(db, book.id, loanId));
-  const form = useRecordForm(
+  const form = useFormOf(
     { amountMinor: amounts.toText(stored?.amountMinor), date: stored?.date ?? today },
     Boolean(stored),
   );

@@ -1,8 +1,9 @@
 import { useState, type ReactNode } from "react";
-import { FormProvider, useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { checkAccountPassword } from "../../api/account";
 import { Button } from "../../components/Button";
 import { ToggleField } from "../../components/form/ChoiceFields";
+import { Form, useFormOf } from "../../components/form/Form";
 import { TextField } from "../../components/form/TextField";
 import { FormFrameContext, useSubmit } from "../../components/form/useSubmit";
 import { Notice } from "../../components/Notice";
@@ -17,7 +18,7 @@ export function ForgottenPin({ erase }: { erase: () => Promise<void> }): ReactNo
   const account = useSettings((settings) => settings.account);
   const [choseErasing, setChoseErasing] = useState(false);
   const isErasing = choseErasing || !account;
-  const form = useForm({ defaultValues: { password: "", agrees: false } });
+  const form = useFormOf({ password: "", agrees: false });
   const agrees = useWatch({ control: form.control, name: "agrees" });
   const { run, isBusy, failure, shown } = useSubmit(form);
   const submit = (): void =>
@@ -27,7 +28,7 @@ export function ForgottenPin({ erase }: { erase: () => Promise<void> }): ReactNo
     });
 
   return (
-    <FormProvider {...form}>
+    <Form form={form}>
       <FormFrameContext value={{ submit, shown }}>
         <Text role="heading" aria-level={1} look="figure" align="center">
           {t("lock.forgot")}
@@ -59,6 +60,6 @@ export function ForgottenPin({ erase }: { erase: () => Promise<void> }): ReactNo
           <Button label={t("lock.noPassword")} variant="quiet" onPress={() => setChoseErasing(true)} />
         )}
       </FormFrameContext>
-    </FormProvider>
+    </Form>
   );
 }

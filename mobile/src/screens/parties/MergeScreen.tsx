@@ -1,8 +1,9 @@
 import { sumOf } from "@daybook/core";
 import { countLines, findParty, mergedParty, mergeParties, type Db, type PartyAccount } from "@daybook/store";
 import type { ReactNode } from "react";
-import { useForm, useWatch } from "react-hook-form";
+import { useWatch } from "react-hook-form";
 import { RowGroup } from "../../components/Card";
+import { useFormOf } from "../../components/form/Form";
 import { FormScreen } from "../../components/form/FormScreen";
 import { PartyField } from "../../components/form/PartyField";
 import { Notice } from "../../components/Notice";
@@ -51,7 +52,7 @@ function Preview({ kept, merged }: Record<"kept" | "merged", Counted>): ReactNod
 export function MergeScreen({ id }: { id: string }): ReactNode {
   const { t } = useTranslator();
   const [book, store] = [useBook(), useStore()];
-  const form = useForm<{ partyId: string | null }>({ defaultValues: { partyId: null } });
+  const form = useFormOf<{ partyId: string | null }>({ partyId: null });
   const otherId = useWatch({ control: form.control, name: "partyId" });
   const [kept, merged] =
     useRead([id, otherId], async (db) => [

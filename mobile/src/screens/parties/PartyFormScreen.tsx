@@ -15,7 +15,7 @@ import { DateField } from "../../components/form/DateField";
 import { FormScreen, type AfterSave } from "../../components/form/FormScreen";
 import { LANGUAGE_CHOICES } from "../../components/form/locale-choices";
 import { AmountField, DaysField, readDays, TextField } from "../../components/form/TextField";
-import { useRecordForm } from "../../components/form/useRecordForm";
+import { useFormOf } from "../../components/form/Form";
 import { RecordScreen } from "../../components/layout/RecordScreen";
 import { Notice } from "../../components/Notice";
 import { optionsOf } from "../../components/Segmented";
@@ -85,7 +85,7 @@ function PartyForm({ stored, opening, role }: FormProps): ReactNode {
     direction: opening?.direction ?? (role === "supplier" ? "got" : "gave"),
     date: opening?.date ?? today,
   };
-  const form = useRecordForm(first, Boolean(stored));
+  const form = useFormOf(first, Boolean(stored));
   const [chosenRole, openingText] = useWatch({ control: form.control, name: ["role", "amountMinor"] });
 
   async function save({ amountMinor: typed, direction, date, ...values }: typeof first): Promise<AfterSave> {

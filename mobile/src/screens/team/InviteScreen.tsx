@@ -1,12 +1,12 @@
 import { inviteSchema, parseOrRefuse, permsSchema, type Invitation } from "@daybook/core";
 import { useState, type ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { lastServer } from "../../api/account";
 import { getApi } from "../../api/client";
 import { syncNow, syncSoon } from "../../api/sync";
 import { Button } from "../../components/Button";
 import { Card } from "../../components/Card";
 import { EmailField } from "../../components/form/ContactFields";
+import { useFormOf } from "../../components/form/Form";
 import { FormScreen } from "../../components/form/FormScreen";
 import { Screen } from "../../components/layout/Screen";
 import { Text } from "../../components/Text";
@@ -52,7 +52,7 @@ export function InviteScreen(): ReactNode {
   const { t } = useTranslator();
   const { id } = useBook();
   const [invitation, setInvitation] = useState<Invitation | null>(null);
-  const form = useForm({ defaultValues: { email: "", perms: permsSchema.parse({ addTx: true }) } });
+  const form = useFormOf({ email: "", perms: permsSchema.parse({ addTx: true }) });
   if (invitation) return <InvitationScreen invitation={invitation} />;
   return (
     <FormScreen

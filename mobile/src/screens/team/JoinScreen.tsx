@@ -1,8 +1,8 @@
 import { acceptInviteSchema, parseOrRefuse } from "@daybook/core";
 import type { ReactNode } from "react";
-import { useForm } from "react-hook-form";
 import { getApi, useIsSignedIn } from "../../api/client";
 import { syncNow } from "../../api/sync";
+import { useFormOf } from "../../components/form/Form";
 import { FormScreen, type AfterSave } from "../../components/form/FormScreen";
 import { Screen } from "../../components/layout/Screen";
 import { useNavigator } from "../../navigation/useNavigator";
@@ -17,7 +17,7 @@ export function JoinScreen(): ReactNode {
   const { t } = useTranslator();
   const [isSignedIn, { navigate }] = [useIsSignedIn(), useNavigator()];
   const email = useSettings(({ account }) => account?.email ?? "");
-  const form = useForm({ defaultValues: { code: "" } });
+  const form = useFormOf({ code: "" });
 
   async function join(values: object): Promise<AfterSave> {
     const { bookId } = await (await getApi()).acceptInvite(parseOrRefuse(acceptInviteSchema, values).code);

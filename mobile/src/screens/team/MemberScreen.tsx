@@ -4,7 +4,7 @@ import { getApi } from "../../api/client";
 import { syncSoon } from "../../api/sync";
 import { Button } from "../../components/Button";
 import { FormScreen, type AfterSave } from "../../components/form/FormScreen";
-import { useRecordForm } from "../../components/form/useRecordForm";
+import { useFormOf } from "../../components/form/Form";
 import { RecordScreen } from "../../components/layout/RecordScreen";
 import { Text } from "../../components/Text";
 import { confirm } from "../../state/overlays";
@@ -19,7 +19,7 @@ function MemberForm({ member }: { member: Member }): ReactNode {
   const { t } = useTranslator();
   const { email, bookId, status } = member;
   const [invitation, setInvitation] = useState<Invitation | null>(null);
-  const form = useRecordForm<Values>({ perms: member.perms }, true);
+  const form = useFormOf<Values>({ perms: member.perms }, true);
 
   async function save({ perms }: Values): Promise<void> {
     await (await getApi()).setRights(member, perms);

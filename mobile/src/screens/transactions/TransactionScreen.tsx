@@ -13,7 +13,7 @@ import { editTransaction, findRecord, listSubtotals, saveTransaction } from "@da
 import type { ReactNode } from "react";
 import { Button } from "../../components/Button";
 import { FormScreen, type AfterSave } from "../../components/form/FormScreen";
-import { useRecordForm } from "../../components/form/useRecordForm";
+import { useFormOf } from "../../components/form/Form";
 import { RecordScreen } from "../../components/layout/RecordScreen";
 import { Notice } from "../../components/Notice";
 import { useAmounts } from "../../hooks/useAmounts";
@@ -76,7 +76,7 @@ function TransactionForm({ params, source, recent }: FormProps): ReactNode {
   const first = source
     ? { ...valuesOf(source, amounts), ...(!stored && { date: today, dueDate: "", reference: "" }) }
     : blank(params.type ?? (book.kind === "business" ? "sale" : "expense"), params.flag ?? null, today);
-  const form = useRecordForm(first, Boolean(stored));
+  const form = useFormOf(first, Boolean(stored));
 
   async function save(values: TransactionValues): Promise<AfterSave> {
     const transaction = parseRecord("transaction", {
