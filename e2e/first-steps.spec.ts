@@ -95,6 +95,30 @@ test("a second tab explains itself, and takes over when the first closes", async
   await expect(second.button("Expenses $7.00")).toBeVisible();
 });
 
+test("a start waits for files that the last page's worker still holds", async ({ app, page, context }) => {
+  await app.start();
+  await app.record("Expense", "7", { category: "Food" });
+  await page.goto("about:blank");
+  await context.route("**/blank", (route) => route.fulfill({ contentType: "text/html", body: "" }));
+  const holder = await context.newPage();
+  await holder.goto("/blank");
+  await holder.evaluate(() => {
+    const script = `
+      const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite");
+      const { value: file } = await folder.values().next();
+      while (!self.held) self.held = await file.createSyncAccessHandle().catch(() => null);
+      postMessage("held");`;
+    const url = URL.createObjectURL(new Blob([script], { type: "text/javascript" }));
+    window.worker = new Worker(url, { type: "module" });
+    return new Promise((resolve) => (window.worker.onmessage = () => resolve()));
+  });
+
+  await page.goto("/");
+  await page.waitForEvent("request", (request) => request.isNavigationRequest());
+  await holder.close();
+  await expect(app.button("Expenses $7.00")).toBeVisible();
+});
+
 test("a browser that is slow to grant the storage is not taken for a second tab", async ({ app, page }) => {
   await page.addInitScript(() => {
     sessionStorage.loads = Number(sessionStorage.loads ?? 0) + 1;

@@ -8,7 +8,7 @@ import { Spinner } from "../components/Loaded";
 import { drawAnswersTogether } from "../hooks/drawTogether";
 import { followWrites } from "../hooks/useRead";
 import { StoreContext } from "../hooks/useStore";
-import { claimStorage, type StorageObstacle } from "../platform/storage";
+import { claimStorage, retryWhileHeld, type StorageObstacle } from "../platform/storage";
 import { useSettings } from "../state/settings";
 import { storeOf } from "../state/stores";
 import { useTranslator } from "../state/translator";
@@ -39,7 +39,7 @@ export function StoreGate({ children }: { children: ReactNode }): ReactNode {
     let isCurrent = true;
     const report = (opening: Opening): void => void (isCurrent && setOpening(opening));
     claimStorage((found) => report({ obstacle: found }))
-      .then(() => storeOf(userId))
+      .then(() => retryWhileHeld(storeOf(userId)))
       .then(
         (opened) => report({ store: opened }),
         (error: unknown) =>

@@ -32,3 +32,21 @@ export function claimStorage(onObstacle: (obstacle: StorageObstacle) => void): P
     );
   }));
 }
+
+const RETRIES = "daybook.retries";
+const MOST_RETRIES = 8;
+
+/**
+ * The last page's worker can hold the files a moment longer than that page held the lock. expo-sqlite asks for them
+ * once in a page's life, so the only way to ask again is to reload.
+ */
+export function retryWhileHeld<T>(opening: Promise<T>): Promise<T> {
+  const retries = Number(sessionStorage.getItem(RETRIES));
+  sessionStorage.removeItem(RETRIES);
+  return opening.catch((error: unknown) => {
+    if (retries >= MOST_RETRIES || !String(error).includes("NoModificationAllowedError")) throw error;
+    sessionStorage.setItem(RETRIES, String(retries + 1));
+    setTimeout(() => location.reload(), PATIENCE_MS);
+    return hold();
+  });
+}
