@@ -207,3 +207,13 @@ test("the due date follows the terms and the date, until it is set by hand", asy
   await app.fill({ Note: "On trust" });
   await expect(app.field("Due date")).toHaveValue("");
 });
+
+test("the terms fill the due date again for the next sale to the same customer", async ({ app }) => {
+  await app.startWithSamples("2026-06-10");
+  await app.openParty("Hotel Miramar");
+  await app.tap("Add sale");
+  await app.fill({ Amount: "5", "Due date": "2026-08-08" });
+  await app.tap("Save and add another");
+  await expect(app.field("Amount")).toHaveValue("");
+  await expect(app.field("Due date")).toHaveValue("2026-07-10");
+});

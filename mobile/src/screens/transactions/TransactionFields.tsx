@@ -16,11 +16,12 @@ import {
 } from "@daybook/core";
 import { salesOn } from "@daybook/store";
 import { use, useEffect, useRef, type ReactNode } from "react";
-import { useFormContext, useWatch } from "react-hook-form";
+import { useFormState, useWatch } from "react-hook-form";
 import { View } from "react-native";
 import { Chip, ChipRow } from "../../components/Chip";
 import { CategoryField } from "../../components/form/CategoryField";
 import { DateField } from "../../components/form/DateField";
+import type { FormControl } from "../../components/form/Form";
 import { PartyField, useParty } from "../../components/form/PartyField";
 import { AmountField, TextField } from "../../components/form/TextField";
 import { FormFrameContext } from "../../components/form/useSubmit";
@@ -47,13 +48,19 @@ const TYPES = {
 } as const;
 const DIRTY = { shouldDirty: true };
 
-function TypeControls(): ReactNode {
+interface Props {
+  form: FormControl<TransactionValues>;
+  stored: Transaction | null;
+  recent: Subtotal[];
+}
+
+function TypeControls({ form: { setValue, clearErrors } }: Pick<Props, "form">): ReactNode {
   const { t } = useTranslator();
   const book = useBook();
-  const { setValue, clearErrors, formState } = useFormContext<TransactionValues>();
+  const { defaultValues } = useFormState<TransactionValues>();
   const [type, flag] = useWatch<TransactionValues, ["type", "flag"]>({ name: ["type", "flag"] });
   const { readOnly } = use(FormFrameContext);
-  const types = [...new Set<TransactionType>([...TYPES[book.kind], formState.defaultValues!.type!])];
+  const types = [...new Set<TransactionType>([...TYPES[book.kind], defaultValues!.type!])];
   const flags = [...new Set<TransactionFlag>([...flagsFor(type, book), ...(flag ? [flag] : [])])];
 
   function changeType(next: TransactionType): void {
@@ -92,10 +99,10 @@ function TypeControls(): ReactNode {
   );
 }
 
-function CreditFields({ isNew }: { isNew: boolean }): ReactNode {
+function CreditFields({ form: { setValue, getValues }, stored }: Omit<Props, "recent">): ReactNode {
   const { t } = useTranslator();
   const [book, { peek, toText }] = [useBook(), useAmounts()];
-  const { setValue, getValues, formState } = useFormContext<TransactionValues>();
+  const { defaultValues } = useFormState<TransactionValues>();
   const { type, flag, partyId, date, paidMinor } = useWatch<TransactionValues>() as TransactionValues;
   const role = counterpartRole({ type, flag });
   const isRefund = isReversal({ flag });
@@ -103,8 +110,7 @@ function CreditFields({ isNew }: { isNew: boolean }): ReactNode {
   const dueByTerms = terms !== null && !isRefund && isDay(date) ? addDays(date, terms) : "";
   const isOnCredit = paidMinor.trim() !== "";
   // The terms fill the due date until the user sets one, and never replace one that was saved.
-  const { defaultValues } = formState;
-  const followsTerms = isOnCredit && (isNew || defaultValues!.paidMinor === "");
+  const followsTerms = isOnCredit && (!stored || defaultValues!.paidMinor === "");
   const filledIn = useRef("");
   useEffect(() => {
     if (followsTerms && ["", filledIn.current].includes(getValues("dueDate")))
@@ -151,13 +157,7 @@ function DayHolds({ date }: { date: string }): ReactNode {
   return sales !== undefined && <Notice text={t("transactions.dayHolds", { amount: book.money(sales) })} />;
 }
 
-interface Props {
-  stored: Transaction | null;
-  recent: Subtotal[];
-}
-
-export function TransactionFields({ stored, recent }: Props): ReactNode {
-  const isNew = !stored;
+export function TransactionFields({ form, stored, recent }: Props): ReactNode {
   const { t } = useTranslator();
   const book = useBook();
   const [type, flag, date] = useWatch<TransactionValues, ["type", "flag", "date"]>({
@@ -175,7 +175,7 @@ export function TransactionFields({ stored, recent }: Props): ReactNode {
   );
   const credit = (
     <>
-      {isWithSomeone({ flag }) && !forgiven && <CreditFields isNew={isNew} />}
+      {isWithSomeone({ flag }) && !forgiven && <CreditFields form={form} stored={stored} />}
       {stored && <BalanceAfter stored={stored} />}
     </>
   );
@@ -184,14 +184,14 @@ export function TransactionFields({ stored, recent }: Props): ReactNode {
       {forgiven ? (
         <Text look="strong">{t(`kinds.${transactionKind({ type, flag })}`)}</Text>
       ) : (
-        <TypeControls />
+        <TypeControls form={form} />
       )}
       <AmountField
         name="amountMinor"
         label={t("fields.amount")}
         hint={book.kind === "business" ? t(`transactions.${effect}`) : undefined}
         large
-        autoFocus={isNew}
+        autoFocus={!stored}
       />
       {forgiven && <PartyField label={t(`roles.${role}`)} role={role} required />}
       {flag === "dailyTotal" && <DayHolds date={date} />}

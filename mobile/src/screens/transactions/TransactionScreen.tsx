@@ -119,7 +119,7 @@ function TransactionForm({ params, source, recent }: FormProps): ReactNode {
       {!mayEdit && <Notice icon="lock" text={t("errors.notAllowed")} />}
       {stored && <ClosedNotice date={stored.date} />}
       <SettlementCard />
-      <TransactionFields stored={stored} recent={recent} />
+      <TransactionFields form={form} stored={stored} recent={recent} />
     </FormScreen>
   );
 }
