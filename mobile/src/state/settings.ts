@@ -57,7 +57,9 @@ export const openBook = (openBookId: string | null): void => useSettings.setStat
 /** Like `useState`, but kept on this device. */
 export function useRemembered<T>(name: string, fallback: T): [T, (value: T) => void] {
   const value = useSettings(({ remembered }) => remembered[name]) as T | undefined;
-  const remember = (next: T): void =>
-    useSettings.setState(({ remembered }) => ({ remembered: { ...remembered, [name]: next } }));
+  function remember(next: T): void {
+    const { remembered } = useSettings.getState();
+    if (remembered[name] !== next) useSettings.setState({ remembered: { ...remembered, [name]: next } });
+  }
   return [value ?? fallback, remember];
 }

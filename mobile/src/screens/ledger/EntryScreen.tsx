@@ -138,7 +138,7 @@ function EntryForm({ params, ...loaded }: Loaded & { params: EntryParams }): Rea
     if (kind === "plain" && !(await isWithinCredit(entry, stored))) return "stay";
     await store.write((writer) => saveEntry(writer, entry));
     if (stored || kind !== "payment") return;
-    if (entry.method && entry.method !== lastMethod) rememberMethod(entry.method);
+    if (entry.method) rememberMethod(entry.method);
     const action = {
       label: t("reminders.shareReceipt"),
       run: () => rootNavigation.navigate("Receipt", { id: entry.id }),
