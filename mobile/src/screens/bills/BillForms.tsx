@@ -90,10 +90,7 @@ function PaymentForm({ bill, dueDate }: { bill: BillStanding; dueDate: Day }): R
   const { t, day } = useTranslator();
   const [book, store, today, amounts] = [useBook(), useStore(), useToday(), useAmounts()];
   const maySpend = may(book.access, "create", "transaction");
-  const form = useFormOf(
-    { amountMinor: amounts.toText(bill.amountMinor), paidOn: today, asExpense: true },
-    false,
-  );
+  const form = useFormOf({ amountMinor: amounts.toText(bill.amountMinor), paidOn: today, asExpense: true });
   return (
     <FormScreen
       title={t("bills.markPaid")}
