@@ -28,7 +28,8 @@ export async function partyNamed(
 }
 
 export async function findOpening(db: Db, bookId: string, partyId: string): Promise<LedgerEntry | null> {
-  const openings = sql`select id from ledgerLines where bookId = ${bookId} and partyId = ${partyId} and kind = 'opening'`;
+  const openings = sql`select id from ledgerLines indexed by ledgerLines_opening
+    where bookId = ${bookId} and partyId = ${partyId} and kind = 'opening'`;
   return (await selectRecords(db, "ledgerEntry", sql`where id in (${openings}) order by id`))[0] ?? null;
 }
 

@@ -40,6 +40,9 @@ export const ledgerLines = sqliteTable(
     index("ledgerLines_dueBeforeDate")
       .on(t.partyId, t.agesFrom)
       .where(sql`"agesFrom" < "date"`),
+    index("ledgerLines_opening")
+      .on(t.bookId, t.partyId)
+      .where(sql`"kind" = 'opening'`),
   ],
 );
 

@@ -1,0 +1,1 @@
+CREATE INDEX `ledgerLines_opening` ON `ledgerLines` (`bookId`,`partyId`) WHERE "kind" = 'opening';
