@@ -33,7 +33,8 @@ const steps = fc.array(
     step(12, "edit", { who, pick, relink: fc.boolean() }),
     step(3, "toggle", { who, pick }),
     step(14, "sync", { who }),
-    step(6, "sync", { who, fault: fc.constantFrom("request", "reply", "twice"), after: fc.nat(2) }),
+    step(8, "sync", { who, fault: fc.constantFrom("request", "reply", "twice", "late"), after: fc.nat(2) }),
+    step(1, "deliver", { who }),
     step(2, "skew", { who, aheadMs: fc.constantFrom(-3_600_000, 0, 60_000, 300 * 86_400_000) }),
     step(2, "restart", { who }),
     step(2, "rights", { perms }),
@@ -45,9 +46,9 @@ const steps = fc.array(
   { minLength: 60, maxLength: 120, size: "max" },
 );
 
-/** A link to the server that can lose one request or its reply, or deliver one request twice. */
+/** A link to the server that can lose one request or its reply, deliver one request twice, or hold one back. */
 function link() {
-  const line = { fault: undefined, after: 0 };
+  const line = { fault: undefined, after: 0, held: [] };
   line.adapter = async (config) => {
     const fault = line.after-- === 0 ? line.fault : undefined;
     const url = axios.getUri({ url: config.url, params: config.params });
@@ -58,7 +59,8 @@ function link() {
         headers: config.headers.toJSON(),
         payload: config.data,
       });
-    if (fault === "request") throw new Error("lost");
+    if (fault === "late") line.held.push(send);
+    if (fault === "request" || fault === "late") throw new Error("lost");
     if (fault === "twice") await send();
     const { statusCode: status, body: data } = await send();
     if (fault === "reply") throw new Error("lost");
@@ -141,7 +143,8 @@ async function take(world, { kind, who, pick, ...more }) {
     Object.assign(links[who], { fault: more.fault, after: more.after });
     expect([null, ...(more.fault ? ["offline"] : [])]).toContain((await phone.sync()).failure);
     links[who].fault = undefined;
-  } else if (kind === "skew") phone.clock.aheadMs = more.aheadMs;
+  } else if (kind === "deliver") for (const send of links[who].held.splice(0)) await send();
+  else if (kind === "skew") phone.clock.aheadMs = more.aheadMs;
   else if (kind === "restart") await world.launch(phone);
   else if (kind === "premium") await owner.api.setPremium(more.active);
   else if (kind === "rights" || kind === "remove") {

@@ -28,12 +28,12 @@ export interface StoredRecord {
 /** What a change is judged against. */
 export interface Evidence {
   userId: string;
-  /** The user and device that sent it. */
-  writer: string;
   arrivedAt: string;
   /** The latest day that it is anywhere on Earth. */
   today: Day;
   stored: (id: string) => StoredRecord | undefined;
+  /** Whether the sending device wrote this state itself, before the change. */
+  isOwn: (stored: StoredRecord) => boolean;
   accessTo: (bookId: string) => Access | undefined;
   holdsAmounts: (bookId: string) => boolean;
 }
@@ -133,7 +133,7 @@ export function judge(sent: WireChange, evidence: Evidence): Verdict {
   if (before && changedFields(entity, before, after).length === 0) return { outcome: "unchanged" };
   checkRules(sent, change, access, evidence);
 
-  const isConflict = stored && stored.version > (sent.baseVersion ?? 0) && stored.writer !== evidence.writer;
+  const isConflict = stored && stored.version > (sent.baseVersion ?? 0) && !evidence.isOwn(stored);
   if (!isConflict) return { outcome: "applied", change };
   if (after.updatedAt < stored.payload.updatedAt) return { outcome: "lost", change, loser: after };
   return { outcome: "applied", change, loser: stored.payload };

@@ -200,6 +200,28 @@ test("a change that changed nothing, and whose request arrives again late, does 
   expect(await stored(sale)).toMatchObject({ amountMinor: 12 });
 });
 
+test("a refused edit whose request arrives again late, once it is allowed, loses to the device's later edit", async () => {
+  const { owner, book, bookId, stored } = await shop();
+  const sale = await owner.add("transaction", { bookId, amountMinor: 10, date: "2026-01-05" });
+  await owner.push(wire("book", { ...book, closedThrough: "2026-01-31" }, { op: "update" }));
+  const { cursor: since, records } = await owner.pull();
+  const baseVersion = records.find(({ id }) => id === sale.id).version;
+  const edit = (amountMinor, updatedAt) =>
+    wire("transaction", { ...sale, amountMinor }, { baseVersion, updatedAt });
+  const push = (...changes) => owner.call("POST", "/sync/push", { deviceId: bookId, since, changes });
+  const late = edit(11, "2026-02-01T09:00:00.000Z");
+  expect(reasons(await push(late))).toEqual(["periodClosed"]);
+
+  await owner.push(wire("book", book, { op: "update" }));
+  // Within one push the order counts, and not the clock, also after a lost reply.
+  const edits = [3, 2, 1].map((minute) => edit(12 + minute, `2026-02-01T09:0${minute}:00.000Z`));
+  await push(edits[0]);
+  expect((await push(...edits)).activity.filter(({ details }) => details.loser)).toEqual([]);
+  const { activity } = await push(late);
+  expect(await stored(sale)).toMatchObject({ amountMinor: 13 });
+  expect(activity).toMatchObject([{ details: { loser: { amountMinor: 11 } } }]);
+});
+
 test("a payment brings back its deleted bill, and the bill its category", async () => {
   const { owner, bookId, stored } = await shop();
   const category = await owner.add("category", { bookId });

@@ -35,16 +35,22 @@ const isAsSent = ({ entity, payload }: StoredRecord, sent: WireChange): boolean 
 
 /** Takes a push's changes into its batch, in order. Each is accepted or rejected by itself, and the `faulty` are rejected unjudged. */
 export function takeChanges(
-  { user, request, books, standings, batch, lineIds, known }: Prepared,
+  { user, request, since, books, standings, batch, lineIds, known }: Prepared,
   now: Date,
   faulty?: Set<unknown>,
 ): Taken {
+  const writer = `${user.id} ${request.deviceId}`;
+  /** By record, the last version that this push's changes have made, now or when they first arrived. */
+  const made = new Map<string, number>();
+  /** A request that was held up on its way can find what a later one from the same device wrote. */
+  const isFromLaterPush = ({ id, version, payload }: StoredRecord): boolean =>
+    version > (since.get(payload.bookId)?.seen ?? Infinity) && version !== made.get(id);
   const evidence: Evidence = {
     userId: user.id,
-    writer: `${user.id} ${request.deviceId}`,
     arrivedAt: now.toISOString(),
     today: addDays(now.toISOString().slice(0, 10), 1),
     stored: (id) => batch.records.get(id),
+    isOwn: (stored) => stored.writer === writer && !isFromLaterPush(stored),
     accessTo: (bookId) => books.get(bookId)?.access,
     holdsAmounts: (bookId) => batch.holdsAmounts(bookId),
   };
@@ -72,6 +78,7 @@ export function takeChanges(
         throw new Refusal("invalidValue", {}, "changeId");
       const { refusal } = earlier.details;
       if (refusal) throw new Refusal(refusal.code, refusal.values, refusal.field);
+      if (earlier.applied) made.set(id, earlier.version);
       accepted.push({
         changeId,
         version: earlier.applied ? earlier.version : batch.records.get(id)!.version,
@@ -96,7 +103,8 @@ export function takeChanges(
     known.set(lineId, { ...line, details: {} });
 
     if (line.applied) {
-      batch.put(verdict.change, line.version, evidence.writer);
+      batch.put(verdict.change, line.version, writer);
+      made.set(id, line.version);
       changed.set(id, { id, knownUpTo: (sent.carried && sent.baseVersion) || 0 });
     }
     keepRefusals(id);
